@@ -1,0 +1,3 @@
+export type DeviceGateway = {
+  unpairDevice(deviceId: string): Promise<void>;
+};

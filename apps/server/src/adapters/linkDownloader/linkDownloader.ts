@@ -1,0 +1,3 @@
+export type LinkDownloader = {
+  downloadLink(url: string): Promise<Buffer>;
+};

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, nameSchema, timezoneSchema } from './fields';
+import { roleSchema } from './permissions';
+import { pictureSchema } from './pictures';
+
+export const locationInputSchema = z.object({
+  name: nameSchema,
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  note: createTextSchema(0, 1000).default(''),
+  timezone: timezoneSchema.default('Europe/Berlin'),
+});
+export type LocationInput = z.infer<typeof locationInputSchema>;
+
+export const locationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  note: z.string(),
+  timezone: z.string(),
+  /** The requesting user's role. */
+  role: roleSchema,
+  /** The newest picture that is not empty. */
+  latestPicture: pictureSchema.nullable(),
+});
+export type Location = z.infer<typeof locationSchema>;
+
+export const locationParamsSchema = z.object({ locationId: idSchema });
