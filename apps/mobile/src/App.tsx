@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { i18n } from './i18n/i18n';
+import { Navigation } from './navigation/Navigation';
+import { DataProvider } from './offline/DataProvider';
+import { type PlatformServices, ServicesContext } from './platform/services';
+import { CrashScreen } from './ui/CrashScreen';
+import { useAppFonts } from './ui/fonts';
+
+interface AppProps {
+  services: PlatformServices;
+  /** The server's origin, without `/api`. */
+  apiUrl: string;
+}
+
+export function App({ services, apiUrl }: AppProps): ReactNode {
+  const areFontsReady = useAppFonts();
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <DataProvider apiUrl={apiUrl}>{areFontsReady && <Navigation apiUrl={apiUrl} />}</DataProvider>
+              </ErrorBoundary>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,43 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  copied: 'Kopiert',
+  copy: 'Kopieren',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  more: 'Mehr',
+  openSettings: 'Einstellungen öffnen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  tabs: { Gallery: 'Galerie', Activity: 'Aktivität', Map: 'Karte', Cameras: 'Kameras', Account: 'Konto' },
+  relativeTime: {
+    now: 'gerade eben',
+    minute: 'vor {{count}} Min.',
+    hour: 'vor {{count}} Std.',
+    day_one: 'vor {{count}} Tag',
+    day_other: 'vor {{count}} Tagen',
+  },
+  age: { now: 'jetzt', minute: '{{count}} Min.', hour: '{{count}} Std.', day: '{{count}} Tg.' },
+  unsavedChanges: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    discard: 'Verwerfen',
+    keepEditing: 'Weiter bearbeiten',
+  },
+  errorState: { failed: 'Das Laden hat nicht geklappt', unreachable: 'Keine Verbindung' },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'In der App ist ein Fehler aufgetreten. Deine Bilder und Einstellungen sind sicher.',
+    restart: 'Zurück zum Start',
+  },
+};

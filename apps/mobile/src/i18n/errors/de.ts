@@ -1,0 +1,27 @@
+import type { en } from './en';
+
+export const de: typeof en = {
+  invalid_request: 'Eine Eingabe ist ungültig. Bitte prüfe sie.',
+  unauthenticated: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
+  wrong_credentials: 'E-Mail oder Passwort ist falsch.',
+  forbidden: 'Deine Rolle an diesem Standort erlaubt das nicht.',
+  wrong_password: 'Das Passwort ist falsch.',
+  not_found: 'Das gibt es nicht mehr, oder du hast keinen Zugriff mehr.',
+  email_taken: 'Mit dieser Adresse gibt es schon ein Konto.',
+  already_member: 'Du gehörst schon zu diesem Standort.',
+  device_taken: 'Diese Kamera ist schon gekoppelt.',
+  camera_offline: 'Die Kamera ist gerade nicht online.',
+  unsupported_camera: 'Das kann nur unsere 4G-Minikamera.',
+  link_invalid: 'Dieser Link ist abgelaufen oder wurde schon benutzt.',
+  invite_invalid: 'Einladung nicht mehr gültig',
+  payload_too_large: 'Das ist zu groß zum Senden.',
+  range_not_satisfiable: 'Die Datei konnte nicht geladen werden.',
+  device_unknown: 'Es gibt keine Kamera mit dieser Geräte-ID.',
+  image_invalid: 'Diese Datei ist kein lesbares JPEG- oder PNG-Bild.',
+  rate_limited: 'Zu viele Versuche. Probiere es in ein paar Minuten erneut.',
+  internal_error: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
+  device_backend_unavailable: 'Die Kameras sind gerade nicht erreichbar. Versuche es später erneut.',
+  mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuche es später erneut.',
+  pairing_timeout: 'Die Kamera hat nicht rechtzeitig geantwortet.',
+  unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung.',
+};

@@ -1,0 +1,27 @@
+import type { ErrorCode } from '@trail-camera/contract/errors';
+
+export const en = {
+  invalid_request: 'Something in your input is not valid. Please check it.',
+  unauthenticated: 'Your session has ended. Please sign in again.',
+  wrong_credentials: 'E-mail or password is wrong.',
+  forbidden: 'Your role at this location does not allow that.',
+  wrong_password: 'That password is wrong.',
+  not_found: 'This no longer exists, or you no longer have access.',
+  email_taken: 'There is already an account with this address.',
+  already_member: 'You already belong to this location.',
+  device_taken: 'This camera is already paired.',
+  camera_offline: 'The camera is not online right now.',
+  unsupported_camera: 'Only our 4G mini camera can do that.',
+  link_invalid: 'This link has expired or was already used.',
+  invite_invalid: 'Invite no longer valid',
+  payload_too_large: 'That is too large to send.',
+  range_not_satisfiable: 'The file could not be loaded.',
+  device_unknown: 'There is no camera with this device ID.',
+  image_invalid: 'This file is not a readable JPEG or PNG picture.',
+  rate_limited: 'Too many attempts. Try again in a few minutes.',
+  internal_error: 'Something went wrong. Please try again.',
+  device_backend_unavailable: 'Cameras cannot be reached right now. Try again later.',
+  mail_unavailable: 'The e-mail could not be sent. Try again later.',
+  pairing_timeout: 'The camera did not answer in time.',
+  unreachable: 'The server cannot be reached. Check your connection.',
+} satisfies Record<ErrorCode | 'unreachable', string>;

@@ -1,0 +1,40 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { PushRegistration } from '../features/alerts/PushRegistration';
+import { useSession } from '../offline/useSession';
+import { ConfirmProvider } from '../ui/ConfirmProvider';
+import { useTheme } from '../ui/theme';
+import { RootNavigator } from './RootNavigator';
+import { PendingLinkContext } from './pendingLink';
+import type { RootStackParams } from './routes';
+import { useLinking } from './useLinking';
+
+export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
+  const { colors, isDark } = useTheme();
+  const isSignedIn = useSession() !== null;
+  const navigation = useNavigationContainerRef<RootStackParams>();
+  const { linking, setPendingLink } = useLinking(navigation, apiUrl, isSignedIn);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+    >
+      <PendingLinkContext value={setPendingLink}>
+        <ConfirmProvider>
+          <BottomSheetModalProvider>
+            <RootNavigator isSignedIn={isSignedIn} />
+            {isSignedIn && <PushRegistration />}
+          </BottomSheetModalProvider>
+        </ConfirmProvider>
+      </PendingLinkContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export type MapView = object;
+
+export const nativeMapView: MapView = {};

@@ -1,0 +1,3 @@
+export type SystemShare = object;
+
+export const nativeSystemShare: SystemShare = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from '@trail-camera/mobile/src/platform/filePicker';
+
+export const previewFilePicker: FilePicker = {};

@@ -1,0 +1,3 @@
+import type { QrScanner } from '@trail-camera/mobile/src/platform/qrScanner';
+
+export const previewQrScanner: QrScanner = {};

@@ -1,0 +1,3 @@
+export function createFakeSystemSettings() {
+  return { openAppSettings: jest.fn(async () => undefined) };
+}
