@@ -24,4 +24,5 @@ export const de: typeof en = {
   mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuche es später erneut.',
   pairing_timeout: 'Die Kamera hat nicht rechtzeitig geantwortet.',
   unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung.',
+  timeout: 'Der Server hat zu lange gebraucht. Bitte versuche es erneut.',
 };

@@ -24,4 +24,5 @@ export const en = {
   mail_unavailable: 'The e-mail could not be sent. Try again later.',
   pairing_timeout: 'The camera did not answer in time.',
   unreachable: 'The server cannot be reached. Check your connection.',
-} satisfies Record<ErrorCode | 'unreachable', string>;
+  timeout: 'The server took too long to answer. Please try again.',
+} satisfies Record<ErrorCode | 'unreachable' | 'timeout', string>;

@@ -1,0 +1,27 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from './EmptyState';
+import { useTheme } from './theme';
+
+/** The error boundary's fallback. It renders outside the navigator, which a reset mounts anew. */
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="warning"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('crash.restart'), onPress: resetErrorBoundary }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,157 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, radius, spacing, ThemeOverride, useTheme } from './theme';
+
+const MIN_TOP_GAP = 56;
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Replaces the close button beside the title. */
+  action?: ReactNode;
+  /** Stays above the scrolling content, such as a search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Keeps the greatest height, for content whose length changes while the user types. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. Its children are mounted only while it is visible. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  action,
+  header,
+  footer,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - MIN_TOP_GAP;
+  const keyboardHeight = useKeyboardState((state) => (isOpen && state.isVisible ? state.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) {
+      return;
+    }
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  const closeOnBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+  useEffect(() => {
+    if (isOpen && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOnBackPress());
+      return () => subscription.remove();
+    }
+  }, [isOpen]);
+
+  // Only a dismissal by drag or backdrop is reported; the owner already knows of its own.
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enableContentPanningGesture={false}
+      backdropComponent={Backdrop}
+      backgroundStyle={[styles.background, { backgroundColor: theme.colors.surface }]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: theme.colors.textMuted }]}
+    >
+      <BottomSheetView>
+        {/* The sheet renders in a portal, outside its owner's theme. */}
+        <ThemeOverride value={theme}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[
+              isFullHeight ? { height: maxHeight } : { maxHeight },
+              { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+            ]}
+          >
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="smallTitle" style={styles.title}>
+                {title}
+              </Text>
+              {action ?? (
+                <View style={styles.closeButton}>
+                  <IconButton icon={X} label={t('close')} color="textMuted" onPress={onClose} />
+                </View>
+              )}
+            </View>
+            {Boolean(header) && <View style={styles.bar}>{header}</View>}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {Boolean(footer) && <View style={styles.bar}>{footer}</View>}
+          </View>
+        </ThemeOverride>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radius.sheet },
+  handle: { width: 36, opacity: 0.4 },
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flex: 1 },
+  closeButton: { marginRight: -spacing.md },
+  bar: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+});

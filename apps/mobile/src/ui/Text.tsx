@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorName, fontFamilies, typography, useTheme } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  weight?: 'regular' | 'medium' | 'semibold';
+  align?: 'center' | 'right';
+  /** Digits of equal width, for columns of numbers. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const isTitle = typography[variant].fontFamily === fontFamilies.title;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? 1.4 : 2}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
