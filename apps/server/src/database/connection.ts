@@ -1,0 +1,31 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+/** A connection pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+export type DatabaseConnection = { database: Database; pool: Pool };
+
+const MAX_CONNECTION_COUNT = 20;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Connects lazily. `pool.end()` closes the connection. */
+export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners, a connection that PostgreSQL closes would end the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  const database = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { database, pool };
+}

@@ -1,0 +1,70 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table pictures (
+      id uuid primary key,
+      location_id uuid not null references locations on delete cascade,
+      -- No foreign key: a picture outlives its camera, and its sequence still needs the id.
+      camera_id uuid not null,
+      source text not null check (source in ('mail', 'device', 'import')),
+      message_id text,
+      file_name text not null,
+      content_hash text not null,
+      reported_captured_at timestamptz,
+      effective_captured_at timestamptz not null,
+      received_at timestamptz not null,
+      width integer not null,
+      height integer not null,
+      is_night boolean,
+      temperature_c double precision,
+      analysis_state text not null default 'queued' check (analysis_state in ('queued', 'done', 'failed')),
+      original_key text not null,
+      preview_key text,
+      thumbnail_key text,
+      thumbnail_version text,
+      hd_key text,
+      hd_state text not null check (hd_state in ('none', 'requested', 'available', 'failed')),
+      video_key text,
+      video_state text not null default 'none'
+        check (video_state in ('none', 'requested', 'uploading', 'available', 'failed', 'expired')),
+      video_stored_at timestamptz
+    );
+    create index on pictures (location_id, effective_captured_at, id);
+    create index on pictures (camera_id, effective_captured_at, id);
+    create index on pictures (camera_id, content_hash);
+    create index on pictures (camera_id, received_at) where analysis_state = 'queued';
+
+    create table detections (
+      id uuid primary key default gen_random_uuid(),
+      picture_id uuid not null references pictures on delete cascade,
+      species_code text not null references species,
+      model_species_code text references species,
+      confidence double precision,
+      box jsonb,
+      is_corrected boolean not null default false,
+      corrected_by uuid references users on delete set null
+    );
+    create index on detections (picture_id);
+    create index on detections (corrected_by) where corrected_by is not null;
+
+    -- Repeats the pictures' sort key per species, so that a rare species is found by an index scan.
+    create table picture_species (
+      picture_id uuid not null references pictures on delete cascade,
+      species_code text not null,
+      location_id uuid not null,
+      effective_captured_at timestamptz not null,
+      primary key (picture_id, species_code)
+    );
+    create index on picture_species (location_id, species_code, effective_captured_at, picture_id);
+
+    create table favourites (
+      picture_id uuid not null references pictures on delete cascade,
+      user_id uuid not null references users on delete cascade,
+      location_id uuid not null,
+      effective_captured_at timestamptz not null,
+      primary key (picture_id, user_id)
+    );
+    create index on favourites (user_id, location_id, effective_captured_at, picture_id);
+  `.execute(database);
+}

@@ -1,0 +1,1 @@
+export type DevicesTables = Record<never, never>;

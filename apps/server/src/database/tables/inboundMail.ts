@@ -1,0 +1,3 @@
+export type InboundMailTables = {
+  mailboxes: { cameraId: string; localPart: string };
+};

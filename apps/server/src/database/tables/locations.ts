@@ -1,0 +1,16 @@
+import type { Role } from '@trail-camera/contract/permissions';
+import type { Generated } from 'kysely';
+
+export type LocationsTables = {
+  locations: {
+    id: Generated<string>;
+    ownerId: string;
+    name: string;
+    lat: number;
+    lng: number;
+    note: string;
+    timezone: string;
+    createdAt: Date;
+  };
+  memberships: { locationId: string; userId: string; role: Role; joinedAt: Date };
+};

@@ -1,0 +1,48 @@
+import type { AnalysisState, Box } from '@trail-camera/contract/detections';
+import type { HdState, PictureSource, VideoState } from '@trail-camera/contract/pictures';
+import type { Generated } from 'kysely';
+
+type PictureSortKey = { pictureId: string; locationId: string; effectiveCapturedAt: Date };
+
+export type PicturesTables = {
+  pictures: {
+    id: string;
+    locationId: string;
+    cameraId: string;
+    source: PictureSource;
+    messageId: string | null;
+    fileName: string;
+    contentHash: string;
+    /** Null if the camera stated no capture time. */
+    reportedCapturedAt: Date | null;
+    effectiveCapturedAt: Date;
+    receivedAt: Date;
+    width: number;
+    height: number;
+    isNight: boolean | null;
+    temperatureC: number | null;
+    analysisState: Generated<AnalysisState>;
+    /** The image as it first arrived. Equals `hdKey`, except for an own camera's small first image. */
+    originalKey: string;
+    previewKey: string | null;
+    thumbnailKey: string | null;
+    thumbnailVersion: string | null;
+    hdKey: string | null;
+    hdState: HdState;
+    videoKey: string | null;
+    videoState: Generated<VideoState>;
+    videoStoredAt: Date | null;
+  };
+  detections: {
+    id: Generated<string>;
+    pictureId: string;
+    speciesCode: string;
+    modelSpeciesCode: string | null;
+    confidence: number | null;
+    box: Box | null;
+    isCorrected: Generated<boolean>;
+    correctedBy: string | null;
+  };
+  pictureSpecies: PictureSortKey & { speciesCode: string };
+  favourites: PictureSortKey & { userId: string };
+};

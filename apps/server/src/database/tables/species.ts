@@ -1,0 +1,3 @@
+export type SpeciesTables = {
+  species: { code: string; nameEn: string; nameDe: string; taxonId: number | null };
+};

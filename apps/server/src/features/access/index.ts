@@ -1,0 +1,2 @@
+export { listMembers, listMemberLocationIds } from './memberships';
+export { requirePermission } from './requirePermission';

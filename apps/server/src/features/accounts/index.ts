@@ -1,0 +1,3 @@
+export { findSession } from './sessions';
+export { registerUser } from './passwordAuthentication';
+export { getUser } from './users';

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerCameraRoutes } from './routes';
+
+export const camerasFeature: Feature = { registerRoutes: registerCameraRoutes };

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerLiveRoutes } from './routes';
+
+export const liveFeature: Feature = { registerRoutes: registerLiveRoutes };

@@ -1,0 +1,2 @@
+export { createLocation } from './createLocation';
+export { findLocationView } from './locationViews';

@@ -1,0 +1,3 @@
+import { createTemplateDatabase } from './testDatabases';
+
+export default createTemplateDatabase;

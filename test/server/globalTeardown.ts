@@ -1,0 +1,3 @@
+import { dropTestDatabases } from './testDatabases';
+
+export default dropTestDatabases;
