@@ -1,0 +1,36 @@
+import type { Database } from '../../platform/database';
+
+/** Increment it when a table or the JSON of a cached entity changes. The cache then reloads from the server. */
+const SCHEMA_VERSION = 1;
+
+const CACHE_TABLES = ['pictures', 'locations', 'cameras', 'stored_values'];
+
+// In `pictures`, `json` is the server's version; the filter columns include the queued mutations.
+const CREATE_TABLES = `
+  CREATE TABLE IF NOT EXISTS pictures (
+    id TEXT PRIMARY KEY,
+    location_id TEXT NOT NULL,
+    camera_id TEXT NOT NULL,
+    captured_at_ms INTEGER NOT NULL,
+    is_favourite INTEGER NOT NULL,
+    is_shared INTEGER NOT NULL,
+    species_codes TEXT NOT NULL,
+    json TEXT NOT NULL
+  );
+  CREATE INDEX IF NOT EXISTS pictures_order ON pictures (captured_at_ms, id);
+  CREATE TABLE IF NOT EXISTS locations (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE IF NOT EXISTS cameras (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE IF NOT EXISTS stored_values (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE IF NOT EXISTS mutation_queues (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+`;
+
+/** `mutation_queues` is never dropped: it holds the only data that the server cannot restore. */
+export function migrateSchema(database: Database): void {
+  const [row] = database.getAllSync<{ user_version: number }>('PRAGMA user_version', []);
+  if (row?.user_version !== SCHEMA_VERSION) {
+    database.withTransactionSync(() => {
+      CACHE_TABLES.forEach((tableName) => database.execSync(`DROP TABLE IF EXISTS ${tableName}`));
+      database.execSync(`${CREATE_TABLES} PRAGMA user_version = ${SCHEMA_VERSION}`);
+    });
+  }
+}

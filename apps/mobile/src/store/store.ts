@@ -1,0 +1,47 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { galleryFilterSlice } from '../features/gallery/filter/galleryFilterSlice';
+import { listWindowSlice } from '../offline/listWindowSlice';
+import { mutationQueueSlice } from '../offline/queue/mutationQueueSlice';
+import { connectionSlice } from './connectionSlice';
+import type { StoreDependencies } from './dependencies';
+import { sessionSlice } from './sessionSlice';
+
+const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  connectionSlice,
+  mutationQueueSlice,
+  listWindowSlice,
+  galleryFilterSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
+
+export function createStore(
+  dependencies: StoreDependencies,
+  registerListeners: (startListening: StartListening) => void,
+): AppStore {
+  const listenerMiddleware = createListenerMiddleware({ extra: dependencies });
+  registerListeners(listenerMiddleware.startListening as StartListening);
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } })
+        .prepend(listenerMiddleware.middleware)
+        .concat(api.middleware),
+  });
+}
