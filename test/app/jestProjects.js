@@ -1,7 +1,44 @@
 const path = require('node:path');
+const expoPreset = require('jest-expo/jest-preset');
+
+// Packages that ship ES modules or uncompiled React Native source.
+const COMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@legendapp',
+  '@maplibre',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'burnt',
+  'lucide-react-native',
+  'p-limit',
+  'yocto-queue',
+  'suncalc',
+];
 
 module.exports = ['ios', 'android'].map((platform) => ({
   displayName: `app-${platform}`,
   preset: `jest-expo/${platform}`,
-  rootDir: path.resolve(__dirname, '../../apps/mobile'),
+  rootDir: path.resolve(__dirname, '../..'),
+  roots: ['<rootDir>/apps/mobile'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${COMPILED_PACKAGES.join('|')}))`,
+    ...expoPreset.transformIgnorePatterns.slice(1),
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
 }));

@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage';
@@ -20,21 +20,23 @@ export interface DateTimePicker {
   Dialog: ComponentType<DateTimeDialogProps>;
 }
 
-/** On Android the picker is a system dialog. */
+/** On Android the picker is a system dialog. Opening it again would reset it, so that happens once. */
 function AndroidDialog({
   label: _label,
   onConfirm,
   onCancel,
   ...pickerProps
 }: DateTimeDialogProps): ReactNode {
-  return (
-    <NativePicker
-      {...pickerProps}
-      is24Hour
-      onValueChange={(_event, date) => onConfirm(date)}
-      onDismiss={onCancel}
-    />
+  const openPicker = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      is24Hour: true,
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: onCancel,
+    }),
   );
+  useEffect(() => openPicker(), []);
+  return null;
 }
 
 /** On iOS the picker is a view that reports every turn of the wheel, so a sheet confirms the value. */

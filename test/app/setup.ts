@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+
+// Libraries whose native half does not exist under jest. The app's own modules are never mocked.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+afterEach(() => jest.clearAllMocks());
