@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -60,6 +60,8 @@ export default defineConfig(
       ],
       // Fastify handlers and stand-ins implement asynchronous interfaces, with or without an await.
       '@typescript-eslint/require-await': 'off',
+      // Kysely's expression builder and the adapters are plain objects that are meant to be destructured.
+      '@typescript-eslint/unbound-method': 'off',
     },
   },
   {

@@ -5,7 +5,7 @@ test('lists more than 30 species with a taxon id', () => {
 });
 
 test('lists every group that a species refers to', () => {
-  const groupCodes = SPECIES.flatMap((species) => species.groupCode ?? []);
+  const groupCodes = SPECIES.map((species) => species.groupCode).filter(Boolean);
 
   expect(SPECIES.map((species) => species.code)).toEqual(expect.arrayContaining(groupCodes));
 });
