@@ -12,10 +12,10 @@ import { createFakeSecureStorage } from './fakes/secureStorage';
 import { createFakeSystemSettings } from './fakes/systemSettings';
 import { createFakeSystemShare } from './fakes/systemShare';
 
-export function createFakeServices() {
+export async function createFakeServices() {
   return {
     connectivity: createFakeConnectivity(),
-    database: createFakeDatabase(),
+    database: await createFakeDatabase(),
     dateTimePicker: createFakeDateTimePicker(),
     filePicker: createFakeFilePicker(),
     geolocation: createFakeGeolocation(),
@@ -30,4 +30,4 @@ export function createFakeServices() {
   };
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
+export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;

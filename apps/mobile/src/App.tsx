@@ -6,8 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from './i18n/i18n';
 import { Navigation } from './navigation/Navigation';
-import { DataProvider } from './offline/DataProvider';
 import { type PlatformServices, ServicesContext } from './platform/services';
+import { DataProvider } from './store/DataProvider';
 import { CrashScreen } from './ui/CrashScreen';
 import { useAppFonts } from './ui/fonts';
 
@@ -27,7 +27,9 @@ export function App({ services, apiUrl }: AppProps): ReactNode {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <DataProvider apiUrl={apiUrl}>{areFontsReady && <Navigation apiUrl={apiUrl} />}</DataProvider>
+                <DataProvider services={services} serverUrl={apiUrl}>
+                  {areFontsReady && <Navigation apiUrl={apiUrl} />}
+                </DataProvider>
               </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>

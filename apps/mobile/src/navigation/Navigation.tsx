@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PushRegistration } from '../features/alerts/PushRegistration';
-import { useSession } from '../offline/useSession';
+import { useSession } from '../store/useSession';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
 import { useTheme } from '../ui/theme';
 import { RootNavigator } from './RootNavigator';
@@ -12,7 +12,7 @@ import { useLinking } from './useLinking';
 
 export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
   const { colors, isDark } = useTheme();
-  const isSignedIn = useSession() !== null;
+  const isSignedIn = useSession().user !== null;
   const navigation = useNavigationContainerRef<RootStackParams>();
   const { linking, setPendingLink } = useLinking(navigation, apiUrl, isSignedIn);
 

@@ -14,7 +14,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 /** Until the user has a location, Onboarding takes the Gallery's place and fills the screen. */
 export function TabNavigator(): ReactNode {
-  const isOnboarding = useLocations().data?.length === 0;
+  const { locations, isLoading, error } = useLocations();
+  const isOnboarding = locations.length === 0 && !isLoading && !error;
 
   return (
     <Tab.Navigator

@@ -1,10 +1,10 @@
 import { nativeConnectivity } from './connectivity';
-import { nativeDatabase } from './database';
+import { openNativeDatabase } from './database';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeFilePicker } from './filePicker';
 import { nativeGeolocation } from './geolocation';
 import { nativeMapView } from './mapView';
-import { nativeMediaCache } from './mediaCache';
+import { createNativeMediaCache } from './mediaCache';
 import { nativePhotoLibrary } from './photoLibrary';
 import { nativePush } from './push';
 import { nativeQrScanner } from './qrScanner';
@@ -15,12 +15,12 @@ import { nativeSystemShare } from './systemShare';
 
 export const nativeServices: PlatformServices = {
   connectivity: nativeConnectivity,
-  database: nativeDatabase,
+  database: openNativeDatabase(),
   dateTimePicker: nativeDateTimePicker,
   filePicker: nativeFilePicker,
   geolocation: nativeGeolocation,
   mapView: nativeMapView,
-  mediaCache: nativeMediaCache,
+  mediaCache: createNativeMediaCache(),
   photoLibrary: nativePhotoLibrary,
   push: nativePush,
   qrScanner: nativeQrScanner,

@@ -16,7 +16,7 @@ interface ErrorStateProps {
 /** Takes the place of content that failed to load, also for lack of a connection. */
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
-  const isUnreachable = toApiError(error).code === 'unreachable';
+  const isUnreachable = toApiError(error).kind === 'network';
 
   return (
     <EmptyState

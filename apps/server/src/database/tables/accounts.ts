@@ -12,5 +12,16 @@ export type AccountsTables = {
     emailVerifiedAt: Date | null;
     createdAt: Date;
   };
-  sessions: { id: Generated<string>; userId: string; tokenHash: string; expiresAt: Date };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: string;
+    expiresAt: Date;
+    /** Until then, a session from a magic link may set a password without the current one. */
+    passwordResetUntil: Date | null;
+  };
+  magicLinks: { tokenHash: string; email: string; language: Language; timezone: string; expiresAt: Date };
+  emailVerifications: { tokenHash: string; userId: string; expiresAt: Date };
+  /** `expire` is in epoch milliseconds. */
+  rateLimits: { key: string; points: number; expire: string | null };
 };
