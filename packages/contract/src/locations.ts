@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, nameSchema, timezoneSchema } from './fields';
+import { createTextSchema, idSchema, nameSchema, timestampSchema, timezoneSchema } from './fields';
 import { roleSchema } from './permissions';
 import { pictureSchema } from './pictures';
 
@@ -27,3 +27,19 @@ export const locationSchema = z.object({
 export type Location = z.infer<typeof locationSchema>;
 
 export const locationParamsSchema = z.object({ locationId: idSchema });
+
+/** The roles that an owner can give to a partner. */
+export const partnerRoleSchema = roleSchema.exclude(['owner']);
+export type PartnerRole = z.infer<typeof partnerRoleSchema>;
+
+export const partnerRoleInputSchema = z.object({ role: partnerRoleSchema });
+
+export const memberSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  role: roleSchema,
+  joinedAt: timestampSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberParamsSchema = locationParamsSchema.extend({ userId: idSchema });

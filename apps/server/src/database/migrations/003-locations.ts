@@ -22,5 +22,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (location_id, user_id)
     );
     create index on memberships (user_id);
+
+    -- Holds open invites only: accepting or revoking deletes the row, and a sweep deletes expired ones.
+    create table invites (
+      id uuid primary key default gen_random_uuid(),
+      location_id uuid not null references locations on delete cascade,
+      token_hash text not null unique,
+      role text not null check (role in ('manager', 'viewer')),
+      created_at timestamptz not null,
+      expires_at timestamptz not null
+    );
+    create index on invites (location_id);
   `.execute(database);
 }

@@ -1,3 +1,4 @@
+import type { PartnerRole } from '@trail-camera/contract/locations';
 import type { Role } from '@trail-camera/contract/permissions';
 import type { Generated } from 'kysely';
 
@@ -13,4 +14,12 @@ export type LocationsTables = {
     createdAt: Date;
   };
   memberships: { locationId: string; userId: string; role: Role; joinedAt: Date };
+  invites: {
+    id: Generated<string>;
+    locationId: string;
+    tokenHash: string;
+    role: PartnerRole;
+    createdAt: Date;
+    expiresAt: Date;
+  };
 };

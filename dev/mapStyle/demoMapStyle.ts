@@ -1,0 +1,48 @@
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { HUNTING_GROUND } from './huntingGround';
+
+const SOURCE_ID = 'huntingGround';
+
+function createFillLayer(kind: string, color: string): LayerSpecification {
+  return {
+    id: kind,
+    type: 'fill',
+    source: SOURCE_ID,
+    filter: ['==', ['get', 'kind'], kind],
+    paint: { 'fill-color': color },
+  };
+}
+
+function createLineLayer(kind: string, color: string, width: number, dashes?: number[]): LayerSpecification {
+  return {
+    id: `${kind}-${width}`,
+    type: 'line',
+    source: SOURCE_ID,
+    filter: ['==', ['get', 'kind'], kind],
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': ['interpolate', ['exponential', 1.5], ['zoom'], 10, width / 4, 14, width, 18, width * 4],
+      ...(dashes && { 'line-dasharray': dashes }),
+    },
+  };
+}
+
+/** Stands in for the map provider. The data is inline and has no labels, so it needs no further request. */
+export const DEMO_MAP_STYLE: StyleSpecification = {
+  version: 8,
+  sources: { [SOURCE_ID]: { type: 'geojson', data: HUNTING_GROUND } },
+  layers: [
+    { id: 'background', type: 'background', paint: { 'background-color': '#EFECD8' } },
+    createFillLayer('forest', '#C3D8AE'),
+    createFillLayer('conifers', '#B5CFA2'),
+    createFillLayer('field', '#E9E0BD'),
+    createFillLayer('meadow', '#DFE7BF'),
+    createLineLayer('contour', 'rgba(110, 135, 90, 0.22)', 1),
+    createFillLayer('pond', '#9CC3DC'),
+    createLineLayer('creek', '#9CC3DC', 4),
+    createLineLayer('track', '#8C7F5E', 1.4, [3, 3]),
+    createLineLayer('road', '#DAD5BC', 9),
+    createLineLayer('road', '#FFFFFF', 7),
+  ],
+};
