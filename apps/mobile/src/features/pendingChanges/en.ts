@@ -1,1 +1,31 @@
-export const en = {};
+export const en = {
+  title: 'Pending changes',
+  banner: {
+    offline: 'Offline. Showing what is saved on this phone.',
+    offlineWaiting_one: 'Offline. {{count}} change will be sent later.',
+    offlineWaiting_other: 'Offline. {{count}} changes will be sent later.',
+    waiting_one: '{{count}} change is waiting to be sent.',
+    waiting_other: '{{count}} changes are waiting to be sent.',
+    refused_one: '{{count}} change was not saved.',
+    refused_other: '{{count}} changes were not saved.',
+  },
+  refusedToast: 'Change not saved',
+  refused: 'Not saved',
+  waiting: 'Waiting to be sent',
+  waitingNote: 'They are sent by themselves as soon as the server can be reached.',
+  favouriteAdded: 'Add to favourites',
+  favouriteRemoved: 'Remove from favourites',
+  correction: 'Correct to {{species}}',
+  pictureUnavailable: 'Picture not available',
+  discard: 'Discard',
+  discardAll: 'Discard all',
+  discardTitle_one: 'Discard this change?',
+  discardTitle_other: 'Discard {{count}} changes?',
+  discardMessage_one: 'The picture stays as it was before.',
+  discardMessage_other: 'The pictures stay as they were before.',
+  empty: {
+    title: 'Everything is sent',
+    message: 'Stars and corrections that you make without signal wait here.',
+    action: 'Back to the Gallery',
+  },
+};
