@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
-import { partnerRoleSchema } from './locations';
+import { locationParamsSchema, partnerRoleSchema } from './locations';
 
 export const INVITE_VALIDITY_DAYS = 7;
 
@@ -16,7 +16,7 @@ export type Invite = z.infer<typeof inviteSchema>;
 export const createdInviteSchema = inviteSchema.extend({ url: z.string() });
 export type CreatedInvite = z.infer<typeof createdInviteSchema>;
 
-export const inviteParamsSchema = z.object({ inviteId: idSchema });
+export const inviteParamsSchema = locationParamsSchema.extend({ inviteId: idSchema });
 
 /** The token travels in the body, because proxies log URLs. */
 export const inviteTokenInputSchema = z.object({ token: z.string() });

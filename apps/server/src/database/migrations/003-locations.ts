@@ -4,7 +4,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table locations (
       id uuid primary key default gen_random_uuid(),
-      owner_id uuid not null references users,
+      owner_id uuid not null references users on delete cascade,
       name text not null,
       lat double precision not null,
       lng double precision not null,
@@ -23,12 +23,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on memberships (user_id);
 
-    -- Holds open invites only: accepting or revoking deletes the row, and a sweep deletes expired ones.
+    -- An open invite past expires_at is expired. A sweep deletes the rows of every status from then on.
     create table invites (
       id uuid primary key default gen_random_uuid(),
       location_id uuid not null references locations on delete cascade,
       token_hash text not null unique,
       role text not null check (role in ('manager', 'viewer')),
+      status text not null default 'open' check (status in ('open', 'used', 'revoked')),
+      created_by uuid not null references users on delete cascade,
+      used_by uuid references users on delete set null,
       created_at timestamptz not null,
       expires_at timestamptz not null
     );

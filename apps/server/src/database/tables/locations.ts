@@ -19,6 +19,9 @@ export type LocationsTables = {
     locationId: string;
     tokenHash: string;
     role: PartnerRole;
+    status: Generated<'open' | 'used' | 'revoked'>;
+    createdBy: string;
+    usedBy: string | null;
     createdAt: Date;
     expiresAt: Date;
   };

@@ -1,2 +1,4 @@
 export { createLocation } from './createLocation';
-export { findLocationView } from './locationViews';
+export { deleteLocation } from './deleteLocation';
+export { findLocationView, getLocationView } from './locationViews';
+export { addMember, removeMember } from './members';
