@@ -1,14 +1,20 @@
-export type PushDevice = { platform: 'ios' | 'android'; token: string };
+import type { PushDevice, PushKind } from '@trail-camera/contract/push';
 
 export type PushMessage = {
+  kind: PushKind;
   title: string;
   body: string;
-  imageUrl?: string;
   /** A path inside the app, such as `picture/{id}`. */
   deepLink: string;
+  /** Must work without a Bearer header. */
+  imageUrl?: string;
+  /** A push replaces a shown one with the same key. At most 64 bytes. */
+  collapseKey?: string;
 };
+
+export type PushResult = 'sent' | 'tokenInvalid';
 
 export type PushSender = {
   /** Makes one attempt. Rejects on any failure other than a token that the provider no longer knows. */
-  sendPush(device: PushDevice, message: PushMessage): Promise<'sent' | 'tokenInvalid'>;
+  sendPush(device: PushDevice, message: PushMessage): Promise<PushResult>;
 };

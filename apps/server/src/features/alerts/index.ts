@@ -1,0 +1,2 @@
+export { findBounceUserId } from './email/bounceAddress';
+export { handleBounceMessage } from './email/handleBounceMessage';
