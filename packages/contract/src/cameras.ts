@@ -40,3 +40,10 @@ export const cameraInputSchema = z.object({ name: nameSchema, kind: cameraKindSc
 export type CameraInput = z.infer<typeof cameraInputSchema>;
 
 export const cameraParamsSchema = z.object({ cameraId: idSchema });
+
+/** A different `locationId` moves the camera, which only the owner of both locations may do. */
+export const cameraChangesSchema = z.object({ name: nameSchema, locationId: idSchema }).partial();
+export type CameraChanges = z.infer<typeof cameraChangesSchema>;
+
+export const statusReportSchema = statusValuesSchema.extend({ reportedAt: timestampSchema });
+export type StatusReport = z.infer<typeof statusReportSchema>;

@@ -15,18 +15,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       signal_bars integer,
       sd_used_mb integer,
       sd_total_mb integer,
+      values_reported_at timestamptz,
       created_at timestamptz not null
     );
     create index on cameras (location_id);
 
     create table status_reports (
       camera_id uuid not null references cameras on delete cascade,
+      period_start timestamptz not null,
       reported_at timestamptz not null,
       battery_pct integer,
       signal_bars integer,
       sd_used_mb integer,
-      sd_total_mb integer
+      sd_total_mb integer,
+      primary key (camera_id, period_start)
     );
-    create index on status_reports (camera_id, reported_at);
   `.execute(database);
 }

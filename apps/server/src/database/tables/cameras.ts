@@ -11,7 +11,10 @@ export type CamerasTables = {
     simType: SimType | null;
     status: CameraStatus | null;
     lastReportAt: Date | null;
+    /** Time of the newest report that held a status value. */
+    valuesReportedAt: Date | null;
     createdAt: Date;
   };
-  statusReports: StatusValues & { cameraId: string; reportedAt: Date };
+  /** One row per camera and period, with the period's newest values. */
+  statusReports: StatusValues & { cameraId: string; periodStart: Date; reportedAt: Date };
 };

@@ -28,7 +28,7 @@ export async function listCameraViews(
     userId,
     rows.flatMap((row) => row.latestPictureId ?? []),
   );
-  return rows.map(({ latestPictureId, lastReportAt, createdAt, ...camera }) => ({
+  return rows.map(({ latestPictureId, lastReportAt, valuesReportedAt, createdAt, ...camera }) => ({
     ...camera,
     lastReportAt: lastReportAt?.toISOString() ?? null,
     latestPicture: pictureById.get(latestPictureId ?? '') ?? null,

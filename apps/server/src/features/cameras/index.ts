@@ -1,4 +1,12 @@
 export { findCameraView } from './cameraViews';
-export { createCamera } from './createCamera';
-export { type CameraRow, getCamera } from './queries';
+export { createCamera, insertCamera } from './createCamera';
+export {
+  type CameraRow,
+  findCamera,
+  findCameraByDeviceId,
+  getAuthorizedCamera,
+  getCamera,
+  lockCamera,
+} from './queries';
 export { recordCameraReport } from './recordCameraReport';
+export { removeLocationCameras } from './removeCameras';

@@ -1,38 +1,51 @@
-import type { StatusValues } from '@trail-camera/contract/cameras';
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 import { sendBatteryWarningsJob } from '../../jobs/sharedJobs';
+import { type CameraRow, lockCamera } from './queries';
+import { addToStatusHistory } from './statusHistory';
+import { mergeReports, type TimedValues } from './statusValues';
 
-export type CameraReport = { cameraId: string; reportedAt: Date; values: StatusValues };
+/** `reportedAt` is the server's time of receipt. A value that is null keeps the previous one. */
+export type CameraReport = TimedValues & { cameraId: string };
 
-/** Marks the camera online. A value that is null keeps the previous one. */
-export async function recordCameraReport(
-  transaction: Database,
-  { cameraId, reportedAt, values }: CameraReport,
-): Promise<void> {
-  const { locationId } = await transaction
+async function storeValues(transaction: Database, camera: CameraRow, report: TimedValues): Promise<void> {
+  const stored = camera.valuesReportedAt
+    ? { reportedAt: camera.valuesReportedAt, values: camera }
+    : undefined;
+  const { reportedAt, values } = mergeReports(stored, report);
+  await transaction
     .updateTable('cameras')
-    .set({
-      status: 'online',
-      lastReportAt: reportedAt,
-      batteryPct: values.batteryPct ?? undefined,
-      signalBars: values.signalBars ?? undefined,
-      sdUsedMb: values.sdUsedMb ?? undefined,
-      sdTotalMb: values.sdTotalMb ?? undefined,
-    })
-    .where('id', '=', cameraId)
-    .returning('locationId')
-    .executeTakeFirstOrThrow();
-  if (Object.values(values).some((value) => value !== null)) {
+    .set({ ...values, valuesReportedAt: reportedAt })
+    .where('id', '=', camera.id)
+    .execute();
+  await addToStatusHistory(transaction, camera.id, report);
+  const { locationId } = camera;
+  await publishChange(transaction, { locationId }, { type: 'resource', resource: 'statusHistory' });
+}
+
+/**
+ * Marks the camera online and stores its values. Jobs run in any order, so an older report overwrites
+ * nothing. Does nothing for a removed camera or one without a modem.
+ */
+export async function recordCameraReport(transaction: Database, report: CameraReport): Promise<void> {
+  const { cameraId, reportedAt, values } = report;
+  const camera = await lockCamera(transaction, cameraId);
+  if (!camera || camera.kind === 'manual') {
+    return;
+  }
+  if (!camera.lastReportAt || reportedAt >= camera.lastReportAt) {
     await transaction
-      .insertInto('statusReports')
-      .values({ cameraId, reportedAt, ...values })
+      .updateTable('cameras')
+      .set({ status: 'online', lastReportAt: reportedAt })
+      .where('id', '=', cameraId)
       .execute();
-    await publishChange(transaction, { locationId }, { type: 'resource', resource: 'statusHistory' });
+  }
+  if (Object.values(values).some((value) => value !== null)) {
+    await storeValues(transaction, camera, report);
   }
   if (values.batteryPct !== null) {
     await enqueueJob(transaction, sendBatteryWarningsJob, { cameraId });
   }
-  await publishChange(transaction, { locationId }, { type: 'camera', id: cameraId });
+  await publishChange(transaction, { locationId: camera.locationId }, { type: 'camera', id: cameraId });
 }
