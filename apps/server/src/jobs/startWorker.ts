@@ -12,6 +12,7 @@ export type WorkerOptions = {
 type WorkerDependencies = Dependencies<'pool' | 'logger' | 'clock'>;
 
 const DEFAULT_POOL_CONCURRENCY = 6;
+const DOWNLOAD_POOL_CONCURRENCY = 3;
 const BACKGROUND_POOL_CONCURRENCY = 3;
 const SWEEP_CONCURRENCY = 2;
 
@@ -51,6 +52,8 @@ export async function startWorker(
   const concurrencyByPool: Record<JobPool, number> = {
     default: DEFAULT_POOL_CONCURRENCY,
     recognition: recognitionConcurrency,
+    image: recognitionConcurrency,
+    download: DOWNLOAD_POOL_CONCURRENCY,
     background: BACKGROUND_POOL_CONCURRENCY,
   };
   const jobRunners = Object.entries(concurrencyByPool).map(([pool, concurrency]) =>
