@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PushRegistration } from '../features/alerts/PushRegistration';
-import { useSession } from '../store/useSession';
+import { useAppSelector } from '../store/hooks';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
 import { useTheme } from '../ui/theme';
 import { RootNavigator } from './RootNavigator';
@@ -12,9 +12,10 @@ import { useLinking } from './useLinking';
 
 export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
   const { colors, isDark } = useTheme();
-  const isSignedIn = useSession().user !== null;
+  const sessionToken = useAppSelector((state) => state.session.current?.token);
+  const isSignedIn = sessionToken !== undefined;
   const navigation = useNavigationContainerRef<RootStackParams>();
-  const { linking, setPendingLink } = useLinking(navigation, apiUrl, isSignedIn);
+  const { linking, setPendingLink } = useLinking(navigation, apiUrl, sessionToken);
 
   return (
     <NavigationContainer

@@ -39,7 +39,6 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
           <Stack.Screen name="Language" component={LanguageScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
           <Stack.Screen name="Alerts" component={AlertsScreen} />
@@ -66,6 +65,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
       )}
       {/* These work with and without a session. The key removes them from the stack when that changes. */}
       <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
         <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       </Stack.Group>

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { getLinkConfig } from './linkConfig';
 import type { RootStackParams } from './routes';
 
-const SIGN_IN_ROUTE_NAMES = ['SignIn', 'Register', 'MagicLink'];
+const PUBLIC_ROUTE_NAMES = ['SignIn', 'Register', 'MagicLink', 'Privacy'];
 
 interface Linking {
   linking: LinkingOptions<RootStackParams>;
@@ -15,15 +15,16 @@ interface Linking {
 export function useLinking(
   navigation: NavigationContainerRef<RootStackParams>,
   apiUrl: string,
-  isSignedIn: boolean,
+  sessionToken: string | undefined,
 ): Linking {
+  const isSignedIn = sessionToken !== undefined;
   const pendingPath = useRef<string>(undefined);
   const setPendingLink = useCallback((path: string) => {
     pendingPath.current = path;
   }, []);
 
   useEffect(() => {
-    if (!isSignedIn || pendingPath.current === undefined) {
+    if (sessionToken === undefined || pendingPath.current === undefined) {
       return;
     }
     const state = getStateFromPath(pendingPath.current, getLinkConfig(true));
@@ -31,7 +32,7 @@ export function useLinking(
     if (state) {
       navigation.resetRoot(state);
     }
-  }, [isSignedIn, navigation]);
+  }, [sessionToken, navigation]);
 
   const linking = useMemo<LinkingOptions<RootStackParams>>(
     () => ({
@@ -40,7 +41,7 @@ export function useLinking(
       getStateFromPath: (path, config) => {
         const state = getStateFromPath(path, config);
         const routeName = state?.routes.at(-1)?.name;
-        if (isSignedIn || routeName === undefined || SIGN_IN_ROUTE_NAMES.includes(routeName)) {
+        if (isSignedIn || routeName === undefined || PUBLIC_ROUTE_NAMES.includes(routeName)) {
           return state;
         }
         setPendingLink(path);

@@ -1,5 +1,73 @@
-import type { ReactNode } from 'react';
+import { MAGIC_LINK_LIFETIME_MINUTES } from '@trail-camera/contract/accounts';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toApiError } from '../../api/apiError';
+import { useSetPendingLink } from '../../navigation/pendingLink';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../store/useSession';
+import { EmptyState, ErrorState, Header, Screen } from '../../ui';
+import { ProgressMessage } from './ProgressMessage';
+import { useRedeemMagicLinkMutation } from './authApi';
 
-export function MagicLinkScreen(): ReactNode {
-  return null;
+export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>): ReactNode {
+  const { token } = route.params;
+  const { t } = useTranslation(['auth', 'common']);
+  const { user, startSession } = useSession();
+  const setPendingLink = useSetPendingLink();
+  const [redeemMagicLink, { error, isUninitialized }] = useRedeemMagicLinkMutation();
+
+  async function signIn(): Promise<void> {
+    const { data } = await redeemMagicLink(token);
+    if (!data) {
+      return;
+    }
+    const { isPasswordRevoked, ...session } = data;
+    if (isPasswordRevoked) {
+      setPendingLink('account/password?reason=revoked');
+    } else if (user) {
+      // A signed-in user needs a link for their own address only to replace a forgotten password.
+      setPendingLink(user.id === session.user.id ? 'account/password' : '');
+    }
+    startSession(session);
+  }
+
+  // A link must not replace a session without a question: anyone can send one for their own account.
+  const signInIfSignedOut = useEffectEvent(() => {
+    if (!user) {
+      void signIn();
+    }
+  });
+  useEffect(() => signInIfSignedOut(), [token]);
+
+  function renderContent(): ReactNode {
+    if (toApiError(error).code === 'link_invalid') {
+      return (
+        <EmptyState
+          icon={Link2Off}
+          tone="warning"
+          title={t('magicLink.invalidTitle')}
+          message={t('magicLink.invalidMessage', { count: MAGIC_LINK_LIFETIME_MINUTES })}
+          action={{ label: t(user ? 'common:close' : 'magicLink.backToSignIn'), onPress: navigation.goBack }}
+        />
+      );
+    }
+    if (error) {
+      return <ErrorState error={error} onRetry={signIn} />;
+    }
+    if (user && isUninitialized) {
+      return (
+        <EmptyState
+          icon={KeyRound}
+          title={t('magicLink.confirmTitle')}
+          message={t('magicLink.confirmMessage', { email: user.email })}
+          action={{ label: t('magicLink.confirm'), onPress: signIn }}
+        />
+      );
+    }
+    return <ProgressMessage message={t('magicLink.signingIn')} />;
+  }
+
+  return <Screen header={<Header title={t('magicLink.title')} />}>{renderContent()}</Screen>;
 }

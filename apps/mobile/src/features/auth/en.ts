@@ -1,1 +1,51 @@
-export const en = {};
+export const en = {
+  email: 'E-mail',
+  emailInvalid: 'Enter your e-mail address, like name@example.com.',
+  password: 'Password',
+  passwordMissing: 'Enter your password.',
+  passwordHint: 'At least {{count}} characters.',
+  passwordTooShort: 'Use at least {{count}} characters.',
+  passwordTooLong: 'Use at most {{count}} characters.',
+  unavailable: 'Sign-in unavailable, try again',
+  signIn: {
+    title: 'Every camera.\nOne gallery.',
+    subtitle: 'See what moves in your hunting ground.',
+    submit: 'Sign in',
+    sendLink: 'E-mail me a sign-in link',
+    forgotPassword: 'Forgot your password?',
+    question: 'New here?',
+    register: 'Create an account',
+  },
+  register: {
+    title: 'Create your account',
+    subtitle: 'Your pictures stay yours, on servers in Germany.',
+    submit: 'Create account',
+    question: 'Have an account?',
+    signIn: 'Sign in',
+    privacy: 'How we handle your data',
+  },
+  linkSent: {
+    title: 'Check your e-mail',
+    message: 'We sent a sign-in link to {{email}}. Open it on this phone within {{count}} minutes.',
+  },
+  magicLink: {
+    title: 'Sign-in link',
+    signingIn: 'Signing you in…',
+    invalidTitle: 'Link no longer valid',
+    invalidMessage: 'A sign-in link works once, for {{count}} minutes. Ask for a new one.',
+    backToSignIn: 'Back to sign-in',
+    confirmTitle: 'Continue with this link?',
+    confirmMessage:
+      'You are signed in as {{email}}. If the link is for another address, this phone switches to that account.',
+    confirm: 'Continue',
+  },
+  verifyEmail: {
+    title: 'Confirm address',
+    verifying: 'Confirming your address…',
+    doneTitle: 'Address confirmed',
+    doneMessage: 'Alerts can now go to {{email}}.',
+    invalidTitle: 'Link no longer valid',
+    invalidMessage: 'It has expired, or it is for an account other than {{email}}.',
+    resend: 'Send a new link',
+  },
+};
