@@ -1,0 +1,3 @@
+import { closeBrowser } from '../browser/chromium';
+
+afterAll(closeBrowser);
