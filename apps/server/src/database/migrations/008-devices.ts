@@ -27,7 +27,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on device_commands (camera_id, type, sequence_number);
     create unique index on device_commands (camera_id, type) where state = 'sent';
     create index on device_commands (picture_id);
-    create index on device_commands (expires_at);
+    create index on device_commands (state, expires_at);
 
     create table camera_settings (
       camera_id uuid primary key references cameras on delete cascade,

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { enqueueJob } from '../../jobs/job';
+import { unpairDeviceJob } from '../../jobs/sharedJobs';
+import { findCameraByDeviceId } from '../cameras';
+import { trySendCommand } from './gatewayCommands';
+import { findOpenPairing, lockDevice } from './pairingQueries';
+
+/** Does nothing if the device was paired again before this job ran. */
+export function unpairDevice(
+  dependencies: Dependencies<'database' | 'clock' | 'deviceGateway' | 'logger'>,
+  deviceId: string,
+): Promise<void> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    // Held during the request, so that a new `pair` command cannot overtake this one.
+    await lockDevice(transaction, deviceId);
+    const isInUse =
+      (await findCameraByDeviceId(transaction, deviceId)) ??
+      (await findOpenPairing(transaction, deviceId, dependencies.clock.now()));
+    if (isInUse) {
+      return;
+    }
+    const refusal = await trySendCommand(dependencies, { type: 'unpair', requestId: randomUUID(), deviceId });
+    if (refusal?.code === 'device_backend_unavailable') {
+      throw refusal;
+    }
+  });
+}
+
+/** The device backend accepted these pairings, so it is told that they did not complete. */
+export function deleteExpiredPairings(database: Database, now: Date): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const pairings = await transaction
+      .deleteFrom('pairings')
+      .where('expiresAt', '<=', now)
+      .returning('deviceId')
+      .execute();
+    for (const { deviceId } of pairings) {
+      await enqueueJob(transaction, unpairDeviceJob, { deviceId });
+    }
+  });
+}
