@@ -25,7 +25,7 @@ export const sendNextCommandJob: Job<CommandQueue> = {
 /** The retries span about four days. */
 export const downloadImageJob: Job<ImageDownload> = {
   name: 'downloadDeviceImage',
-  pool: 'default',
+  pool: 'download',
   maxAttempts: 25,
 };
 
