@@ -18,3 +18,11 @@ export type PushSender = {
   /** Makes one attempt. Rejects on any failure other than a token that the provider no longer knows. */
   sendPush(device: PushDevice, message: PushMessage): Promise<PushResult>;
 };
+
+export type ClosablePushSender = PushSender & { close(): Promise<void> };
+
+/** A job slot waits for the provider, so the timeout is short. */
+export const PUSH_TIMEOUT_MS = 5000;
+
+/** A provider keeps a push for an offline phone this long. It equals the lifetime of an alert image's URL. */
+export const PUSH_LIFETIME_SECONDS = 24 * 60 * 60;

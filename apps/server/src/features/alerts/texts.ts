@@ -1,0 +1,38 @@
+const en = {
+  camera: 'Camera',
+  location: 'Location',
+  capturedAt: 'Taken',
+  temperature: 'Temperature',
+  openPicture: 'Open in the app',
+  notAnalysed: 'This picture has not been analysed yet, so you can only see it in the app.',
+  footer: 'You get this message because e-mail alerts are on in your alert settings.',
+  openSettings: 'Alert settings',
+  unsubscribe: 'Turn off e-mail alerts',
+  unsubscribeQuestion: 'Turn off e-mail alerts?',
+  unsubscribeConsequence: 'You will get no more pictures or camera warnings by e-mail. Push stays as it is.',
+  unsubscribed: 'E-mail alerts are off',
+  resubscribeHint: 'You can turn them on again in the app at any time, under Alerts.',
+  invalidLink: 'This link does not work',
+  invalidLinkHint: 'You can turn off e-mail alerts in the app, under Alerts.',
+};
+
+const de: typeof en = {
+  camera: 'Wildkamera',
+  location: 'Standort',
+  capturedAt: 'Aufgenommen',
+  temperature: 'Temperatur',
+  openPicture: 'In der App öffnen',
+  notAnalysed: 'Dieses Bild ist noch nicht ausgewertet. Du siehst es deshalb nur in der App.',
+  footer: 'Du bekommst diese Nachricht, weil du Meldungen per E-Mail eingeschaltet hast.',
+  openSettings: 'Meldungen einstellen',
+  unsubscribe: 'E-Mail-Meldungen abbestellen',
+  unsubscribeQuestion: 'E-Mail-Meldungen abbestellen?',
+  unsubscribeConsequence:
+    'Du bekommst dann keine Bilder und Kamerawarnungen mehr per E-Mail. Push bleibt, wie es ist.',
+  unsubscribed: 'E-Mail-Meldungen sind aus',
+  resubscribeHint: 'Du kannst sie in der App unter „Meldungen“ jederzeit wieder einschalten.',
+  invalidLink: 'Dieser Link funktioniert nicht',
+  invalidLinkHint: 'Du kannst E-Mail-Meldungen in der App unter „Meldungen“ ausschalten.',
+};
+
+export const ALERT_TEXTS = { en, de };

@@ -1,0 +1,81 @@
+import { ALERT_CHANNELS } from '@trail-camera/contract/alerts';
+import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { isChannelActive, isInQuietHours, listRecipients, queueMail } from '../alerts';
+import { type PushDependencies, sendPushToUser } from '../notifications';
+import { createWarningMail, createWarningPush } from './warningMessages';
+import { findWarningCamera, isWarningCurrent, type Warning, type WarningKind } from './warnings';
+
+export type WarningDependencies = PushDependencies & Dependencies<'settings'>;
+
+type PendingWarning = { cameraId: string; userId: string; kind: WarningKind };
+
+/** Resolves to undefined if the user is no longer a member, has no active channel, or the fault is over. */
+async function findSendableWarning(
+  database: Database,
+  { cameraId, userId, kind }: PendingWarning,
+): Promise<Warning | undefined> {
+  const camera = await findWarningCamera(database, cameraId);
+  const recipients = camera ? await listRecipients(database, camera.locationId) : [];
+  const recipient = recipients.find((member) => member.userId === userId);
+  if (!camera || !recipient || !isWarningCurrent({ kind, camera, recipient })) {
+    return undefined;
+  }
+  const hasChannel = ALERT_CHANNELS.some((channel) => isChannelActive(recipient, channel, camera.locationId));
+  return hasChannel ? { kind, camera, recipient } : undefined;
+}
+
+/** Resolves to true for exactly one of several concurrent callers. Without `sentAt`, the warning is dropped. */
+async function claimWarning(database: Database, pending: PendingWarning, sentAt?: Date): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('cameraWarnings')
+    .set({ isPending: false, sentAt })
+    .where((where) => where.and({ ...pending, isPending: true }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+async function deliverWarning(
+  dependencies: WarningDependencies,
+  pending: PendingWarning,
+  now: Date,
+): Promise<void> {
+  const { database, settings } = dependencies;
+  const warning = await findSendableWarning(database, pending);
+  if (!warning) {
+    await claimWarning(database, pending);
+    return;
+  }
+  const { recipient } = warning;
+  if (isInQuietHours(recipient, now)) {
+    return;
+  }
+  const { userId } = recipient;
+  const { locationId } = warning.camera;
+  const isClaimed = await database.transaction().execute(async (transaction) => {
+    const isFirstCaller = await claimWarning(transaction, pending, now);
+    if (isFirstCaller && isChannelActive(recipient, 'email', locationId)) {
+      await queueMail(transaction, { userId, locationId, content: createWarningMail(settings, warning) });
+    }
+    return isFirstCaller;
+  });
+  if (isClaimed && isChannelActive(recipient, 'push', locationId)) {
+    await sendPushToUser(dependencies, userId, createWarningPush(warning));
+  }
+}
+
+/** Sends the pending warnings, or only those of `cameraId`. A warning stays pending during quiet hours. */
+export async function deliverWarnings(
+  dependencies: WarningDependencies,
+  now: Date,
+  cameraId?: string,
+): Promise<void> {
+  const query = dependencies.database
+    .selectFrom('cameraWarnings')
+    .select(['cameraId', 'userId', 'kind'])
+    .where('isPending', '=', true);
+  const pendingWarnings = await (cameraId ? query.where('cameraId', '=', cameraId) : query).execute();
+  for (const pending of pendingWarnings) {
+    await deliverWarning(dependencies, pending, now);
+  }
+}
