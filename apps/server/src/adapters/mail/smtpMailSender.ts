@@ -42,7 +42,7 @@ function isRecipientRejected({ command, responseCode = 0, response = '' }: Nodem
   return command === 'RCPT TO' && responseCode >= 550 && !/^\d{3}[ -]5\.7\./.test(response);
 }
 
-export function createSmtpMailSender({ url, from }: SmtpMailOptions): MailSender & { close(): void } {
+export function createSmtpMailSender({ url, from }: SmtpMailOptions): MailSender {
   const transport = createTransport({
     url,
     connectionTimeout: CONNECTION_TIMEOUT_MS,
@@ -61,6 +61,5 @@ export function createSmtpMailSender({ url, from }: SmtpMailOptions): MailSender
         throw error;
       }
     },
-    close: () => transport.close(),
   };
 }

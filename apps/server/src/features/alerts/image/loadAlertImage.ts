@@ -12,7 +12,7 @@ export async function loadAlertImage(
   pictureId: string,
 ): Promise<Buffer | undefined> {
   const picture = await findPicture(database, pictureId);
-  if (picture?.analysisState !== 'done' || !picture.personBoxes) {
+  if (picture?.analysisState !== 'done') {
     return undefined;
   }
   // A correction can add a person that the detector missed. It never removes one from `personBoxes`.
