@@ -2,12 +2,23 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
 import { createListParameterSchema } from './gallery';
 import { pictureSchema } from './pictures';
-import { speciesCodeSchema } from './species';
+import {
+  EMPTY_SPECIES_CODE,
+  HUMAN_SPECIES_CODE,
+  SPECIES,
+  speciesCodeSchema,
+  VEHICLE_SPECIES_CODE,
+} from './species';
 
 export const HOURS_PER_DAY = 24;
 
+/** Without people and vehicles, a hunter's own visits to the bait site do not pass for game. */
+export const ANIMAL_SPECIES_CODES = SPECIES.map((species) => species.code).filter(
+  (code) => ![EMPTY_SPECIES_CODE, HUMAN_SPECIES_CODE, VEHICLE_SPECIES_CODE].includes(code),
+);
+
 export const activityQuerySchema = z.object({
-  /** Without it every animal counts, but no person or vehicle. */
+  /** Defaults to all of `ANIMAL_SPECIES_CODES`. */
   speciesCode: speciesCodeSchema.optional(),
   /** Empty means all of the user's locations. */
   locationIds: createListParameterSchema(idSchema),

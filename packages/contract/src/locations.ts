@@ -3,12 +3,19 @@ import { createTextSchema, idSchema, nameSchema, timestampSchema, timezoneSchema
 import { roleSchema } from './permissions';
 import { pictureSchema } from './pictures';
 
-export const locationInputSchema = z.object({
-  name: nameSchema,
+export const MAX_LOCATION_NOTE_LENGTH = 1000;
+
+export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
-  note: createTextSchema(0, 1000).default(''),
-  timezone: timezoneSchema.default('Europe/Berlin'),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+export const locationInputSchema = coordinatesSchema.extend({
+  name: nameSchema,
+  note: createTextSchema(0, MAX_LOCATION_NOTE_LENGTH).default(''),
+  // `Intl` also accepts an offset such as +01:00, whose sign PostgreSQL would read inverted.
+  timezone: timezoneSchema.regex(/^[a-z]/i, 'must be a name, not an offset').default('Europe/Berlin'),
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 

@@ -1,3 +1,13 @@
+import { activityQuerySchema, activitySchema } from '@trail-camera/contract/activity';
 import type { Feature } from '../../feature';
+import { getActivity } from './getActivity';
 
-export const activityFeature: Feature = {};
+export const activityFeature: Feature = {
+  registerRoutes: (api, dependencies) => {
+    api.get(
+      '/api/activity',
+      { schema: { querystring: activityQuerySchema, response: { 200: activitySchema } } },
+      (request) => getActivity(dependencies, request.userId, request.query),
+    );
+  },
+};

@@ -1,7 +1,8 @@
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import { enqueueJob, type Job } from '../../jobs/job';
-import { deleteDirectoryJob, unpairDeviceJob } from '../../jobs/sharedJobs';
+import { deleteDirectoryJob } from '../../jobs/sharedJobs';
+import { removeLocationCameras } from '../cameras';
 import { getLocationDirectory } from '../pictures';
 
 export const purgeLocationJob: Job<{ locationId: string }> = {
@@ -22,19 +23,8 @@ export async function deleteLocation(transaction: Database, locationId: string):
   for (const { userId } of members) {
     await publishChange(transaction, { userId }, { type: 'location', id: locationId });
   }
-  await deleteCameras(transaction, locationId);
+  await removeLocationCameras(transaction, locationId);
   await enqueueJob(transaction, purgeLocationJob, { locationId });
-}
-
-async function deleteCameras(transaction: Database, locationId: string): Promise<void> {
-  const cameras = await transaction
-    .deleteFrom('cameras')
-    .where('locationId', '=', locationId)
-    .returning('deviceId')
-    .execute();
-  for (const deviceId of cameras.flatMap((camera) => camera.deviceId ?? [])) {
-    await enqueueJob(transaction, unpairDeviceJob, { deviceId });
-  }
 }
 
 /** Deletes the location's row with everything that cascades from it, then its files. */
