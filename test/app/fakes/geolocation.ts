@@ -1,3 +1,10 @@
+import type { PositionResult } from '@trail-camera/mobile/src/platform/geolocation';
+
+/** Set `result` to change the answer. */
 export function createFakeGeolocation() {
-  return {};
+  const geolocation = {
+    result: { status: 'found', coordinates: { lat: 50.62, lng: 9.31 } } as PositionResult,
+    getCurrentPosition: async () => geolocation.result,
+  };
+  return geolocation;
 }

@@ -1,5 +1,19 @@
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { LocationForm } from './edit/LocationForm';
+import { LocationGate } from './LocationGate';
 
-export function LocationEditScreen(): ReactNode {
-  return null;
+export function LocationEditScreen({ route, navigation }: ScreenProps<'LocationEdit'>): ReactNode {
+  const locationId = route.params?.locationId;
+
+  if (locationId === undefined) {
+    return <LocationForm onSaved={({ id }) => navigation.replace('Location', { locationId: id })} />;
+  }
+  return (
+    <LocationGate locationId={locationId} permission="location:edit">
+      {(location) => (
+        <LocationForm location={location} onSaved={() => navigation.popTo('Location', { locationId })} />
+      )}
+    </LocationGate>
+  );
 }

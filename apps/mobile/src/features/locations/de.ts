@@ -1,3 +1,103 @@
 import type { en } from './en';
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  add: 'Standort anlegen',
+  toGallery: 'Zur Galerie',
+  gone: { title: 'Standort nicht gefunden', message: 'Er wurde gelöscht, oder du hast keinen Zugriff mehr.' },
+  ownerOnly: { title: 'Nur für den Besitzer', message: 'Deine Rolle an diesem Standort erlaubt das nicht.' },
+  roles: { owner: 'Besitzer', manager: 'Verwalter', viewer: 'Betrachter' },
+  roleDescriptions: {
+    manager: 'Verwaltet auch Kameras und Bilder',
+    viewer: 'Sieht Bilder und Kamerastatus',
+  },
+  edit: {
+    newTitle: 'Neuer Standort',
+    title: 'Standort bearbeiten',
+    save: 'Speichern',
+    name: 'Name',
+    namePlaceholder: 'Waldrand, Kirrung, Alte Eiche …',
+    nameMissing: 'Gib dem Standort einen Namen.',
+    nameTooLong: 'Der Name darf höchstens 60 Zeichen haben.',
+    position: 'Position',
+    tapToPlace: 'Tippe auf die Karte',
+    tapToMove: 'Zum Versetzen auf die Karte tippen',
+    pin: 'Markierung',
+    useCurrentPosition: 'Meine Position verwenden',
+    placeByHand: 'Tippe stattdessen auf die Karte oder gib die Koordinaten ein.',
+    mapUnreachable: 'Die Karte lässt sich nicht laden',
+    mapUnreachableMessage: 'Verwende deine Position oder gib unten die Koordinaten ein.',
+    coordinates: 'Koordinaten',
+    coordinatesHint: 'Du kannst sie auch aus einer Karten-App einfügen.',
+    coordinatesMissing: 'Setze die Markierung auf der Karte oder gib Koordinaten ein.',
+    coordinatesInvalid:
+      'Gib erst die Breite (−90 bis 90), dann die Länge (−180 bis 180) ein, etwa 50,62 9,31.',
+    note: 'Notiz',
+    notePlaceholder: 'Optional: Anfahrt, guter Wind …',
+    noteTooLong: 'Die Notiz darf höchstens {{maxLength}} Zeichen haben.',
+  },
+  timezone: {
+    title: 'Zeitzone',
+    hint: 'Die Zeitzone, auf die die Uhren der Kameras hier gestellt sind.',
+    search: 'Stadt suchen',
+    noMatch: 'Keine Zeitzone heißt so. Versuch es mit dem englischen Namen der Hauptstadt, etwa Vienna.',
+    invalid: 'Bitte wähle eine andere Zeitzone.',
+  },
+  detail: {
+    yourRole: { manager: 'Mit dir als Verwalter geteilt', viewer: 'Mit dir als Betrachter geteilt' },
+    openInMaps: 'In Karten-App öffnen',
+    noMapsApp: 'Auf diesem Handy gibt es keine Karten-App.',
+    edit: 'Standort bearbeiten',
+    delete: 'Standort löschen',
+    leave: 'Standort verlassen',
+  },
+  pictures: {
+    title: 'Neueste Bilder',
+    showAll: 'Alle zeigen',
+    empty: 'Noch keine Bilder',
+    emptyMessage: 'Sie erscheinen hier, sobald eine Kamera eines sendet.',
+  },
+  cameras: {
+    title: 'Kameras',
+    add: 'Kamera hinzufügen',
+    empty: 'Noch keine Wildkamera',
+    emptyMessage: 'Verbinde unsere per QR-Code, jede andere Marke per E-Mail.',
+    emptyViewerMessage: 'Kameras erscheinen hier, sobald sie hinzugefügt sind.',
+  },
+  members: {
+    title: 'Mitglieder',
+    you: '{{name}} (du)',
+    invite: 'Mitjäger einladen',
+    since: 'Dabei seit {{date}}',
+    revoke: 'Vom Standort entfernen',
+    roleChanged: 'Rolle geändert',
+  },
+  delete: {
+    title: '{{name}} löschen?',
+    message: 'Die Kameras und alle Bilder und Videos werden endgültig gelöscht, auch für deine Mitjäger.',
+    confirm: 'Löschen',
+    done: 'Standort gelöscht',
+  },
+  leave: {
+    title: '{{name}} verlassen?',
+    message:
+      'Du siehst die Bilder und Kameras dann nicht mehr. Zurück kommst du nur mit einer neuen Einladung.',
+    confirm: 'Verlassen',
+    done: 'Du hast den Standort verlassen',
+  },
+  revoke: {
+    title: '{{name}} entfernen?',
+    message: '{{name}} sieht die Bilder und Kameras dieses Standorts dann nicht mehr.',
+    confirm: 'Entfernen',
+    done: '{{name}} wurde entfernt',
+  },
+  renew: {
+    title: 'Kamera-Adressen erneuern?',
+    message_one:
+      '{{name}} kennt E-Mail-Adresse und Zugangsdaten einer Kamera hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefert die Kamera erst wieder, wenn du die neuen Daten an ihr einträgst.',
+    message_other:
+      '{{name}} kennt E-Mail-Adressen und Zugangsdaten von {{count}} Kameras hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefern die Kameras erst wieder, wenn du die neuen Daten an ihnen einträgst.',
+    confirm: 'Erneuern',
+    keep: 'Behalten',
+    done: 'Erneuert. Die Daten stehen bei jeder Kamera.',
+  },
+};

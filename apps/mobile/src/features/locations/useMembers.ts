@@ -1,0 +1,1 @@
+export { useListMembersQuery as useMembers } from './locationsApi';

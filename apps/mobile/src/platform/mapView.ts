@@ -1,3 +1,0 @@
-export type MapView = object;
-
-export const nativeMapView: MapView = {};
