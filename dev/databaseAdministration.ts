@@ -1,6 +1,6 @@
 import { Client, escapeIdentifier } from 'pg';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
 /** Names the PostgreSQL server. Dev and tests connect to its database only to create and drop their own. */
 export function getAdministrationUrl(): string {

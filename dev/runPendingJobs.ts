@@ -14,6 +14,8 @@ export async function runPendingJobs({
     pgPool: pool,
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
+    // Without batching, `runOnce` can resolve before the last job's result is stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(jobHandlers),
   });
 }

@@ -4,6 +4,7 @@ import type { CameraRow } from '@trail-camera/server/features/cameras';
 import { ingestPicture } from '@trail-camera/server/features/pictures';
 import { DateTime } from 'luxon';
 import { DEMO_PICTURES, readDemoFile } from '../demoPictures';
+import { createDevicePreview } from '../deviceBackend/deviceFiles';
 import { DEMO_CAMERAS, type DemoCameraKey } from './huntingGround';
 import { getLastReportTime } from './seedStatusHistory';
 import { type ScheduledPicture, schedulePictures } from './visitSchedule';
@@ -45,11 +46,12 @@ export async function seedPictures(
     DateTime.fromJSDate(now).minus({ hours: 1 }).toJSDate(),
   )) {
     const { id: cameraId, locationId, kind } = cameras[selectCameraKey(picture, now)];
+    const original = await readDemoFile(picture.fileName);
     const { pictureId } = await ingestPicture(dependencies, {
       cameraId,
       locationId,
       source: kind === 'own' ? 'device' : 'mail',
-      bytes: await readDemoFile(picture.fileName),
+      bytes: kind === 'own' ? await createDevicePreview(original) : original,
       fileName: picture.fileName,
       messageId: randomUUID(),
       reportedCapturedAt: picture.capturedAt,
