@@ -1,13 +1,13 @@
 // Hermes has no Intl.PluralRules, which i18next needs for `_one` and `_other` keys.
 import 'intl-pluralrules';
 import { type Language, languageSchema } from '@trail-camera/contract/language';
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { resources } from './resources';
 
 /** Returns the first of the phone's preferred languages that the app has, else English. */
-export function getPhoneLanguage(): Language {
-  const languages = getLocales().map((locale) => languageSchema.safeParse(locale.languageCode).data);
+export function chooseLanguage(phoneLocales: Locale[]): Language {
+  const languages = phoneLocales.map((locale) => languageSchema.safeParse(locale.languageCode).data);
   return languages.find((language) => language !== undefined) ?? 'en';
 }
 
@@ -15,7 +15,7 @@ export const i18n = createInstance();
 
 void i18n.init({
   resources,
-  lng: getPhoneLanguage(),
+  lng: chooseLanguage(getLocales()),
   defaultNS: 'common',
   initAsync: false,
   // React renders values as text, so HTML escaping would show up as entities.

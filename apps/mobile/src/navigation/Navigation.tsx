@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useLocaleSync } from '../features/account/useLocaleSync';
 import { PushRegistration } from '../features/alerts/PushRegistration';
 import { useAppSelector } from '../store/hooks';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
@@ -16,6 +17,7 @@ export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
   const isSignedIn = sessionToken !== undefined;
   const navigation = useNavigationContainerRef<RootStackParams>();
   const { linking, setPendingLink } = useLinking(navigation, apiUrl, sessionToken);
+  useLocaleSync();
 
   return (
     <NavigationContainer

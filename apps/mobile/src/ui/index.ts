@@ -1,4 +1,5 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
+export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
@@ -10,6 +11,7 @@ export { FormTextField } from './FormTextField';
 export { Header, LargeHeader } from './Header';
 export { Icon, IconBadge, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
+export { Introduction } from './Introduction';
 export { Divider, List } from './List';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';

@@ -1,5 +1,94 @@
+import Download from 'lucide-react-native/icons/download';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../store/useSession';
+import {
+  Button,
+  ErrorNotice,
+  ErrorState,
+  Header,
+  Introduction,
+  List,
+  ListRow,
+  radius,
+  Screen,
+  Section,
+  showToast,
+  Skeleton,
+  useConfirm,
+} from '../../ui';
+import { useDeleteAccountMutation, useGetDeletionPreviewQuery } from './accountApi';
 
-export function DeleteDataScreen(): ReactNode {
-  return null;
+export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): ReactNode {
+  const { t } = useTranslation('account');
+  const { user, signOut } = useSession();
+  const confirm = useConfirm();
+  const { data: preview, error: previewError, refetch } = useGetDeletionPreviewQuery();
+  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deleteData.confirmTitle'),
+      message: t('deleteData.confirmMessage', { email: user?.email }),
+      confirmLabel: t('deleteData.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed && !(await deleteAccount()).error) {
+      signOut();
+      showToast(t('deleteData.deleted'));
+    }
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label={t('deleteData.exportFirst')}
+        icon={Download}
+        variant="secondary"
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Button
+        label={t('deleteData.title')}
+        icon={Trash2}
+        variant="danger"
+        isBusy={isLoading}
+        isDisabled={!preview}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('deleteData.title')} />} footer={footer}>
+      <Introduction title={t('deleteData.heading')} message={t('deleteData.introduction')} />
+      {!preview &&
+        (previewError ? (
+          <ErrorState error={previewError} onRetry={refetch} isCompact />
+        ) : (
+          <Skeleton height={180} borderRadius={radius.card} />
+        ))}
+      {preview && preview.ownedLocations.length > 0 && (
+        <Section title={t('deleteData.locations')}>
+          <List>
+            {preview.ownedLocations.map(({ id, name, partnerCount }) => (
+              <ListRow
+                key={id}
+                icon={MapPin}
+                title={name}
+                subtitle={
+                  partnerCount > 0
+                    ? t('deleteData.partners', { count: partnerCount })
+                    : t('deleteData.noPartners')
+                }
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+    </Screen>
+  );
 }

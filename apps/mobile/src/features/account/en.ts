@@ -1,1 +1,104 @@
-export const en = {};
+export const en = {
+  title: 'Account',
+  sections: { ground: 'Hunting ground', settings: 'Settings', data: 'Your data' },
+  addLocation: 'Add location',
+  scanInvite: 'Scan an invite',
+  alerts: 'Alerts',
+  export: 'Export my pictures',
+  pendingChanges: 'Unsent changes',
+  version: 'Trail Camera Photo {{version}}',
+  verification: {
+    title: 'Confirm your e-mail address',
+    message: 'Open the link we sent you, so that alerts can reach you by e-mail.',
+    resend: 'Send the link again',
+    sent: 'Link sent',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'The pictures saved on this phone for offline use are removed. They stay in your account.',
+    unsentMessage_one: '{{count}} change has not been sent yet. It is lost if you sign out now.',
+    unsentMessage_other: '{{count}} changes have not been sent yet. They are lost if you sign out now.',
+  },
+  profile: {
+    title: 'Profile',
+    name: 'Name',
+    nameHint: 'Your hunting partners see this name.',
+    nameInvalid: 'Enter a name of 1 to 60 characters.',
+    email: 'E-mail',
+    verified: 'Confirmed',
+    unverified: 'Not confirmed',
+    timezone: 'Time zone',
+    timezoneNote: 'The time zone follows your phone. Quiet hours use it.',
+  },
+  password: {
+    title: 'Password',
+    notSet: 'Not set',
+    current: 'Current password',
+    new: 'New password',
+    submit: 'Save password',
+    saved: 'Password saved',
+    otherSessions: 'Saving signs you out on your other phones.',
+    revokedTitle: 'Choose a new password',
+    revokedMessage:
+      'This address had not been confirmed, so someone else could have registered it. To be safe, we removed the earlier password and signed out all other phones.',
+  },
+  language: {
+    title: 'Language',
+    system: 'Same as phone',
+    en: 'English',
+    de: 'Deutsch',
+    note: 'Push notifications and e-mails use this language too.',
+  },
+  privacy: {
+    title: 'Privacy',
+    heading: 'Your pictures belong to you',
+    introduction:
+      'We do not sell your data or use it for advertising. The app has no tracking and no analytics.',
+    server: {
+      title: 'On our servers in Germany',
+      text: 'Your e-mail address, name and settings; your locations and cameras; your pictures and videos with the e-mails they came in. Animals are recognised on these servers too. Your password is stored only as a hash.',
+    },
+    phone: {
+      title: 'On this phone',
+      text: 'Your recent pictures, cameras and locations, so that the app works without a signal. Signing out removes them. The app reads your position only when you ask for it.',
+    },
+    partners: {
+      title: 'What partners see',
+      text: 'People you invite see that location, its cameras and pictures, and your name. They see none of your other locations.',
+    },
+    alerts: {
+      title: 'Push and e-mail',
+      text: 'Push notifications pass through Apple or Google, and e-mails through your mail provider. They name the species and the location. People in an alert’s picture are blurred, and its metadata is removed.',
+    },
+    map: {
+      title: 'Maps',
+      text: 'Your phone loads maps straight from the map provider, which sees your IP address and the area you look at.',
+    },
+    deletion: {
+      title: 'Export and deletion',
+      text: 'You can export your pictures at any time. “Delete my data” ends all access at once and erases your data within 30 days.',
+    },
+  },
+  licences: {
+    title: 'Licences and credits',
+    content: 'Maps, type and art',
+    software: 'Open-source software',
+    note: 'The pictures on the welcome screens are computer-rendered. A row opens the project’s page with the full licence.',
+  },
+  deleteData: {
+    title: 'Delete my data',
+    heading: 'This cannot be undone',
+    introduction:
+      'Your account ends at once. Your locations with their cameras, pictures and videos are erased, and you leave your partners’ locations.',
+    locations: 'Locations that are deleted',
+    noPartners: 'Not shared',
+    partners_one: '{{count}} partner loses access',
+    partners_other: '{{count}} partners lose access',
+    exportFirst: 'Export my pictures first',
+    confirmTitle: 'Delete everything?',
+    confirmMessage: 'The account {{email}} and all its pictures are deleted for good.',
+    confirm: 'Delete for good',
+    deleted: 'Your account has been deleted',
+  },
+};
