@@ -1,7 +1,7 @@
 const path = require('node:path');
 const expoPreset = require('jest-expo/jest-preset');
 
-// Packages that ship ES modules or uncompiled React Native source.
+// Packages that ship ES modules or uncompiled source as .js or .ts. Every .mjs file is compiled as well.
 const COMPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -17,7 +17,6 @@ const COMPILED_PACKAGES = [
   'react-redux',
   'react-error-boundary',
   'burnt',
-  'lucide-react-native',
   'p-limit',
   'yocto-queue',
   'suncalc',
@@ -36,7 +35,7 @@ module.exports = ['ios', 'android'].map((platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${COMPILED_PACKAGES.join('|')}))`,
+    `/node_modules/(?!(${COMPILED_PACKAGES.join('|')})|.*\\.mjs$)`,
     ...expoPreset.transformIgnorePatterns.slice(1),
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
