@@ -12,11 +12,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       file_name text not null,
       content_hash text not null,
       reported_captured_at timestamptz,
-      effective_captured_at timestamptz not null,
+      effective_captured_at timestamptz(3) not null,
       received_at timestamptz not null,
       width integer not null,
       height integer not null,
       is_night boolean,
+      is_empty boolean not null default false,
       temperature_c double precision,
       analysis_state text not null default 'queued' check (analysis_state in ('queued', 'done', 'failed')),
       original_key text not null,
@@ -31,9 +32,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       video_stored_at timestamptz
     );
     create index on pictures (location_id, effective_captured_at, id);
-    create index on pictures (camera_id, effective_captured_at, id);
+    create index on pictures (camera_id, location_id, effective_captured_at, id);
+    create index on pictures (location_id, effective_captured_at, id)
+      where not is_empty and analysis_state <> 'queued';
+    create index on pictures (camera_id, location_id, effective_captured_at, id)
+      where not is_empty and analysis_state <> 'queued';
     create index on pictures (camera_id, content_hash);
-    create index on pictures (camera_id, received_at) where analysis_state = 'queued';
+    create index on pictures (camera_id, source, received_at) where analysis_state = 'queued';
+    create index on pictures (video_stored_at) where video_state = 'available';
 
     create table detections (
       id uuid primary key default gen_random_uuid(),
@@ -53,18 +59,33 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       picture_id uuid not null references pictures on delete cascade,
       species_code text not null,
       location_id uuid not null,
-      effective_captured_at timestamptz not null,
+      camera_id uuid not null,
+      effective_captured_at timestamptz(3) not null,
       primary key (picture_id, species_code)
     );
     create index on picture_species (location_id, species_code, effective_captured_at, picture_id);
+    create index on picture_species (camera_id, location_id, species_code, effective_captured_at, picture_id);
 
     create table favourites (
       picture_id uuid not null references pictures on delete cascade,
       user_id uuid not null references users on delete cascade,
       location_id uuid not null,
-      effective_captured_at timestamptz not null,
+      effective_captured_at timestamptz(3) not null,
       primary key (picture_id, user_id)
     );
     create index on favourites (user_id, location_id, effective_captured_at, picture_id);
+
+    create table picture_shares (
+      picture_id uuid not null references pictures on delete cascade,
+      user_id uuid not null,
+      sender_id uuid not null references users on delete cascade,
+      note text,
+      location_id uuid not null,
+      effective_captured_at timestamptz(3) not null,
+      primary key (picture_id, user_id),
+      foreign key (location_id, user_id) references memberships (location_id, user_id) on delete cascade
+    );
+    create index on picture_shares (user_id, location_id, effective_captured_at, picture_id);
+    create index on picture_shares (sender_id);
   `.execute(database);
 }

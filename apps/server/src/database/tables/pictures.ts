@@ -20,6 +20,8 @@ export type PicturesTables = {
     width: number;
     height: number;
     isNight: boolean | null;
+    /** Repeats the `empty` row of `pictureSpecies` for the partial indexes. */
+    isEmpty: Generated<boolean>;
     temperatureC: number | null;
     analysisState: Generated<AnalysisState>;
     /** The image as it first arrived. Equals `hdKey`, except for an own camera's small first image. */
@@ -43,6 +45,8 @@ export type PicturesTables = {
     isCorrected: Generated<boolean>;
     correctedBy: string | null;
   };
-  pictureSpecies: PictureSortKey & { speciesCode: string };
+  pictureSpecies: PictureSortKey & { speciesCode: string; cameraId: string };
   favourites: PictureSortKey & { userId: string };
+  /** `userId` is the recipient. */
+  pictureShares: PictureSortKey & { userId: string; senderId: string; note: string | null };
 };

@@ -1,38 +1,57 @@
-import { type Box, getPictureSpeciesCodes } from '@trail-camera/contract/detections';
+import type { Box } from '@trail-camera/contract/detections';
 import type { Database } from '../../database/connection';
-import { updatePicture } from './queries';
+import { type DetectionRow, listDetections, propagateDetections } from './detections';
+import { lockPicture } from './queries';
 
 export type ModelDetection = { speciesCode: string; confidence: number; box: Box };
 
 export type Analysis = { analysisState: 'done' | 'failed'; detections: ModelDetection[] };
 
-export async function saveAnalysis(
+/** `userLabel` is what a user called the picture before it had a box; the model's boxes take it over. */
+async function insertDetections(
   transaction: Database,
   pictureId: string,
-  analysis: Analysis,
+  detections: ModelDetection[],
+  userLabel: DetectionRow | undefined,
 ): Promise<void> {
-  const picture = await updatePicture(transaction, pictureId, { analysisState: analysis.analysisState });
-  if (!picture) {
+  const rows = detections.map(({ speciesCode, confidence, box }) => ({
+    pictureId,
+    confidence,
+    box,
+    modelSpeciesCode: speciesCode,
+    speciesCode: userLabel?.speciesCode ?? speciesCode,
+    isCorrected: userLabel !== undefined,
+    correctedBy: userLabel?.correctedBy,
+  }));
+  await transaction.insertInto('detections').values(rows).execute();
+}
+
+async function replaceDetections(
+  transaction: Database,
+  pictureId: string,
+  detections: ModelDetection[],
+): Promise<void> {
+  const storedDetections = await listDetections(transaction, pictureId);
+  const correction = storedDetections.find((detection) => detection.isCorrected);
+  if (correction && (correction.box !== null || detections.length === 0)) {
     return;
   }
   await transaction.deleteFrom('detections').where('pictureId', '=', pictureId).execute();
-  for (const detection of analysis.detections) {
-    await transaction
-      .insertInto('detections')
-      .values({ ...detection, pictureId, modelSpeciesCode: detection.speciesCode })
-      .execute();
+  if (detections.length > 0) {
+    await insertDetections(transaction, pictureId, detections, correction);
   }
-  const { locationId, effectiveCapturedAt } = picture;
-  await transaction.deleteFrom('pictureSpecies').where('pictureId', '=', pictureId).execute();
-  await transaction
-    .insertInto('pictureSpecies')
-    .values(
-      getPictureSpeciesCodes(analysis).map((speciesCode) => ({
-        pictureId,
-        speciesCode,
-        locationId,
-        effectiveCapturedAt,
-      })),
-    )
-    .execute();
+}
+
+/** Stores the model's result. Overwrites no correction, and no successful analysis with a failure. */
+export async function saveAnalysis(
+  transaction: Database,
+  pictureId: string,
+  { analysisState, detections }: Analysis,
+): Promise<void> {
+  const picture = await lockPicture(transaction, pictureId);
+  if (!picture || (picture.analysisState === 'done' && analysisState === 'failed')) {
+    return;
+  }
+  await replaceDetections(transaction, pictureId, detections);
+  await propagateDetections(transaction, picture, analysisState);
 }

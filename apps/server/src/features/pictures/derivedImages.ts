@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import { EMPTY_SPECIES_CODE } from '@trail-camera/contract/species';
+import type { Dependencies } from '../../dependencies';
+import { discardFilesIfDeleted } from './deletePicture';
+import { listDetections } from './detections';
+import { getPictureFileKey, type PictureIdentity } from './fileKeys';
+import { detectNight } from './images/detectNight';
+import { renderPreview, renderThumbnail } from './images/renderImages';
+import { publishLatestPictureChange } from './latestPictures';
+import { acquireAdvisoryLock, findPicture, updatePicture } from './queries';
+
+type ImageDependencies = Dependencies<'database' | 'fileStore'>;
+
+const VERSION_LENGTH = 12;
+
+async function updateThumbnail({ database, fileStore }: ImageDependencies, pictureId: string): Promise<void> {
+  // Two runs must not overwrite each other out of order. A row lock would make the analysis wait.
+  await acquireAdvisoryLock(database, `thumbnail ${pictureId}`);
+  const picture = await findPicture(database, pictureId);
+  // Without a preview there is nothing to crop yet; `createPreview` comes here when it is done.
+  if (!picture?.previewKey) {
+    return;
+  }
+  const detections = await listDetections(database, pictureId);
+  const boxes = detections.flatMap(({ speciesCode, box }) =>
+    box && speciesCode !== EMPTY_SPECIES_CODE ? [box] : [],
+  );
+  const thumbnail = await renderThumbnail(await fileStore.readFile(picture.previewKey), boxes);
+  const thumbnailVersion = createHash('sha256').update(thumbnail).digest('hex').slice(0, VERSION_LENGTH);
+  if (thumbnailVersion !== picture.thumbnailVersion) {
+    const thumbnailKey = getPictureFileKey(picture, 'thumbnail.jpg');
+    await fileStore.writeFile(thumbnailKey, thumbnail);
+    await updatePicture(database, pictureId, { thumbnailKey, thumbnailVersion });
+  }
+  await publishLatestPictureChange(database, picture);
+}
+
+/** Crops the thumbnail to the current detections. */
+export async function createThumbnail(
+  { database, fileStore }: ImageDependencies,
+  identity: PictureIdentity,
+): Promise<void> {
+  await database
+    .transaction()
+    .execute((transaction) => updateThumbnail({ database: transaction, fileStore }, identity.id));
+  await discardFilesIfDeleted(database, identity);
+}
+
+/** Creates the preview, `isNight` and a first thumbnail, without waiting for the analysis. */
+export async function createPreview(
+  dependencies: ImageDependencies,
+  identity: PictureIdentity,
+): Promise<void> {
+  const { database, fileStore } = dependencies;
+  const picture = await findPicture(database, identity.id);
+  if (picture && !picture.previewKey) {
+    const preview = await renderPreview(await fileStore.readFile(picture.originalKey));
+    const previewKey = getPictureFileKey(picture, 'preview.jpg');
+    await fileStore.writeFile(previewKey, preview);
+    await updatePicture(database, picture.id, { previewKey, isNight: await detectNight(preview) });
+  }
+  await createThumbnail(dependencies, identity);
+}
