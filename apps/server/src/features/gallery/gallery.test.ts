@@ -80,7 +80,6 @@ describe('pages', () => {
     ['half a cursor', 'beforeCapturedAt=2026-10-03T00:00:00Z'],
     ['an unknown species', 'speciesCodes=dragon'],
     ['a limit above 200', 'limit=201'],
-    ['the year 0', 'from=0000-01-01T00:00:00Z'],
   ])('refuse %s', async (_title, query) => {
     const response = await sendRequest(server, owner, 'GET', `/api/pictures?${query}`);
 
@@ -144,6 +143,12 @@ describe('filters', () => {
     );
 
     expect(pictureIds).toEqual([startId]);
+  });
+
+  test('accept the earliest date that the contract allows', async () => {
+    const pictureId = await addPicture(['fox']);
+
+    expect(await fetchPictureIds(server, owner, 'from=0000-01-01T00:00:00Z')).toEqual([pictureId]);
   });
 
   test("match nothing at a stranger's location", async () => {

@@ -62,10 +62,9 @@ export function selectMatches(criteria: MatchCriteria, rowsPerScan: number | nul
   const conditions = [
     sql`location_id = scan_location.id`,
     ...source.conditions,
-    from && sql`effective_captured_at >= ${from}::timestamptz`,
-    to && sql`effective_captured_at < ${to}::timestamptz`,
-    before &&
-      sql`(effective_captured_at, picture_id) < (${before.capturedAt}::timestamptz, ${before.id}::uuid)`,
+    from && sql`effective_captured_at >= ${new Date(from)}`,
+    to && sql`effective_captured_at < ${new Date(to)}`,
+    before && sql`(effective_captured_at, picture_id) < (${new Date(before.capturedAt)}, ${before.id})`,
   ].filter(Boolean);
   return sql`
     select scan.*
