@@ -26,7 +26,8 @@ function createFcmMessage(token: string, message: PushMessage): object {
   return {
     token,
     notification: { title, body },
-    data: { deepLink, kind },
+    // While the app is open, expo-notifications shows the push and replaces by `data.tag`.
+    data: { deepLink, kind, tag: collapseKey },
     android: {
       priority: 'high',
       ttl: `${PUSH_LIFETIME_SECONDS}s`,

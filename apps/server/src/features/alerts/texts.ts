@@ -23,16 +23,16 @@ const de: typeof en = {
   temperature: 'Temperatur',
   openPicture: 'In der App öffnen',
   notAnalysed: 'Dieses Bild ist noch nicht ausgewertet. Du siehst es deshalb nur in der App.',
-  footer: 'Du bekommst diese Nachricht, weil du Meldungen per E-Mail eingeschaltet hast.',
-  openSettings: 'Meldungen einstellen',
-  unsubscribe: 'E-Mail-Meldungen abbestellen',
-  unsubscribeQuestion: 'E-Mail-Meldungen abbestellen?',
+  footer: 'Du bekommst diese Nachricht, weil du Benachrichtigungen per E-Mail eingeschaltet hast.',
+  openSettings: 'Einstellungen',
+  unsubscribe: 'E-Mails abbestellen',
+  unsubscribeQuestion: 'E-Mails abbestellen?',
   unsubscribeConsequence:
     'Du bekommst dann keine Bilder und Kamerawarnungen mehr per E-Mail. Push bleibt, wie es ist.',
-  unsubscribed: 'E-Mail-Meldungen sind aus',
-  resubscribeHint: 'Du kannst sie in der App unter „Meldungen“ jederzeit wieder einschalten.',
+  unsubscribed: 'E-Mails abbestellt',
+  resubscribeHint: 'Du kannst sie in der App unter „Benachrichtigungen“ jederzeit wieder einschalten.',
   invalidLink: 'Dieser Link funktioniert nicht',
-  invalidLinkHint: 'Du kannst E-Mail-Meldungen in der App unter „Meldungen“ ausschalten.',
+  invalidLinkHint: 'Du kannst die E-Mails in der App unter „Benachrichtigungen“ ausschalten.',
 };
 
 export const ALERT_TEXTS = { en, de };
