@@ -1,3 +1,17 @@
 import type { en } from './en';
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  search: 'Wildart suchen',
+  suggested: 'Vorschläge',
+  others: 'Weitere Arten',
+  noMatch: {
+    title: 'Keine Art gefunden',
+    message: 'Versuch den deutschen, englischen oder waidmännischen Namen.',
+  },
+  title: {
+    analysing: 'Wird erkannt …',
+    failed: 'Nicht erkannt',
+    empty: 'Leer',
+    counted: '{{count}} × {{name}}',
+  },
+};

@@ -20,6 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_empty boolean not null default false,
       temperature_c double precision,
       analysis_state text not null default 'queued' check (analysis_state in ('queued', 'done', 'failed')),
+      person_boxes jsonb not null default '[]',
       original_key text not null,
       preview_key text,
       thumbnail_key text,

@@ -1,6 +1,6 @@
 import type { AnalysisState, Box } from '@trail-camera/contract/detections';
 import type { HdState, PictureSource, VideoState } from '@trail-camera/contract/pictures';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 type PictureSortKey = { pictureId: string; locationId: string; effectiveCapturedAt: Date };
 
@@ -24,6 +24,8 @@ export type PicturesTables = {
     isEmpty: Generated<boolean>;
     temperatureC: number | null;
     analysisState: Generated<AnalysisState>;
+    /** Every person at any detector score, for blurring. Written as JSON text: `pg` would send an SQL array. */
+    personBoxes: ColumnType<Box[], string | undefined, string>;
     /** The image as it first arrived. Equals `hdKey`, except for an own camera's small first image. */
     originalKey: string;
     previewKey: string | null;

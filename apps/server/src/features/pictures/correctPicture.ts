@@ -28,6 +28,6 @@ export async function correctPicture(
         .values({ ...label, pictureId })
         .execute();
     }
-    await propagateDetections(transaction, picture, picture.analysisState);
+    await propagateDetections(transaction, picture, { analysisState: picture.analysisState });
   });
 }

@@ -1,9 +1,9 @@
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
-import { deleteDirectoryJob } from '../../jobs/sharedJobs';
+import { deleteDirectoryJob, deleteRawMessagesJob } from '../../jobs/sharedJobs';
 import { getPictureDirectory, type PictureIdentity } from './fileKeys';
-import { publishLatestPictureChange } from './latestPictures';
+import { publishSummaryChanges } from './latestPictures';
 import { findPicture, type PictureRow } from './queries';
 
 export async function deletePicture(database: Database, picture: PictureRow): Promise<void> {
@@ -11,8 +11,9 @@ export async function deletePicture(database: Database, picture: PictureRow): Pr
   await database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('pictures').where('id', '=', id).execute();
     await enqueueJob(transaction, deleteDirectoryJob, { directory: getPictureDirectory(picture) });
+    await enqueueJob(transaction, deleteRawMessagesJob, { pictureId: id });
     await publishChange(transaction, { locationId }, { type: 'picture', id });
-    await publishLatestPictureChange(transaction, picture);
+    await publishSummaryChanges(transaction, picture);
   });
 }
 

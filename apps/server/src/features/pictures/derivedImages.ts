@@ -6,7 +6,7 @@ import { listDetections } from './detections';
 import { getPictureFileKey, type PictureIdentity } from './fileKeys';
 import { detectNight } from './images/detectNight';
 import { renderPreview, renderThumbnail } from './images/renderImages';
-import { publishLatestPictureChange } from './latestPictures';
+import { publishSummaryChanges } from './latestPictures';
 import { acquireAdvisoryLock, findPicture, updatePicture } from './queries';
 
 type ImageDependencies = Dependencies<'database' | 'fileStore'>;
@@ -32,7 +32,7 @@ async function updateThumbnail({ database, fileStore }: ImageDependencies, pictu
     await fileStore.writeFile(thumbnailKey, thumbnail);
     await updatePicture(database, pictureId, { thumbnailKey, thumbnailVersion });
   }
-  await publishLatestPictureChange(database, picture);
+  await publishSummaryChanges(database, picture);
 }
 
 /** Crops the thumbnail to the current detections. */

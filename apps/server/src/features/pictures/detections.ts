@@ -15,15 +15,15 @@ export function listDetections(database: Database, pictureId: string): Promise<D
   return database.selectFrom('detections').selectAll().where('pictureId', '=', pictureId).execute();
 }
 
-/** Updates everything that derives from the detections. The caller holds the picture's lock. */
+/** Stores `changes` and updates everything that derives from the detections. The caller holds the picture's lock. */
 export async function propagateDetections(
   transaction: Database,
   picture: PictureRow,
-  analysisState: AnalysisState,
+  changes: { analysisState: AnalysisState; personBoxes?: string },
 ): Promise<void> {
   const { id, locationId, cameraId, effectiveCapturedAt, source } = picture;
   const detections = await listDetections(transaction, id);
-  const speciesCodes = getPictureSpeciesCodes({ analysisState, detections });
+  const speciesCodes = getPictureSpeciesCodes({ analysisState: changes.analysisState, detections });
   await transaction.deleteFrom('pictureSpecies').where('pictureId', '=', id).execute();
   await transaction
     .insertInto('pictureSpecies')
@@ -37,7 +37,7 @@ export async function propagateDetections(
       })),
     )
     .execute();
-  await updatePicture(transaction, id, { analysisState, isEmpty: speciesCodes.includes(EMPTY_SPECIES_CODE) });
+  await updatePicture(transaction, id, { ...changes, isEmpty: speciesCodes.includes(EMPTY_SPECIES_CODE) });
   await enqueueJob(
     transaction,
     createThumbnailJob,

@@ -3,6 +3,8 @@ import type { PictureSource } from '@trail-camera/contract/pictures';
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { scheduleFallbackAlerts } from '../../jobs/alertJobs';
+import { getAnalysisJobKey } from '../../jobs/analysisJobKey';
 import { enqueueJob } from '../../jobs/job';
 import { analyzePictureJob } from '../../jobs/sharedJobs';
 import { getEffectiveCapturedAt } from './captureTime';
@@ -67,8 +69,16 @@ async function insertUnlessDuplicate(transaction: Database, picture: NewPicture)
   const priority = await getJobPriority(transaction, picture);
   await transaction.insertInto('pictures').values(picture).execute();
   await cancelOrphanCleanup(transaction, getPictureDirectory(picture));
-  await enqueueJob(transaction, analyzePictureJob, { pictureId: id }, { priority });
+  await enqueueJob(
+    transaction,
+    analyzePictureJob,
+    { pictureId: id },
+    { priority, jobKey: getAnalysisJobKey(id) },
+  );
   await enqueueJob(transaction, createPreviewJob, { id, locationId }, { priority });
+  if (picture.source !== 'import') {
+    await scheduleFallbackAlerts(transaction, id);
+  }
   await publishChange(transaction, { locationId }, { type: 'picture', id });
   return { pictureId: id, isDuplicate: false };
 }

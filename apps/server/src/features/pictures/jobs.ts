@@ -5,13 +5,13 @@ import type { PictureIdentity } from './fileKeys';
 
 export const createPreviewJob: Job<PictureIdentity> = {
   name: 'createPreview',
-  pool: 'default',
+  pool: 'image',
   maxAttempts: 15,
 };
 
 export const createThumbnailJob: Job<PictureIdentity> = {
   name: 'createThumbnail',
-  pool: 'default',
+  pool: 'image',
   maxAttempts: 15,
 };
 

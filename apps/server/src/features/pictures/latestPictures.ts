@@ -54,11 +54,12 @@ export async function getLatestPictureViews(
   );
 }
 
-/** Announces the location and the camera of `picture`, whose views embed their latest picture. */
-export async function publishLatestPictureChange(
+/** Announces what summarises `picture`: the latest picture of its location and camera, and the activity. */
+export async function publishSummaryChanges(
   database: Database,
   { locationId, cameraId }: PictureRow,
 ): Promise<void> {
   await publishChange(database, { locationId }, { type: 'location', id: locationId });
   await publishChange(database, { locationId }, { type: 'camera', id: cameraId });
+  await publishChange(database, { locationId }, { type: 'resource', resource: 'activity' });
 }

@@ -5,7 +5,11 @@ import { lockPicture } from './queries';
 
 export type ModelDetection = { speciesCode: string; confidence: number; box: Box };
 
-export type Analysis = { analysisState: 'done' | 'failed'; detections: ModelDetection[] };
+export type Analysis = {
+  analysisState: 'done' | 'failed';
+  detections: ModelDetection[];
+  personBoxes?: Box[];
+};
 
 /** `userLabel` is what a user called the picture before it had a box; the model's boxes take it over. */
 async function insertDetections(
@@ -46,12 +50,15 @@ async function replaceDetections(
 export async function saveAnalysis(
   transaction: Database,
   pictureId: string,
-  { analysisState, detections }: Analysis,
+  { analysisState, detections, personBoxes = [] }: Analysis,
 ): Promise<void> {
   const picture = await lockPicture(transaction, pictureId);
   if (!picture || (picture.analysisState === 'done' && analysisState === 'failed')) {
     return;
   }
   await replaceDetections(transaction, pictureId, detections);
-  await propagateDetections(transaction, picture, analysisState);
+  await propagateDetections(transaction, picture, {
+    analysisState,
+    personBoxes: JSON.stringify(personBoxes),
+  });
 }
