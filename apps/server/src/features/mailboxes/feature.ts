@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { registerMailboxRoutes } from './routes';
 
-export const mailboxesFeature: Feature = {};
+export const mailboxesFeature: Feature = { registerRoutes: registerMailboxRoutes };

@@ -1,1 +1,2 @@
-export { createMailbox } from './mailboxes';
+export { createMailbox, createMailboxView } from './mailboxes';
+export { findMailboxByAddress, getMailbox, type MailboxRow } from './queries';

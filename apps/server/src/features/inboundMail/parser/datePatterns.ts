@@ -1,0 +1,53 @@
+// Patterns match normalized text. Every repetition is bounded, so matching takes linear time.
+
+const { raw } = String;
+
+/** English and German names by their first letters, January first. */
+export const MONTH_NAME_PREFIXES = [
+  'j[aä]n',
+  'feb',
+  'm(?:ar|är|aer|rz)',
+  'apr',
+  'ma[iy]',
+  'jun',
+  'jul',
+  'aug',
+  'sep',
+  'o[ck]t',
+  'nov',
+  'de[cz]',
+];
+
+const MONTH_NAME = raw`(?<monthName>${MONTH_NAME_PREFIXES.join('|')})\p{L}{0,6}\.?`;
+const ORDINAL = raw`(?:\.|st|nd|rd|th)?`;
+
+// `first` and `second` are day and month in either order. With a two-digit `third`, `first` can also be the year.
+const DATES = [
+  raw`(?<year>\d{4})[-/.:_](?<month>\d\d?)[-/.:_](?<day>\d\d?)`,
+  raw`(?<first>\d\d?)[-/._] ?(?<second>\d\d?)[-/._] ?(?<year>\d{4})`,
+  raw`(?<first>\d\d?)[-/.](?<second>\d\d?)[-/.](?<third>\d\d)`,
+  raw`(?<day>\d\d?)${ORDINAL}[ /-]?${MONTH_NAME}(?:,?[ /-]?(?<year>\d{4}|\d\d(?![:\d])))?`,
+  raw`(?<!\p{L})${MONTH_NAME}[ /-]?(?<day>\d\d?)${ORDINAL}(?:,?[ /-](?<year>\d{4}))?`,
+  raw`(?<![-/.]\d?\d[-/.]|\d[/.])(?<first>\d\d?)[-/.](?<second>\d\d?)\.?(?![-/.]\d)`,
+];
+
+const MERIDIEM = raw`(?: ?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
+const ZONE = raw`(?: ?(?<zone>(?:utc|gmt)(?:[+-]\d\d?(?::?\d\d)?)?|(?<! )z|[+](?:0\d|1[0-4]):?[034][05]|(?<=:\d\d:\d\d ?)-(?:0\d|1[0-2]):?[03]0)(?![\p{L}\d]))?`;
+const TIME = raw`(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?=\d\d[-._]\d\d))(?<minute>\d\d)(?:[-:._](?<seconds>\d\d)(?:\.\d{3})?)?(?!\d)${MERIDIEM}${ZONE}`;
+// Between date and time stand punctuation and at most two words, such as "um" or "capture time".
+const GAP = raw`(?!\d)[^\p{L}\d]{0,5}(?:\p{L}{1,12}[^\p{L}\d]{0,4}){0,2}(?<!\d)`;
+
+const COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?:(?<seconds>\d\d)(?:\d{3})?)?`;
+const FULL_COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?<seconds>\d\d)`;
+
+const SOURCES = [
+  ...DATES.map((date) => `${date}${GAP}${TIME}`),
+  ...DATES.slice(0, -1).map((date) => `${TIME}${GAP}${date}`),
+  raw`(?<year>20\d\d)[-_]?(?<month>\d\d)[-_]?(?<day>\d\d)[-_ t]?${COMPACT_TIME}`,
+  raw`(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)[-_ t]${TIME}`,
+  raw`(?<first>\d\d)(?<second>\d\d)(?<year>20\d\d)[-_ ]?${COMPACT_TIME}`,
+  raw`(?<first>\d\d)(?<second>\d\d)(?<third>\d\d)(?<isUnmarked>[-_ ]?)${FULL_COMPACT_TIME}`,
+];
+
+/** `isUnmarked` is set for twelve digits, which a serial number can also be. */
+export const DATE_TIME_PATTERNS = SOURCES.map((source) => new RegExp(raw`(?<!\d)${source}(?!\d)`, 'gu'));

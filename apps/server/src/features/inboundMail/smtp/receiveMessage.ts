@@ -1,0 +1,94 @@
+import { Readable } from 'node:stream';
+import { BYTES_PER_MEGABYTE } from '@trail-camera/contract/limits';
+import { MAX_MESSAGE_BYTES } from '@trail-camera/contract/messageLog';
+import type { SMTPServerDataStream, SMTPServerSession } from 'smtp-server';
+import type { Dependencies } from '../../../dependencies';
+import { enqueueJob } from '../../../jobs/job';
+import { getRawMessageKey } from '../fileKeys';
+import { processMessageJob, processSlowMessageJob } from '../jobs';
+import { formatMegabytes } from '../parser/formatMegabytes';
+import { createProblemSummary, insertMessage, type NewMessage, updateMessage } from '../queries';
+import { listRecipientMailboxes } from './recipients';
+import { SmtpError } from './smtpError';
+
+type ReceiveDependencies = Dependencies<'database' | 'fileStore' | 'settings' | 'clock'>;
+
+const MAX_FAST_MESSAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
+
+/** Past the size limit, reads on without yielding: SMTP has no reply before the end of DATA. */
+async function* readWithinSizeLimit(stream: SMTPServerDataStream): AsyncGenerator<Buffer> {
+  for await (const chunk of stream) {
+    if (!stream.sizeExceeded) {
+      yield chunk as Buffer;
+    }
+  }
+  if (stream.sizeExceeded) {
+    throw new SmtpError(552, `message must be at most ${MAX_MESSAGE_BYTES} bytes, received ${stream.byteLength}`);
+  }
+}
+
+async function storeRawMessages(
+  { fileStore }: ReceiveDependencies,
+  stream: SMTPServerDataStream,
+  [firstMessage, ...otherMessages]: NewMessage[],
+): Promise<void> {
+  if (!firstMessage) {
+    throw new SmtpError(550, 'the recipient was removed during the delivery');
+  }
+  const firstKey = getRawMessageKey(firstMessage);
+  await fileStore.writeFile(firstKey, Readable.from(readWithinSizeLimit(stream), { objectMode: false }));
+  for (const message of otherMessages) {
+    await fileStore.writeFile(getRawMessageKey(message), await fileStore.openReadStream(firstKey));
+  }
+}
+
+async function logOversizedMessages(
+  { database }: ReceiveDependencies,
+  messages: NewMessage[],
+  byteCount: number,
+): Promise<void> {
+  const summary = createProblemSummary({ code: 'message_too_large', detail: formatMegabytes(byteCount) });
+  await Promise.all(messages.map((message) => updateMessage(database, message, { state: 'refused', summary })));
+}
+
+function queueMessages(
+  { database, clock }: ReceiveDependencies,
+  messages: NewMessage[],
+  byteCount: number,
+): Promise<void> {
+  const job = byteCount > MAX_FAST_MESSAGE_BYTES ? processSlowMessageJob : processMessageJob;
+  return database.transaction().execute(async (transaction) => {
+    for (const message of messages) {
+      await updateMessage(transaction, message, { state: 'queued', receivedAt: clock.now() });
+      // A camera's flood queues behind every other camera's first message.
+      await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.backlogCount });
+    }
+  });
+}
+
+/** Resolves once every recipient has a durable copy and a job. Rows precede files, so no file is orphaned. */
+export async function receiveMessage(
+  dependencies: ReceiveDependencies,
+  stream: SMTPServerDataStream,
+  session: SMTPServerSession,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const sender = session.envelope.mailFrom ? session.envelope.mailFrom.address : '';
+  const mailboxes = await listRecipientMailboxes(dependencies, session);
+  const messages = await Promise.all(
+    mailboxes.map(({ cameraId, locationId }) =>
+      insertMessage(database, { cameraId, locationId, sender, receivedAt: clock.now() }),
+    ),
+  );
+  try {
+    await storeRawMessages(dependencies, stream, messages);
+  } catch (error) {
+    // A partly read stream would stall the connection; smtp-server discards the rest of a destroyed one.
+    stream.destroy();
+    if (stream.sizeExceeded) {
+      await logOversizedMessages(dependencies, messages, stream.byteLength);
+    }
+    throw error;
+  }
+  await queueMessages(dependencies, messages, stream.byteLength);
+}
