@@ -1,54 +1,26 @@
-import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { type ParsedCronItem, parseCronItems, type TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import type { JobHandler, JobPool, Sweep } from './job';
+import { addHeartbeats, startLockMonitor } from './jobLocks';
+import { startSupervisedRunner } from './supervisedRunner';
 import { createTaskList } from './taskList';
-import { createWorkerLogger } from './workerLogger';
 
 export type WorkerOptions = {
-  /** Analyses that run at once; match it to the recognizer's process count. */
+  /** Analyses that run at once; one more than the recognizer's process count keeps those busy. */
   recognitionConcurrency: number;
+  /** How long after its last heartbeat a job counts as abandoned and runs again. */
+  lockTimeoutMs?: number;
 };
 
-type WorkerDependencies = Dependencies<'pool' | 'logger' | 'clock'>;
+type RunnerPlan = { concurrency: number; taskList: TaskList; parsedCronItems?: ParsedCronItem[] };
 
+const DEFAULT_LOCK_TIMEOUT_MS = 30_000;
 const DEFAULT_POOL_CONCURRENCY = 6;
 const DOWNLOAD_POOL_CONCURRENCY = 3;
 const BACKGROUND_POOL_CONCURRENCY = 3;
 const SWEEP_CONCURRENCY = 2;
 
-function startRunner({ pool, logger }: WorkerDependencies, options: RunnerOptions): Promise<Runner> {
-  return run({
-    pgPool: pool,
-    logger: createWorkerLogger(logger),
-    noHandleSignals: true,
-    parsedCronItems: [],
-    // Only the batching code path retries a job's completion after a lost connection; the other one crashes.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    ...options,
-  });
-}
-
-function startSweepRunner(dependencies: WorkerDependencies, sweeps: Sweep[]): Promise<Runner> {
-  return startRunner(dependencies, {
-    concurrency: SWEEP_CONCURRENCY,
-    taskList: Object.fromEntries(
-      sweeps.map((sweep) => [sweep.name, () => sweep.run(dependencies.clock.now())]),
-    ),
-    parsedCronItems: parseCronItems(
-      sweeps.map(({ name, intervalMinutes }) => ({
-        task: name,
-        match: intervalMinutes === 60 ? '0 * * * *' : `*/${intervalMinutes} * * * *`,
-        options: { maxAttempts: 1, jobKey: name },
-      })),
-    ),
-  });
-}
-
-export async function startWorker(
-  dependencies: WorkerDependencies,
-  { jobHandlers, sweeps }: { jobHandlers: JobHandler[]; sweeps: Sweep[] },
-  { recognitionConcurrency }: WorkerOptions,
-): Promise<{ stop(): Promise<void> }> {
+function planJobRunners(jobHandlers: JobHandler[], recognitionConcurrency: number): RunnerPlan[] {
   const concurrencyByPool: Record<JobPool, number> = {
     default: DEFAULT_POOL_CONCURRENCY,
     recognition: recognitionConcurrency,
@@ -56,15 +28,49 @@ export async function startWorker(
     download: DOWNLOAD_POOL_CONCURRENCY,
     background: BACKGROUND_POOL_CONCURRENCY,
   };
-  const jobRunners = Object.entries(concurrencyByPool).map(([pool, concurrency]) =>
-    startRunner(dependencies, {
-      concurrency,
-      taskList: createTaskList(jobHandlers.filter(({ job }) => job.pool === pool)),
-    }),
+  return Object.entries(concurrencyByPool).map(([pool, concurrency]) => ({
+    concurrency,
+    taskList: createTaskList(jobHandlers.filter(({ job }) => job.pool === pool)),
+  }));
+}
+
+function planSweepRunner({ clock }: Dependencies<'clock'>, sweeps: Sweep[]): RunnerPlan {
+  return {
+    concurrency: SWEEP_CONCURRENCY,
+    taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, () => sweep.run(clock.now())])),
+    parsedCronItems: parseCronItems(
+      sweeps.map(({ name, intervalMinutes }) => ({
+        task: name,
+        match: intervalMinutes === 60 ? '0 * * * *' : `*/${intervalMinutes} * * * *`,
+        options: { maxAttempts: 1, jobKey: name },
+      })),
+    ),
+  };
+}
+
+export async function startWorker(
+  dependencies: Dependencies<'database' | 'pool' | 'logger' | 'clock'>,
+  { jobHandlers, sweeps }: { jobHandlers: JobHandler[]; sweeps: Sweep[] },
+  { recognitionConcurrency, lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS }: WorkerOptions,
+): Promise<{ stop(): Promise<void> }> {
+  const plans = [
+    ...planJobRunners(jobHandlers, recognitionConcurrency),
+    planSweepRunner(dependencies, sweeps),
+  ];
+  const runners = await Promise.all(
+    plans
+      .filter(({ taskList }) => Object.keys(taskList).length > 0)
+      .map((plan) =>
+        startSupervisedRunner(dependencies, {
+          ...plan,
+          taskList: addHeartbeats(dependencies, lockTimeoutMs, plan.taskList),
+        }),
+      ),
   );
-  const runners = await Promise.all([...jobRunners, startSweepRunner(dependencies, sweeps)]);
+  const lockMonitor = startLockMonitor(dependencies, lockTimeoutMs);
   return {
     stop: async () => {
+      lockMonitor.stop();
       await Promise.all(runners.map((runner) => runner.stop()));
     },
   };

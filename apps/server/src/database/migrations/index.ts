@@ -8,6 +8,7 @@ import * as inboundMail from './006-inboundMail';
 import * as alerts from './007-alerts';
 import * as devices from './008-devices';
 import * as dataExports from './009-exports';
+import * as jobHeartbeats from './010-jobHeartbeats';
 
 /** Applied in the order of their keys. A released migration never changes; add a new one instead. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-alerts': alerts,
   '008-devices': devices,
   '009-exports': dataExports,
+  '010-jobHeartbeats': jobHeartbeats,
 };

@@ -4,6 +4,7 @@ import type { CamerasTables } from './cameras';
 import type { DevicesTables } from './devices';
 import type { ExportsTables } from './exports';
 import type { InboundMailTables } from './inboundMail';
+import type { JobsTables } from './jobs';
 import type { LocationsTables } from './locations';
 import type { PicturesTables } from './pictures';
 import type { SpeciesTables } from './species';
@@ -16,4 +17,5 @@ export type Tables = SpeciesTables &
   InboundMailTables &
   AlertsTables &
   DevicesTables &
-  ExportsTables;
+  ExportsTables &
+  JobsTables;

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { registerHealthRoutes } from './routes';
 
-export const healthFeature: Feature = {};
+export const healthFeature: Feature = { registerRoutes: registerHealthRoutes };

@@ -1,6 +1,5 @@
 import type { Database } from '../../database/connection';
-import { enqueueJob } from '../../jobs/job';
-import { sendAlertsJob } from '../../jobs/sharedJobs';
+import { enqueueAlerts } from '../../jobs/alertJobs';
 import { saveAnalysis } from '../pictures';
 import type { LabelledSubjects } from './labelSubjects';
 
@@ -22,9 +21,13 @@ export async function finishAnalysis(
       .where('analysisState', '!=', 'done')
       .forNoKeyUpdate()
       .executeTakeFirst();
-    if (unfinishedPicture) {
-      await saveAnalysis(transaction, pictureId, result);
-      await enqueueJob(transaction, sendAlertsJob, { pictureId });
+    if (!unfinishedPicture) {
+      return;
+    }
+    await saveAnalysis(transaction, pictureId, result);
+    // After a failure, the job that was scheduled at ingestion announces the picture.
+    if (result.analysisState === 'done') {
+      await enqueueAlerts(transaction, pictureId);
     }
   });
 }

@@ -1,0 +1,3 @@
+export type JobsTables = {
+  jobHeartbeats: { jobId: string; reportedAt: Date };
+};
