@@ -1,6 +1,7 @@
 import { registerCleanup } from '@trail-camera/test/server/cleanup';
 import { createTestServer } from '@trail-camera/test/server/testServer';
 import { waitUntil } from '@trail-camera/test/server/waitUntil';
+import { connectDatabase } from '../database/connection';
 import { createJobHandler, enqueueJob } from './job';
 import { startWorker } from './startWorker';
 
@@ -9,7 +10,9 @@ const testJob = { name: 'test', pool: 'default', maxAttempts: 5 };
 
 async function startWorkerWithHandler(server, runJob) {
   const app = { jobHandlers: [createJobHandler(testJob, runJob)], sweeps: [] };
-  const worker = await startWorker(server, app, {
+  const connection = connectDatabase(server.databaseUrl, server.logger);
+  registerCleanup(() => connection.pool.end());
+  const worker = await startWorker({ ...server, ...connection }, app, {
     recognitionConcurrency: 1,
     lockTimeoutMs: LOCK_TIMEOUT_MS,
   });
