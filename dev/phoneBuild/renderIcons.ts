@@ -19,7 +19,7 @@ const ICONS: IconOptions[] = [
     background: ICON_BACKGROUND,
   },
   // Android may mask everything outside a circle of 66/108 of the size.
-  { fileName: 'adaptiveIcon.png', size: 1024, markRatio: 0.47, color: DARK_COLORS.accent },
+  { fileName: 'adaptiveIcon.png', size: 1024, markRatio: 0.44, color: DARK_COLORS.accent },
   // Android masks a splash image to a circle too.
   { fileName: 'splashLight.png', size: 1024, markRatio: 0.68, color: LIGHT_COLORS.accent },
   { fileName: 'splashDark.png', size: 1024, markRatio: 0.68, color: DARK_COLORS.accent },
