@@ -1,7 +1,7 @@
 import type { CachedFile, MediaCache } from '@trail-camera/mobile/src/platform/mediaCache';
 
 /** Downloads through the global `fetch`, so the fake server decides whether a download succeeds. */
-export function createFakeMediaCache(): MediaCache {
+export function createFakeMediaCache({ fileSizeBytes = 30_000 } = {}): MediaCache {
   const fileByName = new Map<string, CachedFile>();
   const getUri = (fileName: string) => `file:///media/${fileName}`;
   return {
@@ -11,7 +11,7 @@ export function createFakeMediaCache(): MediaCache {
       if (!response.ok) {
         throw new Error(`Download of ${url} failed with HTTP status ${response.status}`);
       }
-      fileByName.set(fileName, { fileName, sizeBytes: 30_000, storedAtMs: Date.now() });
+      fileByName.set(fileName, { fileName, sizeBytes: fileSizeBytes, storedAtMs: Date.now() });
       return getUri(fileName);
     },
     listFiles: () => [...fileByName.values()],

@@ -1,4 +1,5 @@
 import type { Location } from '@trail-camera/contract/locations';
+import { useCallback } from 'react';
 import type { Cache } from './cache/Cache';
 import { useCacheSelector } from './cache/useCacheSelector';
 import { cacheApi, HAS_LOADED_LOCATIONS_KEY } from './cacheEndpoints';
@@ -22,4 +23,11 @@ export function useLocations(): LoadState & { locations: Location[] } {
 export function useLocation(locationId: string | undefined): LoadState & { location: Location | undefined } {
   const { locations, ...loadState } = useLocations();
   return { location: locations.find((location) => location.id === locationId), ...loadState };
+}
+
+/** For list items: it re-renders on a rename only, not on each new `latestPicture`. */
+export function useLocationName(locationId = ''): string | undefined {
+  return useCacheSelector(
+    useCallback((cache: Cache) => cache.locations.find(locationId)?.name, [locationId]),
+  );
 }

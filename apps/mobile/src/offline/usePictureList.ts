@@ -62,7 +62,7 @@ export function usePictureList(pictureFilter: Partial<PictureFilter>): PictureLi
 
   async function loadMore(): Promise<void> {
     const hasLoadedPage = canRequestPage && (await fetchNextPage()).isSuccess;
-    if (!hasLoadedPage && hasMore && !query.isFetchingNextPage) {
+    if (!hasLoadedPage && hasMore && !query.isFetchingNextPage && pictures.length >= windowRowCount) {
       dispatch(listWindowExtended({ filterKey, rowCount: pictures.length + PAGE_SIZE }));
     }
   }

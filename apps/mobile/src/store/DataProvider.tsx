@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { registerRefusalToast } from '../features/pendingChanges/refusalToast';
 import { Cache } from '../offline/cache/Cache';
 import { MediaStore } from '../offline/media/MediaStore';
 import { Synchronizer } from '../offline/sync/Synchronizer';
@@ -36,7 +37,9 @@ export function DataProvider({ services, serverUrl, children }: Props): ReactNod
     cache: new Cache(database),
     mediaStore: new MediaStore(mediaCache),
   }));
-  const [store] = useState(() => createStore(dependencies, registerPersistenceListeners));
+  const [store] = useState(() =>
+    createStore(dependencies, [registerPersistenceListeners, registerRefusalToast]),
+  );
   const [isSessionRestored, setIsSessionRestored] = useState(false);
 
   useEffect(() => {

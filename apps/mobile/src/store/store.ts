@@ -33,10 +33,10 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDe
 
 export function createStore(
   dependencies: StoreDependencies,
-  registerListeners: (startListening: StartListening) => void,
+  listenerRegistrations: ((startListening: StartListening) => void)[],
 ): AppStore {
   const listenerMiddleware = createListenerMiddleware({ extra: dependencies });
-  registerListeners(listenerMiddleware.startListening as StartListening);
+  listenerRegistrations.forEach((register) => register(listenerMiddleware.startListening as StartListening));
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -28,7 +28,6 @@ function RetryButton({ onPress }: { onPress: () => void }): ReactNode {
   const [isWide, setIsWide] = useState(false);
   return (
     <View
-      pointerEvents="box-none"
       onLayout={(event) => setIsWide(event.nativeEvent.layout.width >= MIN_WIDTH_FOR_RETRY_LABEL)}
       style={styles.centre}
     >
@@ -62,8 +61,8 @@ export function PictureImage({
   );
 
   return (
-    <View pointerEvents="box-none" style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}>
-      <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}>
+      <View aria-hidden style={styles.image}>
         {shownUri && (
           <Image
             testID="pictureImage"
@@ -85,8 +84,10 @@ export function PictureImage({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Touches pass through to the controls behind the image.
+  frame: { overflow: 'hidden', pointerEvents: 'box-none' },
+  image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  centre: { flex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'center' },
   retryButton: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -34,8 +34,14 @@ export class LiveSocket {
     const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`);
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => this.handleMessage(String(data));
-    socket.onclose = ({ code }) =>
-      code === LIVE_CLOSE_UNAUTHENTICATED ? onUnauthenticated() : this.scheduleReconnect();
+    socket.onclose = ({ code }) => {
+      if (code === LIVE_CLOSE_UNAUTHENTICATED) {
+        this.close();
+        onUnauthenticated();
+      } else {
+        this.scheduleReconnect();
+      }
+    };
     this.socket = socket;
     this.setTimer(() => this.scheduleReconnect(), DEFAULT_TIMEOUT_MS);
   }

@@ -37,6 +37,8 @@ export function startLiveUpdates(store: AppStore, serverUrl: string, token: stri
     } else if (appState === 'active' && wasInBackground) {
       wasInBackground = false;
       socket.connect();
+      // The user is waiting for the night's pictures; the socket's handshake takes several round trips.
+      store.dispatch(reloadAll());
     }
   });
 

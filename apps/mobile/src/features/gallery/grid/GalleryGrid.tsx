@@ -1,0 +1,155 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import type { Picture } from '@trail-camera/contract/pictures';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PictureList } from '../../../offline/usePictureList';
+import { useTheme } from '../../../ui';
+import { PictureTile } from '../PictureTile';
+import type { Selection } from '../selection/useSelection';
+import { toggleValue } from '../toggleValue';
+import { DayHeader } from './DayHeader';
+import { EmptyCountRow } from './EmptyCountRow';
+import { areItemsEqual, buildGalleryItems, type GalleryItem } from './galleryItems';
+import { GridFooter } from './GridFooter';
+import { CELL_PADDING, COLUMN_COUNT, getCellHeight } from './gridLayout';
+import { NewPicturesButton } from './NewPicturesButton';
+import { useHeldArrivals } from './useHeldArrivals';
+
+/** Up to this scroll offset the user counts as watching the top, where arrivals appear at once. */
+const TOP_OFFSET = 24;
+
+type Props = {
+  list: PictureList;
+  selection: Selection;
+  stacksSequences: boolean;
+  hidesEmptyPictures: boolean;
+  lastVisitMs: number;
+  /** Day headers are relative to it. */
+  todayStartMs: number;
+  onOpenPicture: (picture: Picture) => void;
+};
+
+export function GalleryGrid({
+  list,
+  selection,
+  stacksSequences,
+  hidesEmptyPictures,
+  lastVisitMs,
+  todayStartMs,
+  onOpenPicture,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const cellHeight = getCellHeight(useWindowDimensions().width);
+  const listRef = useRef<LegendListRef>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [expandedDayStartsMs, setExpandedDayStartsMs] = useState<number[]>([]);
+  const { selectedIds, toggleSelection } = selection;
+  const isSelecting = selectedIds.size > 0;
+  const { shownPictures, heldCount } = useHeldArrivals(list.pictures, !isAtTop || isSelecting);
+  useScrollToTop(listRef);
+
+  const { hasMore } = list;
+  const items = useMemo(
+    () =>
+      buildGalleryItems(shownPictures, {
+        stacksSequences,
+        hidesEmptyPictures,
+        expandedDayStartsMs,
+        lastVisitMs,
+        hasMore,
+      }),
+    [shownPictures, stacksSequences, hidesEmptyPictures, expandedDayStartsMs, lastVisitMs, hasMore],
+  );
+  const extraData = useMemo(
+    () => ({ selectedIds, todayStartMs, cellHeight, onOpenPicture }),
+    [selectedIds, todayStartMs, cellHeight, onOpenPicture],
+  );
+
+  // A page of hidden or stacked pictures may add no height, and the list reports its end only once.
+  const loadMoreNearEnd = useEffectEvent(() => listRef.current?.getState().isNearEnd && list.loadMore());
+  useEffect(() => void loadMoreNearEnd(), [list.pictures.length]);
+
+  function renderItem({ item }: { item: GalleryItem }): ReactNode {
+    switch (item.type) {
+      case 'dayHeader':
+        return <DayHeader item={item} />;
+      case 'emptyCount':
+        return (
+          <EmptyCountRow
+            item={item}
+            onToggle={(day) => setExpandedDayStartsMs((days) => toggleValue(days, day))}
+          />
+        );
+      case 'tile':
+        return (
+          <View style={styles.cell}>
+            <PictureTile
+              picture={item.picture}
+              sequenceLength={item.members.length}
+              isNew={item.isNew}
+              isSelected={isSelecting ? selectedIds.has(item.picture.id) : undefined}
+              onPress={isSelecting ? () => toggleSelection(item.members) : onOpenPicture}
+              onLongPress={() => toggleSelection(item.members)}
+            />
+          </View>
+        );
+    }
+  }
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await list.refresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View style={styles.container}>
+      <LegendList
+        ref={listRef}
+        testID="galleryGrid"
+        data={items}
+        extraData={extraData}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        itemsAreEqual={areItemsEqual}
+        getItemType={(item) => item.type}
+        numColumns={COLUMN_COUNT}
+        overrideItemLayout={(layout, item) => {
+          layout.span = item.type === 'tile' ? 1 : COLUMN_COUNT;
+        }}
+        estimatedItemSize={cellHeight}
+        getFixedItemSize={(item) => (item.type === 'tile' ? cellHeight : undefined)}
+        recycleItems
+        showImmediately
+        maintainVisibleContentPosition={{ data: !isAtTop, size: true }}
+        onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y <= TOP_OFFSET)}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        ListFooterComponent={<GridFooter list={list} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refreshList()}
+            tintColor={colors.textMuted}
+          />
+        }
+        contentContainerStyle={styles.content}
+        style={styles.container}
+      />
+      {heldCount > 0 && !isSelecting && (
+        <NewPicturesButton
+          count={heldCount}
+          onPress={() => void listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+});

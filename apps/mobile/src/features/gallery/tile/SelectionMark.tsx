@@ -1,0 +1,36 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, radius, useTheme } from '../../../ui';
+
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      {isSelected && <View style={[styles.outline, { borderColor: colors.accent }]} />}
+      <View
+        style={[
+          styles.circle,
+          { borderColor: colors.onPicture, backgroundColor: isSelected ? colors.accent : colors.scrim },
+        ]}
+      >
+        {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { ...StyleSheet.absoluteFill, borderWidth: 3, borderRadius: radius.tile },
+  circle: {
+    position: 'absolute',
+    top: 7,
+    right: 7,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.pill,
+  },
+});
