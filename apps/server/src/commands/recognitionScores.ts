@@ -1,4 +1,4 @@
-import { EMPTY_SPECIES_CODE } from '@trail-camera/contract/species';
+import { EMPTY_SPECIES_CODE, UNKNOWN_SPECIES_CODE } from '@trail-camera/contract/species';
 import { z } from 'zod';
 import { getIntersectionOverUnion } from '../adapters/recognizer/boxGeometry';
 import { MIN_LABEL_CONFIDENCE, type RecognizedSubject } from '../adapters/recognizer/speciesRecognizer';
@@ -40,7 +40,10 @@ function getMatchingSubjects(picture: EvaluatedPicture): RecognizedSubject[] {
 
 function isSpeciesCorrect(picture: EvaluatedPicture): boolean {
   return getMatchingSubjects(picture).some(
-    ({ species, confidence }) => species === picture.label.species && confidence >= MIN_LABEL_CONFIDENCE,
+    ({ species, confidence }) =>
+      species !== UNKNOWN_SPECIES_CODE &&
+      species === picture.label.species &&
+      confidence >= MIN_LABEL_CONFIDENCE,
   );
 }
 

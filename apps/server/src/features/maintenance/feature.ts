@@ -1,3 +1,8 @@
 import type { Feature } from '../../feature';
+import { pruneExhaustedJobs } from './pruneExhaustedJobs';
 
-export const maintenanceFeature: Feature = {};
+export const maintenanceFeature: Feature = {
+  createSweeps: (dependencies) => [
+    { name: 'pruneExhaustedJobs', intervalMinutes: 60, run: () => pruneExhaustedJobs(dependencies) },
+  ],
+};
