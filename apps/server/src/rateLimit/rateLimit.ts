@@ -86,25 +86,37 @@ export function getClientAddressKey(clientAddress: string): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-/** Counts one attempt for the request's client address and one for its account. */
+function getAccountLimit({ name, maxCountPerAccount, windowSeconds }: RequestRateLimit): RateLimit {
+  return { name: `${name} per account`, maxCount: maxCountPerAccount, windowSeconds };
+}
+
+/**
+ * Counts one attempt for the request's client address and one for its account. A public route has no
+ * `userId`; it passes the e-mail address as `accountKey`, or is limited by client address only.
+ */
 export async function enforceRequestRateLimit(
   dependencies: RateLimitDependencies,
-  { name, maxCountPerClientAddress, maxCountPerAccount, windowSeconds }: RequestRateLimit,
+  limit: RequestRateLimit,
   request: { ip: string; userId: string },
+  accountKey = request.userId,
 ): Promise<void> {
+  const { name, maxCountPerClientAddress, windowSeconds } = limit;
   await enforceRateLimit(
     dependencies,
     { name: `${name} per client address`, maxCount: maxCountPerClientAddress, windowSeconds },
     getClientAddressKey(request.ip),
   );
-  // A signed-out request to a public route has no account.
-  if (request.userId) {
-    await enforceRateLimit(
-      dependencies,
-      { name: `${name} per account`, maxCount: maxCountPerAccount, windowSeconds },
-      request.userId,
-    );
+  if (accountKey) {
+    await enforceRateLimit(dependencies, getAccountLimit(limit), accountKey);
   }
+}
+
+export function resetAccountAttempts(
+  dependencies: RateLimitDependencies,
+  limit: RequestRateLimit,
+  accountKey: string,
+): Promise<void> {
+  return resetAttempts(dependencies, getAccountLimit(limit), accountKey);
 }
 
 export async function deleteExpiredRateLimits(database: Database, now: Date): Promise<void> {

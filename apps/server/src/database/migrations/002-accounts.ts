@@ -10,7 +10,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       language text not null,
       timezone text not null,
       email_verified_at timestamptz,
-      created_at timestamptz not null
+      created_at timestamptz not null,
+      deleted_at timestamptz
     );
 
     create table sessions (

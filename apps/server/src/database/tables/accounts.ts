@@ -11,6 +11,8 @@ export type AccountsTables = {
     timezone: string;
     emailVerifiedAt: Date | null;
     createdAt: Date;
+    /** Set between "Delete my data" and the purge. `email` then holds the id. */
+    deletedAt: Date | null;
   };
   sessions: {
     id: Generated<string>;

@@ -1,3 +1,10 @@
 import type { Feature } from '../../feature';
+import { registerFallbackPages } from './fallbackPages';
+import { registerWellKnownFiles } from './wellKnownFiles';
 
-export const linksFeature: Feature = {};
+export const linksFeature: Feature = {
+  registerRoutes(api, { settings }) {
+    registerWellKnownFiles(api, settings.appLinks);
+    registerFallbackPages(api);
+  },
+};
