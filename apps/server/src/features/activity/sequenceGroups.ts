@@ -1,6 +1,6 @@
 import { MAX_SEQUENCE_GAP_MS } from '@trail-camera/contract/sequences';
 import { EMPTY_SPECIES_CODE } from '@trail-camera/contract/species';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 
 export type ActivityScope = { locationIds: string[]; from: Date; to: Date };
@@ -18,19 +18,14 @@ export async function listSequenceGroups(
   database: Database,
   { locationIds, from, to }: ActivityScope,
 ): Promise<SequenceGroup[]> {
-  const isInScope = (table: string): RawBuilder<boolean> => sql`
-    ${sql.ref(`${table}.location_id`)} = any(${locationIds})
-    and ${sql.ref(`${table}.effective_captured_at`)} between ${from} and ${to}
-  `;
   const { rows } = await sql<SequenceGroup>`
     with sightings as (
-      select pictures.location_id, camera_id, pictures.effective_captured_at as captured_at, species_code,
-        lag(pictures.effective_captured_at) over (
-          partition by pictures.location_id, camera_id order by pictures.effective_captured_at
+      select location_id, camera_id, species_code, effective_captured_at as captured_at,
+        lag(effective_captured_at) over (
+          partition by location_id, camera_id order by effective_captured_at
         ) as previous_captured_at
-      from pictures
-      join picture_species on picture_species.picture_id = pictures.id
-      where ${isInScope('pictures')} and ${isInScope('picture_species')}
+      from picture_species
+      where location_id = any(${locationIds}) and effective_captured_at between ${from} and ${to}
         and species_code <> ${EMPTY_SPECIES_CODE}
     ),
     sequence_members as (

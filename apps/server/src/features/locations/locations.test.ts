@@ -12,7 +12,13 @@ import { connectLiveClient } from '@trail-camera/test/server/liveClient';
 import { fetchBody, sendRequest } from '@trail-camera/test/server/requests';
 import { createTestServer } from '@trail-camera/test/server/testServer';
 
-const INPUT = { name: 'Bait site', lat: 50.6, lng: 9.3, note: 'Park at the barrier', timezone: 'Europe/Vienna' };
+const INPUT = {
+  name: 'Bait site',
+  lat: 50.6,
+  lng: 9.3,
+  note: 'Park at the barrier',
+  timezone: 'Europe/Vienna',
+};
 
 let server;
 
@@ -26,7 +32,9 @@ describe('creating a location', () => {
 
     await fetchBody(server, user, 'POST', '/api/locations', INPUT);
 
-    expect(await fetchBody(server, user, 'GET', '/api/locations')).toMatchObject([{ ...INPUT, role: 'owner' }]);
+    expect(await fetchBody(server, user, 'GET', '/api/locations')).toMatchObject([
+      { ...INPUT, role: 'owner' },
+    ]);
   });
 
   test.each([
@@ -64,7 +72,9 @@ test('sends an edit to the members', async () => {
 
   await fetchBody(server, owner, 'PUT', `/api/locations/${location.id}`, INPUT);
 
-  expect(await client.waitForEvent('location.upserted')).toMatchObject({ location: { ...INPUT, role: 'viewer' } });
+  expect(await client.waitForEvent('location.upserted')).toMatchObject({
+    location: { ...INPUT, role: 'viewer' },
+  });
 });
 
 describe('deleting a location', () => {
