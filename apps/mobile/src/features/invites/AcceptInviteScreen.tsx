@@ -1,5 +1,114 @@
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { toApiError } from '../../api/apiError';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../store/useSession';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  ErrorState,
+  Header,
+  Notice,
+  radius,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../ui';
+import { InviteOffer } from './InviteOffer';
+import { useAcceptInviteMutation, usePreviewInviteQuery } from './invitesApi';
 
-export function AcceptInviteScreen(): ReactNode {
-  return null;
+export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactNode {
+  const { token } = route.params;
+  const { t } = useTranslation(['invites', 'common']);
+  const { user } = useSession();
+  const { currentData: preview, error: previewError, refetch } = usePreviewInviteQuery(token);
+  const [acceptInvite, acceptance] = useAcceptInviteMutation();
+  // Opening another link replaces the token without mounting the screen again.
+  const acceptError = acceptance.originalArgs === token ? acceptance.error : undefined;
+  const errorCode = toApiError(acceptError ?? previewError).code;
+  const header = <Header title={t('accept.title')} />;
+
+  async function acceptAndOpenLocation(): Promise<void> {
+    const { data: location } = await acceptInvite(token);
+    if (location) {
+      navigation.replace('Location', { locationId: location.id });
+    }
+  }
+
+  function renderActions(locationId: string, locationName: string): ReactNode {
+    if (!user) {
+      return (
+        <>
+          <Text variant="label" weight="regular" color="textMuted" align="center">
+            {t('accept.signedOut')}
+          </Text>
+          <Button label={t('accept.register')} onPress={() => navigation.navigate('Register')} />
+          <Button label={t('accept.signIn')} variant="secondary" onPress={() => navigation.popTo('SignIn')} />
+        </>
+      );
+    }
+    if (errorCode === 'already_member') {
+      return (
+        <>
+          <Notice
+            title={t('accept.alreadyMember', { name: locationName })}
+            message={t('accept.alreadyMemberMessage')}
+          />
+          <Button
+            label={t('accept.openLocation')}
+            onPress={() => navigation.replace('Location', { locationId })}
+          />
+        </>
+      );
+    }
+    return (
+      <>
+        <ErrorNotice error={acceptError} />
+        <Button label={t('accept.submit')} isBusy={acceptance.isLoading} onPress={acceptAndOpenLocation} />
+        <Button label={t('accept.decline')} variant="secondary" onPress={() => navigation.goBack()} />
+      </>
+    );
+  }
+
+  if (errorCode === 'invite_invalid') {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Unlink}
+          tone="warning"
+          title={t('accept.invalid')}
+          message={t('accept.invalidMessage')}
+          action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  if (preview) {
+    return (
+      <Screen header={header} footer={renderActions(preview.locationId, preview.locationName)}>
+        <InviteOffer preview={preview} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {previewError ? (
+        <ErrorState error={previewError} onRetry={refetch} />
+      ) : (
+        <>
+          <Skeleton width={76} height={76} borderRadius={radius.pill} style={styles.badgeSkeleton} />
+          <Skeleton width="60%" height={56} style={styles.titleSkeleton} />
+          <Skeleton height={120} borderRadius={radius.card} />
+        </>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  badgeSkeleton: { alignSelf: 'center', marginTop: 72 },
+  titleSkeleton: { alignSelf: 'center', marginBottom: 96 },
+});

@@ -4,7 +4,6 @@ export const de: typeof en = {
   create: {
     title: 'Mitjäger einladen',
     heading: '{{name}} teilen',
-    role: 'Rolle',
     submit: 'Einladung erstellen',
     placeholder:
       'Wähle eine Rolle. Du bekommst dann QR-Code und Link für eine Person, {{dayCount}} Tage gültig.',

@@ -2,7 +2,6 @@ export const en = {
   create: {
     title: 'Invite a partner',
     heading: 'Share {{name}}',
-    role: 'Role',
     submit: 'Create invite',
     placeholder:
       'Choose a role. You then get a QR code and a link for one person, valid for {{dayCount}} days.',

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { ControllerRenderProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
 import { useLocations } from '../../../offline/useLocations';
 import { Button, Notice, radius, spacing, Text, TextField } from '../../../ui';
 import { MapSurface } from '../../map/MapSurface';
@@ -12,12 +13,13 @@ import { createPositionMarker } from '../../map/PositionPin';
 import { useCurrentPosition } from '../../map/useCurrentPosition';
 import { fitViewport, LOCATION_ZOOM } from '../../map/viewport';
 import { formatCoordinates, parseCoordinates } from '../coordinates';
+import type { locationFormSchema } from './locationFormSchema';
 
 const MAP_HEIGHT = 250;
 const FIT_SIZE = { width: 260, height: 170 };
 
 interface PositionFieldProps {
-  field: ControllerRenderProps<{ coordinates: string }, 'coordinates'>;
+  field: ControllerRenderProps<z.input<typeof locationFormSchema>, 'coordinates'>;
   errorType: string | undefined;
 }
 

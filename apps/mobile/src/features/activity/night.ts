@@ -1,0 +1,50 @@
+import { HOURS_PER_DAY } from '@trail-camera/contract/activity';
+import type { Location } from '@trail-camera/contract/locations';
+import { getSunTimes } from '@trail-camera/contract/sunAndMoon';
+
+/** Fractional hours on the location's clock: 16.5 is 16:30. */
+export type Night = { sunsetHour: number; sunriseHour: number };
+
+export type SunRelation = { key: `${'before' | 'at' | 'after'}${'Sunset' | 'Sunrise'}`; hourCount: number };
+
+function getLocalHour(time: Date, timeZone: string): number {
+  const clockTime = time.toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  const [hour = 0, minute = 0] = clockTime.split(':').map(Number);
+  return hour + minute / 60;
+}
+
+/** Returns undefined during polar day and polar night. */
+export function getNight(time: Date, location: Location): Night | undefined {
+  const { sunrise, sunset } = getSunTimes(time, location);
+  if (!sunrise || !sunset) {
+    return undefined;
+  }
+  return {
+    sunsetHour: getLocalHour(sunset, location.timezone),
+    sunriseHour: getLocalHour(sunrise, location.timezone),
+  };
+}
+
+/** Returns the shorter way around the clock, negative if `hour` is before `referenceHour`. */
+function getHourOffset(hour: number, referenceHour: number): number {
+  return ((hour - referenceHour + 1.5 * HOURS_PER_DAY) % HOURS_PER_DAY) - HOURS_PER_DAY / 2;
+}
+
+/** Relates `hour` to sunset or sunrise, whichever is closer, in whole hours. */
+export function getSunRelation(hour: number, { sunsetHour, sunriseHour }: Night): SunRelation {
+  const sunsetOffset = getHourOffset(hour, sunsetHour);
+  const sunriseOffset = getHourOffset(hour, sunriseHour);
+  const event = Math.abs(sunsetOffset) <= Math.abs(sunriseOffset) ? 'Sunset' : 'Sunrise';
+  const offset = event === 'Sunset' ? sunsetOffset : sunriseOffset;
+  const hourCount = Math.round(Math.abs(offset));
+  const direction = offset < 0 ? 'before' : 'after';
+  return { key: `${hourCount === 0 ? 'at' : direction}${event}`, hourCount };
+}
+
+/** Returns "16:30" for 16.5. */
+export function formatHour(hour: number): string {
+  const minuteOfDay = Math.round((hour % HOURS_PER_DAY) * 60);
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}

@@ -1,0 +1,45 @@
+import type { CreatedInvite } from '@trail-camera/contract/invites';
+import type { PartnerRole } from '@trail-camera/contract/locations';
+import { useState } from 'react';
+import { useCreateInviteMutation, useListInvitesQuery } from './invitesApi';
+
+interface RoleInvite {
+  /** The invite that this screen created for the role, while it is open. */
+  invite: CreatedInvite | undefined;
+  /** That invite has been used or revoked since. */
+  isClosed: boolean;
+  isCreating: boolean;
+  error: unknown;
+  createInvite: () => Promise<void>;
+}
+
+/** The server cannot show a link again, so each role's invite is kept while the user switches between them. */
+export function useRoleInvite(locationId: string, role: PartnerRole): RoleInvite {
+  const [creationByRole, setCreationByRole] = useState<
+    Partial<Record<PartnerRole, { invite: CreatedInvite; completedAtMs: number }>>
+  >({});
+  const [sendInvite, { error, isLoading }] = useCreateInviteMutation();
+  const { data: openInvites = [], fulfilledTimeStamp = 0 } = useListInvitesQuery(locationId);
+  const creation = creationByRole[role];
+  // A list from before the creation cannot contain the invite.
+  const isClosed =
+    creation !== undefined &&
+    fulfilledTimeStamp > creation.completedAtMs &&
+    !openInvites.some(({ id }) => id === creation.invite.id);
+
+  async function createInvite(): Promise<void> {
+    const { data: invite } = await sendInvite({ locationId, role });
+    if (invite) {
+      const completedAtMs = Date.now();
+      setCreationByRole((creations) => ({ ...creations, [role]: { invite, completedAtMs } }));
+    }
+  }
+
+  return {
+    invite: isClosed ? undefined : creation?.invite,
+    isClosed,
+    isCreating: isLoading,
+    error,
+    createInvite,
+  };
+}
