@@ -30,9 +30,3 @@ export const deleteDirectoryJob: Job<{ directory: string }> = {
   pool: 'background',
   maxAttempts: 25,
 };
-
-export const deleteRawMessagesJob: Job<PicturePayload> = {
-  name: 'deleteRawMessages',
-  pool: 'background',
-  maxAttempts: 25,
-};
