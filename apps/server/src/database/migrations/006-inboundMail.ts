@@ -27,10 +27,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table message_pictures (
       message_id uuid not null references inbound_messages on delete cascade,
-      -- Null marks a deleted picture, whose raw message must be deleted too.
-      picture_id uuid references pictures on delete set null,
+      -- No foreign key: after a picture is deleted, a job finds its raw messages by this id.
+      picture_id uuid not null,
       is_duplicate boolean not null,
-      unique (message_id, picture_id)
+      primary key (message_id, picture_id)
     );
     create index on message_pictures (picture_id);
   `.execute(database);

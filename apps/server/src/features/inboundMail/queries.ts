@@ -4,33 +4,40 @@ import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { MessageSummary } from '../../database/tables/inboundMail';
+import { createNotFoundError } from '../../http/apiError';
+import { requirePermission } from '../access';
 import type { MessageIdentity } from './fileKeys';
 
-/** `backlogCount` is the number of the camera's earlier messages that are not processed yet. */
-export type NewMessage = MessageIdentity & { backlogCount: number };
-
 export type QueuedMessage = MessageIdentity & { cameraId: string; receivedAt: Date; timezone: string };
+
+const MESSAGE_COUNT = sql<number>`count(*)::integer`.as('messageCount');
 
 export function insertMessage(
   database: Database,
   message: { cameraId: string; locationId: string; sender: string; receivedAt: Date },
-): Promise<NewMessage> {
+): Promise<MessageIdentity> {
   return database
     .insertInto('inboundMessages')
     .values({ ...message, state: 'receiving' })
     .returning(['id', 'locationId'])
-    .returning(
-      sql<number>`(
-        select count(*)::integer from inbound_messages where camera_id = ${message.cameraId} and state = 'queued'
-      )`.as('backlogCount'),
-    )
     .executeTakeFirstOrThrow();
+}
+
+/** Used as a job's priority, so that a camera's flood queues behind every other camera's first message. */
+export async function countBacklog(database: Database, cameraId: string): Promise<number> {
+  const { messageCount } = await database
+    .selectFrom('inboundMessages')
+    .select(MESSAGE_COUNT)
+    .where('cameraId', '=', cameraId)
+    .where('state', '=', 'queued')
+    .executeTakeFirstOrThrow();
+  return messageCount;
 }
 
 export async function countMessagesSince(database: Database, cameraId: string, since: Date): Promise<number> {
   const { messageCount } = await database
     .selectFrom('inboundMessages')
-    .select(sql<number>`count(*)::integer`.as('messageCount'))
+    .select(MESSAGE_COUNT)
     .where('cameraId', '=', cameraId)
     .where('receivedAt', '>', since)
     .where('state', '!=', 'receiving')
@@ -44,10 +51,30 @@ export function findQueuedMessage(database: Database, messageId: string): Promis
     .selectFrom('inboundMessages as messages')
     .innerJoin('cameras', 'cameras.id', 'messages.cameraId')
     .innerJoin('locations', 'locations.id', 'messages.locationId')
-    .select(['messages.id', 'messages.locationId', 'cameras.id as cameraId', 'receivedAt', 'locations.timezone'])
+    .select([
+      'messages.id',
+      'messages.locationId',
+      'cameras.id as cameraId',
+      'receivedAt',
+      'locations.timezone',
+    ])
     .where('messages.id', '=', messageId)
     .where('messages.state', '=', 'queued')
     .executeTakeFirst();
+}
+
+export async function getAuthorizedMessage(
+  database: Database,
+  userId: string,
+  messageId: string,
+): Promise<MessageIdentity & { summary: MessageSummary | null }> {
+  const message = await database
+    .selectFrom('inboundMessages')
+    .select(['id', 'locationId', 'summary'])
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  await requirePermission(database, userId, message.locationId, 'camera:manage');
+  return message;
 }
 
 /** Resolves to false, and changes nothing, if the message is deleted or already processed. */

@@ -31,7 +31,11 @@ export async function regenerateMailbox(
   const credentials = generateCredentials();
   const changes = scope === 'address' ? credentials : { password: credentials.password };
   await database.updateTable('mailboxes').set(changes).where('cameraId', '=', mailbox.cameraId).execute();
-  await publishChange(database, { locationId: mailbox.locationId }, { type: 'resource', resource: 'mailbox' });
+  await publishChange(
+    database,
+    { locationId: mailbox.locationId },
+    { type: 'resource', resource: 'mailbox' },
+  );
   return { ...mailbox, ...changes };
 }
 

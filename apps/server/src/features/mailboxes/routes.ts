@@ -20,7 +20,11 @@ export function registerMailboxRoutes(api: Api, { database, settings }: Dependen
   api.post(
     '/api/cameras/:cameraId/mailbox/regeneration',
     {
-      schema: { params: cameraParamsSchema, body: mailboxRegenerationSchema, response: { 200: mailboxSchema } },
+      schema: {
+        params: cameraParamsSchema,
+        body: mailboxRegenerationSchema,
+        response: { 200: mailboxSchema },
+      },
     },
     async (request) => {
       const mailbox = await getMailbox(database, request.params.cameraId);

@@ -39,7 +39,10 @@ function readComment(comment: unknown): string {
 }
 
 /** Reads capture time, temperature and comment from an EXIF block, or else from its Reconyx MakerNote. */
-export function readImageMetadata(exif: Buffer | undefined, { receivedAt, timezone }: TimeContext): ImageMetadata {
+export function readImageMetadata(
+  exif: Buffer | undefined,
+  { receivedAt, timezone }: TimeContext,
+): ImageMetadata {
   const tags = readTags(exif);
   const reconyx = Buffer.isBuffer(tags.MakerNote) ? readReconyxMakerNote(tags.MakerNote) : {};
   const reconyxTimes = reconyx.localTime ? [DateTime.fromObject(reconyx.localTime, { zone: timezone })] : [];

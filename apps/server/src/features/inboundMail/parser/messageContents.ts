@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { Readable } from 'node:stream';
 import { MAX_FORWARDING_DEPTH, type MessageProblem } from '@trail-camera/contract/messageLog';
 import libmime from 'libmime';
@@ -53,6 +54,11 @@ function addBody(contents: MessageContents, part: MimePart, origin: MessageText)
   }
 }
 
+/** The sender chooses the name, so the extension under which users save the file comes from its signature. */
+function getVideoFileName(declaredName: string, format: VideoFile['format']): string {
+  return `${path.parse(declaredName).name || 'video'}.${format}`;
+}
+
 function addPart(contents: MessageContents, part: MimePart, origin: MessageText): void {
   const { bytes } = part;
   const fileType = detectFileType(bytes);
@@ -60,7 +66,7 @@ function addPart(contents: MessageContents, part: MimePart, origin: MessageText)
   if (fileType === 'image') {
     contents.images.push({ fileName, bytes, origin });
   } else if (fileType) {
-    contents.videos.push({ fileName: fileName || `video.${fileType}`, bytes, format: fileType });
+    contents.videos.push({ fileName: getVideoFileName(fileName, fileType), bytes, format: fileType });
   } else if (/\.(?:jpe?g|png|hei[cf])$/i.test(fileName) || /^image\/(?:p?jpe?g|png)/.test(part.contentType)) {
     contents.problems.push({ code: 'image_unreadable', detail: fileName });
   } else {
@@ -74,7 +80,10 @@ function repairMultipart(part: MimePart): Buffer | undefined {
   if (!boundary || !part.bytes.includes(`--${boundary}`)) {
     return undefined;
   }
-  return Buffer.concat([Buffer.from(`Content-Type: multipart/mixed; boundary="${boundary}"\r\n\r\n`), part.bytes]);
+  return Buffer.concat([
+    Buffer.from(`Content-Type: multipart/mixed; boundary="${boundary}"\r\n\r\n`),
+    part.bytes,
+  ]);
 }
 
 function isAttachedMessage({ contentType, fileName, bytes }: MimePart): boolean {
@@ -82,7 +91,12 @@ function isAttachedMessage({ contentType, fileName, bytes }: MimePart): boolean 
   return isDeclared && !detectFileType(bytes);
 }
 
-async function readParts(reader: Reader, source: Readable, depth: number, parent?: MessageText): Promise<void> {
+async function readParts(
+  reader: Reader,
+  source: Readable,
+  depth: number,
+  parent?: MessageText,
+): Promise<void> {
   const { contents } = reader;
   let origin = parent;
   for await (const part of readMimeParts(source)) {

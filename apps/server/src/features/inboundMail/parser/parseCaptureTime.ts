@@ -30,7 +30,9 @@ function listCalendarDates(groups: Groups, receivedYear: number): CalendarDate[]
       : Number(groups.month);
     return years.map((year) => ({ year, month, day: Number(groups.day) }));
   }
-  const yearFirstDates = third ? [{ year: toFullYear(first), month: Number(second), day: Number(third) }] : [];
+  const yearFirstDates = third
+    ? [{ year: toFullYear(first), month: Number(second), day: Number(third) }]
+    : [];
   return years
     .flatMap((year) => [
       { year, month: Number(second), day: Number(first) },

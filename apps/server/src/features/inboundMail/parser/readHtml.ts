@@ -3,7 +3,21 @@ import { findImageLink, type PictureLink } from './pictureLinks';
 
 export type HtmlContent = { text: string; imageLinks: PictureLink[]; anchorUrls: string[] };
 
-const BLOCK_TAGS = new Set(['br', 'p', 'div', 'li', 'dt', 'tr', 'table', 'hr', 'h1', 'h2', 'h3', 'h4', 'pre']);
+const BLOCK_TAGS = new Set([
+  'br',
+  'p',
+  'div',
+  'li',
+  'dt',
+  'tr',
+  'table',
+  'hr',
+  'h1',
+  'h2',
+  'h3',
+  'h4',
+  'pre',
+]);
 const CELL_TAGS = new Set(['td', 'th', 'dd']);
 const HIDDEN_TAGS = new Set(['style', 'script', 'title']);
 

@@ -9,7 +9,9 @@ const LAYOUTS = [
 ];
 
 export function readReconyxMakerNote(makerNote: Buffer): ReconyxValues {
-  const layout = LAYOUTS.find(({ signature }) => makerNote.toString('latin1', 0, signature.length) === signature);
+  const layout = LAYOUTS.find(
+    ({ signature }) => makerNote.toString('latin1', 0, signature.length) === signature,
+  );
   if (!layout || makerNote.length < layout.temperatureOffset + 2) {
     return {};
   }

@@ -6,7 +6,8 @@ type StatusPattern = {
   convert: (...groups: string[]) => number;
 };
 
-export type StatusField = 'batteryPct' | 'signalBars' | 'sdFreeMb' | 'sdUsedMb' | 'sdTotalMb' | 'temperatureC';
+export type StatusField =
+  'batteryPct' | 'signalBars' | 'sdFreeMb' | 'sdUsedMb' | 'sdTotalMb' | 'temperatureC';
 
 const { raw } = String;
 
@@ -43,7 +44,10 @@ const CARD_WORDS = 'card|karte|space|memory|storage|speicher|platz|status|capaci
 const FREE_WORDS = 'free|available|remaining|left|frei(?:er)?|verfügbar';
 const USED_WORDS = 'used|usage|belegt(?:er)?|belegung|benutzt|genutzt|verwendet';
 const TOTAL_WORDS = 'total|size|capacity|gesamt|größe|kapazität';
-const SD_ANY = createLabel(`${CARD}|${FREE_WORDS}|${USED_WORDS}`, `${CARD_WORDS}|${FREE_WORDS}|${USED_WORDS}|/ ?total`);
+const SD_ANY = createLabel(
+  `${CARD}|${FREE_WORDS}|${USED_WORDS}`,
+  `${CARD_WORDS}|${FREE_WORDS}|${USED_WORDS}|/ ?total`,
+);
 const SD_PLAIN = createLabel(CARD, CARD_WORDS);
 const SD_FREE = createLabel(`(?:${CARD})?(?:${FREE_WORDS})`, `${CARD}|${CARD_WORDS}|/ ?total`);
 const SD_USED = createLabel(`(?:${CARD})?(?:${USED_WORDS})`, `${CARD}|${CARD_WORDS}|/ ?total`);
@@ -61,7 +65,9 @@ function toNumber(text: string): number {
 function toMegabytes(amount: string, unit: string): number {
   // In "59.628 MB" the point groups thousands; in "14.750 GB" it does not.
   const isGrouped = 'km'.includes(unit) && /[.,]\d{3}$/.test(amount);
-  return Math.round(toNumber(isGrouped ? amount.replace(/[.,]/, '') : amount) * (MEGABYTES_BY_UNIT[unit] ?? NaN));
+  return Math.round(
+    toNumber(isGrouped ? amount.replace(/[.,]/, '') : amount) * (MEGABYTES_BY_UNIT[unit] ?? NaN),
+  );
 }
 
 function convertRange(low: string, high: string): number {
@@ -80,35 +86,71 @@ function convertFahrenheit(degrees: string): number {
 const TABLE: [StatusField, string, StatusPattern['convert']][] = [
   ['batteryPct', raw`${BATTERY}${NUMBER} ?%? ?(?:~|-|to|bis) ?${PERCENT}`, convertRange],
   ['batteryPct', raw`${BATTERY}(?:[<>~] ?|ca\.? )?${PERCENT}`, toNumber],
-  ['batteryPct', raw`${BATTERY}(?:[\d.,]{1,5} ?v|low|ok|good|full|niedrig|schwach|voll)[ ,:(/[-]{1,3}${PERCENT}`, toNumber],
+  [
+    'batteryPct',
+    raw`${BATTERY}(?:[\d.,]{1,5} ?v|low|ok|good|full|niedrig|schwach|voll)[ ,:(/[-]{1,3}${PERCENT}`,
+    toNumber,
+  ],
   ['batteryPct', raw`${BATTERY}%[)\]]?${SEPARATOR}${NUMBER}${END}`, toNumber],
   ['batteryPct', raw`(?<![\d.,:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
-  ['batteryPct', raw`${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}(?! \p{L}{1,12} ?[:=])`, () => 10],
+  [
+    'batteryPct',
+    raw`${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}(?! \p{L}{1,12} ?[:=])`,
+    () => 10,
+  ],
   ['batteryPct', raw`(?<!\p{L}|[:=] ?)low battery(?! ?[:=]| \p{L}{1,12} ?[:=])`, () => 10],
 
-  ['signalBars', raw`${SIGNAL}${PERCENT}`, (percent) => (toNumber(percent) <= 100 ? toNumber(percent) / 20 : NaN)],
+  [
+    'signalBars',
+    raw`${SIGNAL}${PERCENT}`,
+    (percent) => (toNumber(percent) <= 100 ? toNumber(percent) / 20 : NaN),
+  ],
   ['signalBars', raw`${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
   ['signalBars', raw`${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
   ['signalBars', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
   ['signalBars', raw`${SIGNAL}(?:full|voll)${END}`, () => 5],
   // Without a scale, a number above 5 can only be a CSQ.
-  ['signalBars', raw`${SIGNAL}${INTEGER}${END}(?! ?(?:[%/]|db|of|von))`, (value) => (Number(value) > 5 ? convertCsq(value) : Number(value))],
+  [
+    'signalBars',
+    raw`${SIGNAL}${INTEGER}${END}(?! ?(?:[%/]|db|of|von))`,
+    (value) => (Number(value) > 5 ? convertCsq(value) : Number(value)),
+  ],
 
   ['sdUsedMb', raw`${SD_USED}(?<!\d ?[kmgt]i?b? \p{L}{1,10}.{0,3})${FIRST_SIZE}`, toMegabytes],
-  ['sdUsedMb', raw`(?<![\d.,]|${OUT_OF})${FIRST_SIZE}(?:${OUT_OF}[\d.,]{1,11})?[ a-z]{1,6}(?:${OUT_OF}[\d.,]{1,11}[ a-z]{1,6})?(?<= )\(?(?:${USED_WORDS})${END}(?! ?[:=])`, toMegabytes],
+  [
+    'sdUsedMb',
+    raw`(?<![\d.,]|${OUT_OF})${FIRST_SIZE}(?:${OUT_OF}[\d.,]{1,11})?[ a-z]{1,6}(?:${OUT_OF}[\d.,]{1,11}[ a-z]{1,6})?(?<= )\(?(?:${USED_WORDS})${END}(?! ?[:=])`,
+    toMegabytes,
+  ],
   ['sdFreeMb', raw`${SD_FREE}(?<!\d ?[kmgt]i?b? \p{L}{1,10}.{0,3})${FIRST_SIZE}`, toMegabytes],
-  ['sdFreeMb', raw`${SD_PLAIN}${FIRST_SIZE}(?=[ a-z]{0,16}${OUT_OF}\d|[ a-z]{1,6}(?:${FREE_WORDS}))`, toMegabytes],
-  ['sdTotalMb', raw`${SD_ANY}${SIZE_PAIR}`, (_amount, _unit, total, totalUnit) => toMegabytes(total, totalUnit)],
+  [
+    'sdFreeMb',
+    raw`${SD_PLAIN}${FIRST_SIZE}(?=[ a-z]{0,16}${OUT_OF}\d|[ a-z]{1,6}(?:${FREE_WORDS}))`,
+    toMegabytes,
+  ],
+  [
+    'sdTotalMb',
+    raw`${SD_ANY}${SIZE_PAIR}`,
+    (_amount, _unit, total, totalUnit) => toMegabytes(total, totalUnit),
+  ],
   ['sdTotalMb', raw`${SD_TOTAL}${AMOUNT}${UNIT}`, toMegabytes],
   ['sdTotalMb', raw`(?<![\d.,])${AMOUNT}${UNIT} (?:total|gesamt)${END}(?! ?[:=])`, toMegabytes],
 
   ['temperatureC', raw`${TEMPERATURE}${DEGREES}${CELSIUS}`, toNumber],
-  ['temperatureC', raw`${TEMPERATURE}${DEGREES}${FAHRENHEIT}[ ,/(|]{0,3}${DEGREES}${CELSIUS}`, (_fahrenheit, celsius) => toNumber(celsius)],
+  [
+    'temperatureC',
+    raw`${TEMPERATURE}${DEGREES}${FAHRENHEIT}[ ,/(|]{0,3}${DEGREES}${CELSIUS}`,
+    (_fahrenheit, celsius) => toNumber(celsius),
+  ],
   ['temperatureC', raw`${TEMPERATURE}°?c[)\]]?${SEPARATOR}${DEGREES}`, toNumber],
   ['temperatureC', raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?c${END}`, toNumber],
   ['temperatureC', raw`${TEMPERATURE}${DEGREES}${FAHRENHEIT}`, convertFahrenheit],
   ['temperatureC', raw`${TEMPERATURE}°?f[)\]]?${SEPARATOR}${DEGREES}`, convertFahrenheit],
-  ['temperatureC', raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?f${END}`, convertFahrenheit],
+  [
+    'temperatureC',
+    raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?f${END}`,
+    convertFahrenheit,
+  ],
   ['temperatureC', raw`${TEMPERATURE}${DEGREES}(?:°|grad)(?! ?f${END})`, toNumber],
 ];
 

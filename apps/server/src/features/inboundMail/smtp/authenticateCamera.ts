@@ -1,5 +1,10 @@
 import type { Dependencies } from '../../../dependencies';
-import { countAttempt, getClientAddressKey, isRateLimited, type RateLimit } from '../../../rateLimit/rateLimit';
+import {
+  countAttempt,
+  getClientAddressKey,
+  isRateLimited,
+  type RateLimit,
+} from '../../../rateLimit/rateLimit';
 import { isSameSecret } from '../../../security/signatures';
 import { findMailboxByAddress } from '../../mailboxes';
 import { SmtpError } from './smtpError';

@@ -4,14 +4,17 @@ import { MAX_MESSAGE_BYTES } from '@trail-camera/contract/messageLog';
 import type { SMTPServerDataStream, SMTPServerSession } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
 import { enqueueJob } from '../../../jobs/job';
-import { getRawMessageKey } from '../fileKeys';
+import { findBounceUserId, handleBounceMessage } from '../../alerts';
+import { getRawMessageKey, type MessageIdentity } from '../fileKeys';
 import { processMessageJob, processSlowMessageJob } from '../jobs';
 import { formatMegabytes } from '../parser/formatMegabytes';
-import { createProblemSummary, insertMessage, type NewMessage, updateMessage } from '../queries';
+import { countBacklog, createProblemSummary, insertMessage, updateMessage } from '../queries';
 import { listRecipientMailboxes } from './recipients';
 import { SmtpError } from './smtpError';
 
 type ReceiveDependencies = Dependencies<'database' | 'fileStore' | 'settings' | 'clock'>;
+
+type NewMessage = MessageIdentity & { priority: number };
 
 const MAX_FAST_MESSAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 
@@ -23,8 +26,15 @@ async function* readWithinSizeLimit(stream: SMTPServerDataStream): AsyncGenerato
     }
   }
   if (stream.sizeExceeded) {
-    throw new SmtpError(552, `message must be at most ${MAX_MESSAGE_BYTES} bytes, received ${stream.byteLength}`);
+    throw new SmtpError(
+      552,
+      `message must be at most ${MAX_MESSAGE_BYTES} bytes, received ${stream.byteLength}`,
+    );
   }
+}
+
+function limitSize(stream: SMTPServerDataStream): Readable {
+  return Readable.from(readWithinSizeLimit(stream), { objectMode: false });
 }
 
 async function storeRawMessages(
@@ -36,7 +46,7 @@ async function storeRawMessages(
     throw new SmtpError(550, 'the recipient was removed during the delivery');
   }
   const firstKey = getRawMessageKey(firstMessage);
-  await fileStore.writeFile(firstKey, Readable.from(readWithinSizeLimit(stream), { objectMode: false }));
+  await fileStore.writeFile(firstKey, limitSize(stream));
   for (const message of otherMessages) {
     await fileStore.writeFile(getRawMessageKey(message), await fileStore.openReadStream(firstKey));
   }
@@ -48,7 +58,9 @@ async function logOversizedMessages(
   byteCount: number,
 ): Promise<void> {
   const summary = createProblemSummary({ code: 'message_too_large', detail: formatMegabytes(byteCount) });
-  await Promise.all(messages.map((message) => updateMessage(database, message, { state: 'refused', summary })));
+  await Promise.all(
+    messages.map((message) => updateMessage(database, message, { state: 'refused', summary })),
+  );
 }
 
 function queueMessages(
@@ -60,14 +72,13 @@ function queueMessages(
   return database.transaction().execute(async (transaction) => {
     for (const message of messages) {
       await updateMessage(transaction, message, { state: 'queued', receivedAt: clock.now() });
-      // A camera's flood queues behind every other camera's first message.
-      await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.backlogCount });
+      await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.priority });
     }
   });
 }
 
 /** Resolves once every recipient has a durable copy and a job. Rows precede files, so no file is orphaned. */
-export async function receiveMessage(
+async function receiveCameraMessage(
   dependencies: ReceiveDependencies,
   stream: SMTPServerDataStream,
   session: SMTPServerSession,
@@ -76,19 +87,39 @@ export async function receiveMessage(
   const sender = session.envelope.mailFrom ? session.envelope.mailFrom.address : '';
   const mailboxes = await listRecipientMailboxes(dependencies, session);
   const messages = await Promise.all(
-    mailboxes.map(({ cameraId, locationId }) =>
-      insertMessage(database, { cameraId, locationId, sender, receivedAt: clock.now() }),
-    ),
+    mailboxes.map(async ({ cameraId, locationId }) => {
+      const [message, priority] = await Promise.all([
+        insertMessage(database, { cameraId, locationId, sender, receivedAt: clock.now() }),
+        countBacklog(database, cameraId),
+      ]);
+      return { ...message, priority };
+    }),
   );
   try {
     await storeRawMessages(dependencies, stream, messages);
   } catch (error) {
-    // A partly read stream would stall the connection; smtp-server discards the rest of a destroyed one.
-    stream.destroy();
     if (stream.sizeExceeded) {
       await logOversizedMessages(dependencies, messages, stream.byteLength);
     }
     throw error;
   }
   await queueMessages(dependencies, messages, stream.byteLength);
+}
+
+export async function receiveMessage(
+  dependencies: ReceiveDependencies,
+  stream: SMTPServerDataStream,
+  session: SMTPServerSession,
+): Promise<void> {
+  const bounceUserId = findBounceUserId(dependencies.settings, session.envelope.rcptTo[0]?.address ?? '');
+  try {
+    await (bounceUserId
+      ? handleBounceMessage(dependencies.database, bounceUserId, limitSize(stream))
+      : receiveCameraMessage(dependencies, stream, session));
+  } finally {
+    // smtp-server drains an unread or destroyed stream; a partly read one would stall the connection.
+    if (stream.readableDidRead) {
+      stream.destroy();
+    }
+  }
 }

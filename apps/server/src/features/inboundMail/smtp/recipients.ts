@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import type { SMTPServerSession } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
+import { findBounceUserId } from '../../alerts';
 import { findMailboxByAddress, type MailboxRow } from '../../mailboxes';
 import { countMessagesSince } from '../queries';
 import { SmtpError } from './smtpError';
@@ -15,6 +16,18 @@ export async function checkRecipient(
   address: string,
   session: SMTPServerSession,
 ): Promise<void> {
+  const { settings } = dependencies;
+  const [firstRecipient] = session.envelope.rcptTo;
+  // A bounce is handled while it streams in, so it cannot share a transaction with another recipient.
+  if (
+    firstRecipient &&
+    (findBounceUserId(settings, firstRecipient.address) ?? findBounceUserId(settings, address))
+  ) {
+    throw new SmtpError(452, `a return path must be the only recipient, send to <${address}> separately`);
+  }
+  if (!session.user && findBounceUserId(settings, address)) {
+    return;
+  }
   const mailbox = await findMailboxByAddress(dependencies, address);
   if (session.user && session.user !== mailbox?.cameraId) {
     throw new SmtpError(550, `this login delivers only to its own camera's address, received <${address}>`);

@@ -78,7 +78,9 @@ export async function startSmtpServer(
   const servers = await Promise.all(
     [...ports, ...implicitTlsPorts].map(async (port) => {
       const server = new SMTPServer({ ...options, secure: implicitTlsPorts.includes(port) });
-      server.on('error', (error) => dependencies.logger.info({ reason: error.message }, 'SMTP socket failed'));
+      server.on('error', (error) =>
+        dependencies.logger.info({ reason: error.message }, 'SMTP socket failed'),
+      );
       await once(server.listen(port, host), 'listening');
       return server;
     }),

@@ -1,0 +1,35 @@
+import { open } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { DateTime, IANAZone } from 'luxon';
+import { inspectMessage } from '../features/inboundMail';
+
+const USAGE = 'npm run --silent inspect:mail -- FILE.eml [--received-at ISO] [--timezone Europe/Berlin]';
+
+async function inspectMail(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: {
+      'received-at': { type: 'string', default: new Date().toISOString() },
+      timezone: { type: 'string', default: 'Europe/Berlin' },
+    },
+  });
+  const { timezone, 'received-at': receivedAtText } = values;
+  const [filePath] = positionals;
+  if (!filePath || positionals.length > 1) {
+    throw new Error(`expected one file, received ${positionals.length}`);
+  }
+  if (!IANAZone.isValidZone(timezone)) {
+    throw new Error(`--timezone must be an IANA time zone, received "${timezone}"`);
+  }
+  const receivedAt = DateTime.fromISO(receivedAtText, { zone: timezone });
+  if (!receivedAt.isValid) {
+    throw new Error(`--received-at must be an ISO 8601 time, received "${receivedAtText}"`);
+  }
+  const source = (await open(filePath)).createReadStream();
+  console.log(JSON.stringify(await inspectMessage(source, { receivedAt: receivedAt.toJSDate(), timezone })));
+}
+
+inspectMail().catch((error: Error) => {
+  console.error(`${error.message}\nusage: ${USAGE}`);
+  process.exitCode = 1;
+});
