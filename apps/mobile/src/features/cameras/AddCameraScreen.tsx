@@ -1,5 +1,34 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLocations } from '../../offline/useLocations';
+import { EmptyState, ErrorState, Header, Screen } from '../../ui';
+import { CameraDetailSkeleton } from './CameraSkeletons';
+import { AddCameraFlow } from './add/AddCameraFlow';
+import { useLocationsWithPermission } from './usePermissions';
 
-export function AddCameraScreen(): ReactNode {
-  return null;
+export function AddCameraScreen({ navigation, route }: ScreenProps<'AddCamera'>): ReactNode {
+  const { t } = useTranslation('cameras');
+  const { isLoading, error, refresh } = useLocations();
+  const locations = useLocationsWithPermission('camera:manage');
+  const initialLocation = locations.find(({ id }) => id === route.params?.locationId) ?? locations[0];
+  if (initialLocation) {
+    return <AddCameraFlow locations={locations} initialLocationId={initialLocation.id} />;
+  }
+
+  return (
+    <Screen header={<Header title={t('add')} />}>
+      {isLoading && <CameraDetailSkeleton />}
+      {error && <ErrorState error={error} onRetry={refresh} />}
+      {!isLoading && !error && (
+        <EmptyState
+          icon={MapPin}
+          title={t('noLocation.title')}
+          message={t('noLocation.message')}
+          action={{ label: t('noLocation.action'), onPress: () => navigation.replace('LocationEdit') }}
+        />
+      )}
+    </Screen>
+  );
 }

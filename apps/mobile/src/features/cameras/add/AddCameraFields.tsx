@@ -1,0 +1,53 @@
+import { cameraKindSchema } from '@trail-camera/contract/cameras';
+import type { Location } from '@trail-camera/contract/locations';
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField, SegmentedControl, spacing, Text } from '../../../ui';
+import { LocationChoice } from '../LocationChoice';
+import { DeviceFields } from './DeviceFields';
+import type { AddCameraValues } from './addCameraSchema';
+
+interface AddCameraFieldsProps {
+  control: Control<AddCameraValues>;
+  locations: Location[];
+}
+
+export function AddCameraFields({ control, locations }: AddCameraFieldsProps): ReactNode {
+  const { t } = useTranslation('cameras');
+  const { field: kind } = useController({ control, name: 'kind' });
+  const { field: locationId } = useController({ control, name: 'locationId' });
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('form.kind')}
+        options={cameraKindSchema.options.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <View style={styles.intro}>
+        <Text role="heading" variant="title">
+          {t(`intro.${kind.value}.title`)}
+        </Text>
+        <Text color="textMuted">{t(`intro.${kind.value}.message`)}</Text>
+      </View>
+      {kind.value === 'own' && <DeviceFields control={control} />}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        hint={t('form.nameHint')}
+        errorText={t('form.nameError')}
+        selectTextOnFocus
+        returnKeyType="done"
+      />
+      <LocationChoice locations={locations} value={locationId.value} onChange={locationId.onChange} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Camera } from '@trail-camera/contract/cameras';
+import { pictureFilterSchema } from '@trail-camera/contract/gallery';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePictureList } from '../../../offline/usePictureList';
+import { Button, Card, EmptyState, ErrorState, Section, Skeleton, spacing } from '../../../ui';
+import { PictureTile } from '../../gallery/PictureTile';
+import { useOpenGallery } from '../../gallery/useOpenGallery';
+
+const MAX_PICTURE_COUNT = 8;
+const TILE_WIDTH = 160;
+
+export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
+  const { t } = useTranslation('cameras');
+  const navigation = useNavigation();
+  const openGallery = useOpenGallery();
+  const filter = pictureFilterSchema.parse({ cameraId: camera.id });
+  const { pictures, isLoading, error, refresh } = usePictureList(filter);
+
+  return (
+    <Section
+      title={t('detail.recentPictures')}
+      accessory={
+        pictures.length > 0 && (
+          <Button variant="plain" label={t('detail.showAll')} onPress={() => openGallery(filter)} style={styles.showAll} />
+        )
+      }
+    >
+      {isLoading && <Skeleton height={(TILE_WIDTH * 3) / 4} />}
+      {error && <ErrorState isCompact error={error} onRetry={refresh} />}
+      {pictures.length > 0 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.tiles}>
+          {pictures.slice(0, MAX_PICTURE_COUNT).map((picture) => (
+            <View key={picture.id} style={styles.tile}>
+              <PictureTile picture={picture} onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
+      {!isLoading && !error && pictures.length === 0 && (
+        <Card style={styles.emptyCard}>
+          <EmptyState
+            isCompact
+            icon={Images}
+            title={t('detail.noPictures')}
+            message={t(camera.kind === 'manual' ? 'detail.noPicturesManual' : 'detail.noPicturesMessage')}
+          />
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  showAll: { marginVertical: -14 },
+  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  tiles: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  tile: { width: TILE_WIDTH },
+  emptyCard: { padding: spacing.xs },
+});
