@@ -1,5 +1,45 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePicture } from '../../offline/usePicture';
+import { darkTheme, EmptyState, ErrorState, Header, radius, Screen, Skeleton, spacing, Text, ThemeOverride } from '../../ui';
+import { VideoPlayback } from './video/VideoPlayback';
+import { VideoStatus } from './video/VideoStatus';
 
-export function VideoScreen(): ReactNode {
-  return null;
+export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
+  const { t } = useTranslation('devices');
+  const { formatDateTime } = useFormat();
+  const { picture, isLoading, error, refresh } = usePicture(route.params.pictureId);
+
+  return (
+    <ThemeOverride value={darkTheme}>
+      <Screen header={<Header title={picture?.cameraName ?? t('video.title')} />} isScrollable={picture?.videoState !== 'available'}>
+        {isLoading && <Skeleton borderRadius={radius.card} style={styles.skeleton} />}
+        {error && <ErrorState error={error} onRetry={refresh} />}
+        {!picture && !isLoading && !error && (
+          <EmptyState icon={VideoOff} title={t('video.states.missing.title')} message={t('video.states.missing.message')} />
+        )}
+        {picture && picture.videoState !== 'available' && <VideoStatus picture={picture} videoState={picture.videoState} />}
+        {picture?.videoState === 'available' && (
+          <>
+            <VideoPlayback pictureId={picture.id} />
+            <View style={styles.caption}>
+              <Text variant="headline">{formatDateTime(picture.effectiveCapturedAt)}</Text>
+              <Text variant="caption" color="textMuted">
+                {t('video.retention')}
+              </Text>
+            </View>
+          </>
+        )}
+      </Screen>
+    </ThemeOverride>
+  );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { aspectRatio: 4 / 3, marginTop: spacing.lg },
+  caption: { gap: 2, padding: spacing.lg },
+});

@@ -1,6 +1,6 @@
 import type { Camera } from '@trail-camera/contract/cameras';
 import { createNotFoundError } from '../../http/apiError';
-import { getPictureViewsById, type ViewDependencies } from '../pictures';
+import { getLatestPictureViews, type ViewDependencies } from '../pictures';
 
 /** Returns the cameras at the locations that `userId` is a member of, or only `cameraId`. */
 export async function listCameraViews(
@@ -12,26 +12,14 @@ export async function listCameraViews(
     .selectFrom('cameras')
     .innerJoin('memberships', 'memberships.locationId', 'cameras.locationId')
     .selectAll('cameras')
-    .select(({ selectFrom }) =>
-      selectFrom('pictures')
-        .select('pictures.id')
-        .whereRef('pictures.cameraId', '=', 'cameras.id')
-        .orderBy('effectiveCapturedAt', 'desc')
-        .limit(1)
-        .as('latestPictureId'),
-    )
     .where('memberships.userId', '=', userId)
     .orderBy('name');
   const rows = await (cameraId ? query.where('cameras.id', '=', cameraId) : query).execute();
-  const pictureById = await getPictureViewsById(
-    dependencies,
-    userId,
-    rows.flatMap((row) => row.latestPictureId ?? []),
-  );
-  return rows.map(({ latestPictureId, lastReportAt, valuesReportedAt, createdAt, ...camera }) => ({
+  const latestPictureByCameraId = await getLatestPictureViews(dependencies, userId, 'camera', rows.map((row) => row.id));
+  return rows.map(({ lastReportAt, valuesReportedAt, createdAt, ...camera }) => ({
     ...camera,
     lastReportAt: lastReportAt?.toISOString() ?? null,
-    latestPicture: pictureById.get(latestPictureId ?? '') ?? null,
+    latestPicture: latestPictureByCameraId.get(camera.id) ?? null,
   }));
 }
 

@@ -13,7 +13,7 @@ import type { Api } from '../../http/api';
 import { enforceRequestRateLimit, type RequestRateLimit } from '../../rateLimit/rateLimit';
 import { requirePermission } from '../access';
 import { getAuthorizedCamera } from '../cameras';
-import { findPictureView, getPicture } from '../pictures';
+import { getPermittedPicture, getPictureView } from '../pictures';
 import { findCameraSettings, saveCameraSettings } from './cameraSettings';
 import { getPairingView, startPairing } from './pairing';
 import { type PictureRequestType, requestPictureFile } from './pictureRequests';
@@ -72,10 +72,9 @@ export function registerPictureRequestRoutes(api: Api, dependencies: Dependencie
   function registerRoute(url: string, type: PictureRequestType): void {
     const schema = { params: pictureParamsSchema, response: { 200: pictureSchema } };
     api.post(url, { schema }, async ({ userId, params }) => {
-      const picture = await getPicture(database, params.pictureId);
-      await requirePermission(database, userId, picture.locationId, 'picture:request');
+      const picture = await getPermittedPicture(database, userId, params.pictureId, 'picture:request');
       await requestPictureFile(dependencies, picture, type);
-      return findPictureView(dependencies, userId, picture.id);
+      return getPictureView(dependencies, userId, picture.id);
     });
   }
 

@@ -3,8 +3,7 @@ import type { Location } from '@trail-camera/contract/locations';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FormTextField, SegmentedControl, spacing, Text } from '../../../ui';
+import { FormTextField, Introduction, SegmentedControl } from '../../../ui';
 import { LocationChoice } from '../LocationChoice';
 import { DeviceFields } from './DeviceFields';
 import type { AddCameraValues } from './addCameraSchema';
@@ -27,12 +26,7 @@ export function AddCameraFields({ control, locations }: AddCameraFieldsProps): R
         value={kind.value}
         onChange={kind.onChange}
       />
-      <View style={styles.intro}>
-        <Text role="heading" variant="title">
-          {t(`intro.${kind.value}.title`)}
-        </Text>
-        <Text color="textMuted">{t(`intro.${kind.value}.message`)}</Text>
-      </View>
+      <Introduction title={t(`intro.${kind.value}.title`)} message={t(`intro.${kind.value}.message`)} />
       {kind.value === 'own' && <DeviceFields control={control} />}
       <FormTextField
         control={control}
@@ -47,7 +41,3 @@ export function AddCameraFields({ control, locations }: AddCameraFieldsProps): R
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: { gap: spacing.sm },
-});
