@@ -12,6 +12,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('expo-localization', () => jest.requireActual('./localizationMock'));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 configure({ asyncUtilTimeout: 10_000 });

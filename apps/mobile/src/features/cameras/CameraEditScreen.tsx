@@ -6,7 +6,15 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
-import { Button, ErrorNotice, FormTextField, Header, Screen, showToast, useUnsavedChangesGuard } from '../../ui';
+import {
+  Button,
+  ErrorNotice,
+  FormTextField,
+  Header,
+  Screen,
+  showToast,
+  useUnsavedChangesGuard,
+} from '../../ui';
 import { LocationChoice } from './LocationChoice';
 import { useUpdateCameraMutation } from './camerasApi';
 import { CameraGuard } from './detail/CameraGuard';
@@ -50,13 +58,24 @@ function CameraEditForm({ camera }: { camera: Camera }): ReactNode {
         </>
       }
     >
-      <FormTextField control={control} name="name" label={t('form.name')} errorText={t('form.nameError')} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        errorText={t('form.nameError')}
+        returnKeyType="done"
+      />
       {canMove && destinations.length > 1 && (
         <Controller
           control={control}
           name="locationId"
           render={({ field }) => (
-            <LocationChoice locations={destinations} value={field.value} onChange={field.onChange} hint={t('edit.moveHint')} />
+            <LocationChoice
+              locations={destinations}
+              value={field.value}
+              onChange={field.onChange}
+              hint={t('edit.moveHint')}
+            />
           )}
         />
       )}
@@ -65,5 +84,9 @@ function CameraEditForm({ camera }: { camera: Camera }): ReactNode {
 }
 
 export function CameraEditScreen({ route }: ScreenProps<'CameraEdit'>): ReactNode {
-  return <CameraGuard cameraId={route.params.cameraId}>{(camera) => <CameraEditForm camera={camera} />}</CameraGuard>;
+  return (
+    <CameraGuard cameraId={route.params.cameraId}>
+      {(camera) => <CameraEditForm camera={camera} />}
+    </CameraGuard>
+  );
 }

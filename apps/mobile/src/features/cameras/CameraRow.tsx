@@ -53,7 +53,10 @@ export function CameraRow({ camera, isLocationHidden = false }: CameraRowProps):
     .join(', ');
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}
+    >
       <Card style={styles.card}>
         <View style={styles.summary}>
           <CameraThumbnail camera={camera} />
@@ -68,7 +71,12 @@ export function CameraRow({ camera, isLocationHidden = false }: CameraRowProps):
             )}
             {isWaiting && <StateLabel icon={Clock} text={t('waiting')} color="accent" />}
             {warnings.map((warning) => (
-              <StateLabel key={warning} icon={TriangleAlert} text={t(`warnings.${warning}`)} color={getWarningTone(warning)} />
+              <StateLabel
+                key={warning}
+                icon={TriangleAlert}
+                text={t(`warnings.${warning}`)}
+                color={getWarningTone(warning)}
+              />
             ))}
           </View>
           <Icon icon={ChevronRight} size={18} color="textMuted" />

@@ -46,7 +46,11 @@ function CameraDetail({ camera }: { camera: Camera }): ReactNode {
       {camera.lastReportAt && <StatusHistoryCard camera={camera} />}
       {(camera.status !== 'waiting' || camera.latestPicture) && <RecentPictures camera={camera} />}
       {camera.kind === 'manual' && canImport && (
-        <Button icon={ImagePlus} label={t('detail.import')} onPress={() => navigation.navigate('Import', { cameraId: camera.id })} />
+        <Button
+          icon={ImagePlus}
+          label={t('detail.import')}
+          onPress={() => navigation.navigate('Import', { cameraId: camera.id })}
+        />
       )}
       {camera.kind === 'own' && <SettingsSection cameraId={camera.id} isReadOnly={!canManage} />}
       {camera.kind === 'foreign' && canManage && <MailboxSection camera={camera} />}

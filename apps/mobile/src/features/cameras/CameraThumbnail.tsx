@@ -11,7 +11,14 @@ export const THUMBNAIL_SIZE = { width: 84, height: 63 };
 export function CameraThumbnail({ camera }: { camera: Camera }): ReactNode {
   const { colors } = useTheme();
   if (camera.latestPicture) {
-    return <PictureImage picture={camera.latestPicture} variant="thumbnail" hasRetryButton={false} style={styles.frame} />;
+    return (
+      <PictureImage
+        picture={camera.latestPicture}
+        variant="thumbnail"
+        hasRetryButton={false}
+        style={styles.frame}
+      />
+    );
   }
   return (
     <View style={[styles.frame, styles.placeholder, { backgroundColor: colors.surfaceRaised }]}>

@@ -21,7 +21,9 @@ export function CamerasScreen(): ReactNode {
   const managedLocations = useLocationsWithPermission('camera:manage');
   const groups = groupCameras(cameras, useLowBatteryPct());
   const isOnlyViewer = locations.length > 0 && managedLocations.length === 0;
-  const addAction = isOnlyViewer ? undefined : { label: t('add'), onPress: () => navigation.navigate('AddCamera') };
+  const addAction = isOnlyViewer
+    ? undefined
+    : { label: t('add'), onPress: () => navigation.navigate('AddCamera') };
 
   return (
     <Screen

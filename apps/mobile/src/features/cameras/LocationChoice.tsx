@@ -20,7 +20,14 @@ export function LocationChoice({ locations, value, onChange, hint }: LocationCho
       <Text variant="label">{t('form.location')}</Text>
       <ChipGroup>
         {locations.map(({ id, name }) => (
-          <Chip key={id} role="radio" icon={MapPin} label={name} isSelected={id === value} onPress={() => onChange(id)} />
+          <Chip
+            key={id}
+            role="radio"
+            icon={MapPin}
+            label={name}
+            isSelected={id === value}
+            onPress={() => onChange(id)}
+          />
         ))}
       </ChipGroup>
       {hint !== undefined && (

@@ -99,7 +99,14 @@ export const de: typeof en = {
     action: 'Standort hinzufügen',
   },
   added: {
- own: { title: '{{name}} ist gekoppelt', message: 'Sie ist online. Ihre Bilder kommen ab jetzt in deine Galerie.' },
- manual: { title: '{{name}} ist angelegt', message: 'Importiere ihre Bilder jetzt oder wenn du die Karte aus dem Revier holst.' } },
+    own: {
+      title: '{{name}} ist gekoppelt',
+      message: 'Sie ist online. Ihre Bilder kommen ab jetzt in deine Galerie.',
+    },
+    manual: {
+      title: '{{name}} ist angelegt',
+      message: 'Importiere ihre Bilder jetzt oder wenn du die Karte aus dem Revier holst.',
+    },
+  },
   openCamera: 'Zur Kamera',
 };

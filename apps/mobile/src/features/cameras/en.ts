@@ -63,7 +63,8 @@ export const en = {
     action: 'Remove camera',
     title: 'Remove “{{name}}”?',
     own: 'The camera is unpaired, and its status history is deleted. Its pictures stay at the location.',
-    foreign: 'Its address stops working, and its status history is deleted. Its pictures stay at the location.',
+    foreign:
+      'Its address stops working, and its status history is deleted. Its pictures stay at the location.',
     manual: 'You can no longer import into it. Its pictures stay at the location.',
     confirm: 'Remove',
     done: 'Camera removed',
@@ -97,7 +98,14 @@ export const en = {
     action: 'Add location',
   },
   added: {
- own: { title: '{{name}} is paired', message: 'It is online. Its pictures arrive in your gallery from now on.' },
- manual: { title: '{{name}} was added', message: 'Import its pictures now or whenever you bring the card home.' } },
+    own: {
+      title: '{{name}} is paired',
+      message: 'It is online. Its pictures arrive in your gallery from now on.',
+    },
+    manual: {
+      title: '{{name}} was added',
+      message: 'Import its pictures now or whenever you bring the card home.',
+    },
+  },
   openCamera: 'Go to camera',
 };

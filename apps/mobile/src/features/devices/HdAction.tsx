@@ -5,7 +5,7 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../ui';
-import { ActionButton } from '../picture/ActionButton';
+import { ActionBarButton } from '../picture/ActionBarButton';
 import { usePictureFileRequest } from './usePictureFileRequest';
 
 const APPEARANCE_BY_STATE = {
@@ -25,7 +25,7 @@ export function HdAction({ picture }: { picture: Picture }): ReactNode {
   }
 
   return (
-    <ActionButton
+    <ActionBarButton
       {...APPEARANCE_BY_STATE[hdState]}
       label={t(`hd.actions.${hdState}`)}
       isBusy={isSending || hdState === 'requested'}

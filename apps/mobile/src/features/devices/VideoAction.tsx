@@ -8,7 +8,7 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../picture/ActionButton';
+import { ActionBarButton } from '../picture/ActionBarButton';
 import { usePictureFileRequest } from './usePictureFileRequest';
 
 const APPEARANCE_BY_STATE = {
@@ -31,7 +31,7 @@ export function VideoAction({ picture }: { picture: Picture }): ReactNode {
   }
 
   return (
-    <ActionButton
+    <ActionBarButton
       {...APPEARANCE_BY_STATE[videoState]}
       label={t(`video.actions.${videoState}`)}
       onPress={() => navigation.navigate('Video', { pictureId: picture.id })}

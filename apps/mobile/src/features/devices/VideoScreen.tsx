@@ -5,7 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePicture } from '../../offline/usePicture';
-import { darkTheme, EmptyState, ErrorState, Header, radius, Screen, Skeleton, spacing, Text, ThemeOverride } from '../../ui';
+import {
+  darkTheme,
+  EmptyState,
+  ErrorState,
+  Header,
+  radius,
+  Screen,
+  Skeleton,
+  spacing,
+  Text,
+  ThemeOverride,
+} from '../../ui';
 import { VideoPlayback } from './video/VideoPlayback';
 import { VideoStatus } from './video/VideoStatus';
 
@@ -16,13 +27,22 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
 
   return (
     <ThemeOverride value={darkTheme}>
-      <Screen header={<Header title={picture?.cameraName ?? t('video.title')} />} isScrollable={picture?.videoState !== 'available'}>
+      <Screen
+        header={<Header title={picture?.cameraName ?? t('video.title')} />}
+        isScrollable={picture?.videoState !== 'available'}
+      >
         {isLoading && <Skeleton borderRadius={radius.card} style={styles.skeleton} />}
         {error && <ErrorState error={error} onRetry={refresh} />}
         {!picture && !isLoading && !error && (
-          <EmptyState icon={VideoOff} title={t('video.states.missing.title')} message={t('video.states.missing.message')} />
+          <EmptyState
+            icon={VideoOff}
+            title={t('video.states.missing.title')}
+            message={t('video.states.missing.message')}
+          />
         )}
-        {picture && picture.videoState !== 'available' && <VideoStatus picture={picture} videoState={picture.videoState} />}
+        {picture && picture.videoState !== 'available' && (
+          <VideoStatus picture={picture} videoState={picture.videoState} />
+        )}
         {picture?.videoState === 'available' && (
           <>
             <VideoPlayback pictureId={picture.id} />

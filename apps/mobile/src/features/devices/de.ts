@@ -30,7 +30,12 @@ export const de: typeof en = {
   },
   settings: {
     title: 'Einstellungen',
-    states: { pending: 'Wartet auf die Kamera', applied: 'Übernommen', failed: 'Nicht übernommen', unset: 'Noch nicht per App gesetzt' },
+    states: {
+      pending: 'Wartet auf die Kamera',
+      applied: 'Übernommen',
+      failed: 'Nicht übernommen',
+      unset: 'Noch nicht per App gesetzt',
+    },
     failedTitle: 'Die Kamera hat diese Einstellungen nicht bestätigt',
     failedMessage: 'Gesendet {{time}}. Sie arbeitet noch mit den bisherigen.',
     offline: 'Zum Ändern brauchst du eine Verbindung.',
@@ -63,9 +68,18 @@ export const de: typeof en = {
       expired: 'Abgelaufen',
     },
     states: {
-      none: { title: 'Das Video liegt auf der SD-Karte', message: 'Die Kamera sendet es, wenn du es anforderst.' },
-      requested: { title: 'Video angefordert', message: 'Wir warten auf die Kamera. Du kannst die Seite verlassen.' },
-      uploading: { title: 'Die Kamera lädt hoch', message: 'Bei schwachem Empfang dauert das ein paar Minuten.' },
+      none: {
+        title: 'Das Video liegt auf der SD-Karte',
+        message: 'Die Kamera sendet es, wenn du es anforderst.',
+      },
+      requested: {
+        title: 'Video angefordert',
+        message: 'Wir warten auf die Kamera. Du kannst die Seite verlassen.',
+      },
+      uploading: {
+        title: 'Die Kamera lädt hoch',
+        message: 'Bei schwachem Empfang dauert das ein paar Minuten.',
+      },
       failed: {
         title: 'Das Video kam nicht an',
         message: 'Die Kamera hat nicht rechtzeitig geantwortet, oder das Video ist größer als 200 MB.',

@@ -23,7 +23,9 @@ export const {
     }),
     getPairing: build.query<Pairing, string>({
       query: (pairingId) => `/pairings/${pairingId}`,
-      onQueryStarted: updateCacheOnSuccess(({ camera }: Pairing) => (camera ? storeCamera(camera) : () => undefined)),
+      onQueryStarted: updateCacheOnSuccess(({ camera }: Pairing) =>
+        camera ? storeCamera(camera) : () => undefined,
+      ),
     }),
     getCameraSettings: build.query<CameraSettings | null, string>({
       query: (cameraId) => `/cameras/${cameraId}/settings`,
@@ -34,9 +36,10 @@ export const {
       invalidatesTags: ['cameraSettings'],
     }),
     requestPictureFile: build.mutation<Picture, { pictureId: string; variant: 'hd' | 'video' }>({
-      query: ({ pictureId, variant }) => ({ url: `/pictures/${pictureId}/${variant}-request`, method: 'POST' }),
-      // Loaded again instead of stored: a quick camera's live event can be newer than this response.
-      invalidatesTags: ['pictures'],
+      query: ({ pictureId, variant }) => ({
+        url: `/pictures/${pictureId}/${variant}-request`,
+        method: 'POST',
+      }),
     }),
     // Not read from the cached picture, whose URL may have expired and changes with every live event.
     getVideoUrl: build.query<string | null, string>({

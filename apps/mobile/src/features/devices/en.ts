@@ -28,7 +28,12 @@ export const en = {
   },
   settings: {
     title: 'Settings',
-    states: { pending: 'Pending · waiting for the camera', applied: 'Applied', failed: 'Not applied', unset: 'Not set from the app yet' },
+    states: {
+      pending: 'Pending · waiting for the camera',
+      applied: 'Applied',
+      failed: 'Not applied',
+      unset: 'Not set from the app yet',
+    },
     failedTitle: 'The camera has not confirmed these settings',
     failedMessage: 'Sent {{time}}. It still works with its previous ones.',
     offline: 'Changing settings needs a connection.',
@@ -63,7 +68,10 @@ export const en = {
     states: {
       none: { title: 'The video is on the SD card', message: 'The camera sends it when you ask for it.' },
       requested: { title: 'Video requested', message: 'Waiting for the camera. You can leave this screen.' },
-      uploading: { title: 'The camera is uploading', message: 'With weak reception this takes a few minutes.' },
+      uploading: {
+        title: 'The camera is uploading',
+        message: 'With weak reception this takes a few minutes.',
+      },
       failed: {
         title: 'The video did not arrive',
         message: 'The camera did not answer in time, or the video is larger than 200 MB.',

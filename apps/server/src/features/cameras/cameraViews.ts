@@ -15,7 +15,12 @@ export async function listCameraViews(
     .where('memberships.userId', '=', userId)
     .orderBy('name');
   const rows = await (cameraId ? query.where('cameras.id', '=', cameraId) : query).execute();
-  const latestPictureByCameraId = await getLatestPictureViews(dependencies, userId, 'camera', rows.map((row) => row.id));
+  const latestPictureByCameraId = await getLatestPictureViews(
+    dependencies,
+    userId,
+    'camera',
+    rows.map((row) => row.id),
+  );
   return rows.map(({ lastReportAt, valuesReportedAt, createdAt, ...camera }) => ({
     ...camera,
     lastReportAt: lastReportAt?.toISOString() ?? null,

@@ -64,7 +64,13 @@ export function AddCameraFlow({ locations, initialLocationId }: AddCameraFlowPro
   }
   if (pairing) {
     return (
-      <PairingStep header={header} progress={pairing} isRetrying={formState.isSubmitting} onRetry={submit} onEdit={cancelPairing} />
+      <PairingStep
+        header={header}
+        progress={pairing}
+        isRetrying={formState.isSubmitting}
+        onRetry={submit}
+        onEdit={cancelPairing}
+      />
     );
   }
   return (

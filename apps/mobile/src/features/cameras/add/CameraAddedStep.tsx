@@ -38,8 +38,14 @@ export function CameraAddedStep({ header, camera: addedCamera }: CameraAddedStep
       header={header}
       footer={
         <>
-          {isManual && <Button icon={ImagePlus} label={t('detail.import')} onPress={() => replaceScreen('Import')} />}
-          <Button variant={isManual ? 'secondary' : 'primary'} label={t('openCamera')} onPress={() => replaceScreen('Camera')} />
+          {isManual && (
+            <Button icon={ImagePlus} label={t('detail.import')} onPress={() => replaceScreen('Import')} />
+          )}
+          <Button
+            variant={isManual ? 'secondary' : 'primary'}
+            label={t('openCamera')}
+            onPress={() => replaceScreen('Camera')}
+          />
         </>
       }
     >

@@ -33,7 +33,12 @@ export function DeviceFields({ control }: { control: Control<AddCameraValues> })
   return (
     <>
       {scanState === 'closed' ? (
-        <Button variant="secondary" icon={ScanLine} label={t('pairing.scan')} onPress={() => setScanState('open')} />
+        <Button
+          variant="secondary"
+          icon={ScanLine}
+          label={t('pairing.scan')}
+          onPress={() => setScanState('open')}
+        />
       ) : (
         <QrScannerView aspectRatio={4 / 3} onScan={handleScan} />
       )}

@@ -51,7 +51,11 @@ export function CameraMenu({ camera }: { camera: Camera }): ReactNode {
           icon: Pencil,
           onPress: () => navigation.navigate('CameraEdit', params),
         },
-        canImport && { label: t('detail.import'), icon: ImagePlus, onPress: () => navigation.navigate('Import', params) },
+        canImport && {
+          label: t('detail.import'),
+          icon: ImagePlus,
+          onPress: () => navigation.navigate('Import', params),
+        },
         canManage &&
           camera.kind === 'foreign' && {
             label: t('detail.messageLog'),

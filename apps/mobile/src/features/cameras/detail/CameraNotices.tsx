@@ -14,7 +14,11 @@ export function CameraNotices({ camera }: { camera: Camera }): ReactNode {
   const { formatRelativeTime } = useFormat();
   const warnings = getCameraWarnings(camera, useLowBatteryPct());
   if (!camera.lastReportAt) {
-    return camera.status === 'waiting' && <Notice icon={Clock} title={t('waiting')} message={t('advice.waiting')} />;
+    return (
+      camera.status === 'waiting' && (
+        <Notice icon={Clock} title={t('waiting')} message={t('advice.waiting')} />
+      )
+    );
   }
   const time = formatRelativeTime(camera.lastReportAt);
 

@@ -25,17 +25,30 @@ export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
       title={t('detail.recentPictures')}
       accessory={
         pictures.length > 0 && (
-          <Button variant="plain" label={t('detail.showAll')} onPress={() => openGallery(filter)} style={styles.showAll} />
+          <Button
+            variant="plain"
+            label={t('detail.showAll')}
+            onPress={() => openGallery(filter)}
+            style={styles.showAll}
+          />
         )
       }
     >
       {isLoading && <Skeleton height={(TILE_WIDTH * 3) / 4} />}
       {error && <ErrorState isCompact error={error} onRetry={refresh} />}
       {pictures.length > 0 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.tiles}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.tiles}
+        >
           {pictures.slice(0, MAX_PICTURE_COUNT).map((picture) => (
             <View key={picture.id} style={styles.tile}>
-              <PictureTile picture={picture} onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })} />
+              <PictureTile
+                picture={picture}
+                onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })}
+              />
             </View>
           ))}
         </ScrollView>

@@ -56,7 +56,14 @@ export function HistoryChart({
         <Path d={areaPath} fill={colors.accent} fillOpacity={0.12} />
         <Line x1={0} x2={width} y1={bottomY} y2={bottomY} stroke={colors.border} />
         {threshold && (
-          <Line x1={0} x2={width} y1={thresholdY} y2={thresholdY} stroke={colors.warning} strokeDasharray="3 4" />
+          <Line
+            x1={0}
+            x2={width}
+            y1={thresholdY}
+            y2={thresholdY}
+            stroke={colors.warning}
+            strokeDasharray="3 4"
+          />
         )}
         <Path d={linePath} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
         {lastPoint && <Circle cx={lastPoint.x} cy={lastPoint.y} r={4} fill={colors[endColor]} />}
@@ -66,7 +73,10 @@ export function HistoryChart({
           variant="small"
           color="textMuted"
           maxFontSizeMultiplier={1.1}
-          style={[styles.thresholdLabel, { top: isLabelBelowLine ? thresholdY + 2 : thresholdY - LABEL_HEIGHT }]}
+          style={[
+            styles.thresholdLabel,
+            { top: isLabelBelowLine ? thresholdY + 2 : thresholdY - LABEL_HEIGHT },
+          ]}
         >
           {threshold.label}
         </Text>

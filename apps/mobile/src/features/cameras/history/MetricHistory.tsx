@@ -18,7 +18,13 @@ interface MetricHistoryProps {
   hasWarning: boolean;
 }
 
-export function MetricHistory({ camera, metric, reports, lowBatteryPct, hasWarning }: MetricHistoryProps): ReactNode {
+export function MetricHistory({
+  camera,
+  metric,
+  reports,
+  lowBatteryPct,
+  hasWarning,
+}: MetricHistoryProps): ReactNode {
   const { t } = useTranslation(['cameras', 'common']);
   const { colors } = useTheme();
   const { formatPercent, formatShortDate } = useFormat();
@@ -37,7 +43,10 @@ export function MetricHistory({ camera, metric, reports, lowBatteryPct, hasWarni
     );
   }
 
-  const samples = reports.map((report) => ({ timeMs: Date.parse(report.reportedAt), value: report[field] ?? 0 }));
+  const samples = reports.map((report) => ({
+    timeMs: Date.parse(report.reportedAt),
+    value: report[field] ?? 0,
+  }));
   const maxCardMb = Math.max(camera.sdTotalMb ?? 0, ...samples.map((sample) => sample.value));
   const createThreshold = (value: number, percent: number): { value: number; label: string } => ({
     value,
@@ -48,7 +57,9 @@ export function MetricHistory({ camera, metric, reports, lowBatteryPct, hasWarni
     signal: { maxValue: MAX_SIGNAL_BARS },
     card: {
       maxValue: maxCardMb,
-      threshold: camera.sdTotalMb ? createThreshold(camera.sdTotalMb * CARD_FULL_RATIO, 100 * CARD_FULL_RATIO) : undefined,
+      threshold: camera.sdTotalMb
+        ? createThreshold(camera.sdTotalMb * CARD_FULL_RATIO, 100 * CARD_FULL_RATIO)
+        : undefined,
     },
   };
   const startLabel = formatShortDate(firstReport.reportedAt);
@@ -72,5 +83,10 @@ export function MetricHistory({ camera, metric, reports, lowBatteryPct, hasWarni
 }
 
 const styles = StyleSheet.create({
-  placeholder: { minHeight: CHART_HEIGHT, justifyContent: 'center', padding: spacing.lg, borderRadius: radius.tile },
+  placeholder: {
+    minHeight: CHART_HEIGHT,
+    justifyContent: 'center',
+    padding: spacing.lg,
+    borderRadius: radius.tile,
+  },
 });

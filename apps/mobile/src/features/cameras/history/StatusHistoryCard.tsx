@@ -51,9 +51,20 @@ export function StatusHistoryCard({ camera }: { camera: Camera }): ReactNode {
         )}
       </View>
       {reports && (
-        <MetricHistory camera={camera} metric={metric} reports={reports} lowBatteryPct={lowBatteryPct} hasWarning={hasWarning} />
+        <MetricHistory
+          camera={camera}
+          metric={metric}
+          reports={reports}
+          lowBatteryPct={lowBatteryPct}
+          hasWarning={hasWarning}
+        />
       )}
-      {!reports && (error ? <ErrorState isCompact error={error} onRetry={refetch} /> : <Skeleton height={CHART_HEIGHT} />)}
+      {!reports &&
+        (error ? (
+          <ErrorState isCompact error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton height={CHART_HEIGHT} />
+        ))}
     </Card>
   );
 }

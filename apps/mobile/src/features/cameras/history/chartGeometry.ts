@@ -18,6 +18,8 @@ export function getPoint({ timeMs, value }: Sample, scale: ChartScale): Point {
 
 /** Returns the SVG paths of the line through `points` and of the area between it and `bottomY`. */
 export function createPaths(points: Point[], bottomY: number): { linePath: string; areaPath: string } {
-  const linePath = points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
+  const linePath = points
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
   return { linePath, areaPath: `${linePath}V${bottomY}H${points[0]?.x ?? 0}Z` };
 }

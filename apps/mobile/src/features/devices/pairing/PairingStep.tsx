@@ -39,7 +39,12 @@ export function PairingStep({ header, progress, isRetrying, onRetry, onEdit }: P
           </>
         }
       >
-        <EmptyState icon={RadioTower} tone="warning" title={t('pairing.timeoutTitle')} message={t('pairing.timeoutMessage')}>
+        <EmptyState
+          icon={RadioTower}
+          tone="warning"
+          title={t('pairing.timeoutTitle')}
+          message={t('pairing.timeoutMessage')}
+        >
           {deviceId}
         </EmptyState>
       </Screen>

@@ -6,7 +6,16 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../offline/useIsOnline';
-import { Button, Card, ErrorNotice, FormTextField, Notice, SegmentedControl, Text, useUnsavedChangesGuard } from '../../../ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormTextField,
+  Notice,
+  SegmentedControl,
+  Text,
+  useUnsavedChangesGuard,
+} from '../../../ui';
 import { useSaveCameraSettingsMutation } from '../devicesApi';
 import { settingsFormSchema, SUGGESTED_SETTINGS, toFormInput } from './settingsFormSchema';
 import { useSettingsChoices } from './useSettingsChoices';
@@ -46,7 +55,13 @@ export function SettingsForm({ cameraId, settings }: SettingsFormProps): ReactNo
               control={control}
               name={name}
               render={({ field }) => (
-                <SegmentedControl<string | number> label={label} options={options} value={field.value} onChange={field.onChange} isDisabled={!isOnline} />
+                <SegmentedControl<string | number>
+                  label={label}
+                  options={options}
+                  value={field.value}
+                  onChange={field.onChange}
+                  isDisabled={!isOnline}
+                />
               )}
             />
           </View>
@@ -67,7 +82,11 @@ export function SettingsForm({ cameraId, settings }: SettingsFormProps): ReactNo
       {isOnline ? (
         <>
           <ErrorNotice error={error} />
-          <Button label={t(isResend ? 'settings.resend' : 'settings.save')} isBusy={isLoading} onPress={save} />
+          <Button
+            label={t(isResend ? 'settings.resend' : 'settings.save')}
+            isBusy={isLoading}
+            onPress={save}
+          />
         </>
       ) : (
         <Notice icon={CloudOff} title={t('settings.offline')} />

@@ -40,7 +40,11 @@ export function SettingsSection({ cameraId, isReadOnly }: SettingsSectionProps):
   if (settings === undefined) {
     return (
       <Section title={t('settings.title')}>
-        {error ? <ErrorState isCompact error={error} onRetry={refetch} /> : <Skeleton height={380} borderRadius={radius.card} />}
+        {error ? (
+          <ErrorState isCompact error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton height={380} borderRadius={radius.card} />
+        )}
       </Section>
     );
   }
@@ -53,7 +57,11 @@ export function SettingsSection({ cameraId, isReadOnly }: SettingsSectionProps):
       footnote={isReadOnly ? t('settings.readOnly') : undefined}
     >
       {settings?.state === 'failed' && <FailureNotice settings={settings} />}
-      {isReadOnly ? <SettingsSummary settings={settings} /> : <SettingsForm cameraId={cameraId} settings={settings} />}
+      {isReadOnly ? (
+        <SettingsSummary settings={settings} />
+      ) : (
+        <SettingsForm cameraId={cameraId} settings={settings} />
+      )}
     </Section>
   );
 }

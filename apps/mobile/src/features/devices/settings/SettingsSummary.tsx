@@ -15,9 +15,16 @@ export function SettingsSummary({ settings }: { settings: CameraSettings | null 
   return (
     <List>
       {choices.map(({ name, label, options }) => (
-        <ListRow key={name} title={label} value={options.find(({ value }) => value === settings[name])?.label} />
+        <ListRow
+          key={name}
+          title={label}
+          value={options.find(({ value }) => value === settings[name])?.label}
+        />
       ))}
-      <ListRow title={t('settings.interval.label')} value={`${settings.intervalSec} ${t('settings.interval.unit')}`} />
+      <ListRow
+        title={t('settings.interval.label')}
+        value={`${settings.intervalSec} ${t('settings.interval.unit')}`}
+      />
     </List>
   );
 }

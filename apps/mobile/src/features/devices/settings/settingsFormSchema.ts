@@ -19,6 +19,11 @@ export const SUGGESTED_SETTINGS: SettingsValues = {
   intervalSec: 60,
 };
 
-export function toFormInput({ mode, sensitivity, imageSizeMp, intervalSec }: SettingsValues): SettingsFormInput {
+export function toFormInput({
+  mode,
+  sensitivity,
+  imageSizeMp,
+  intervalSec,
+}: SettingsValues): SettingsFormInput {
   return { mode, sensitivity, imageSizeMp, intervalSec: String(intervalSec) };
 }

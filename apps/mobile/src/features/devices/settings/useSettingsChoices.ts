@@ -13,7 +13,11 @@ export function useSettingsChoices(): SettingsChoice[] {
   const { mode, sensitivity, imageSizeMp } = settingsValuesSchema.shape;
 
   return [
-    { name: 'mode', label: t('mode.label'), options: mode.options.map((value) => ({ value, label: t(`mode.${value}`) })) },
+    {
+      name: 'mode',
+      label: t('mode.label'),
+      options: mode.options.map((value) => ({ value, label: t(`mode.${value}`) })),
+    },
     {
       name: 'sensitivity',
       label: t('sensitivity.label'),
@@ -22,7 +26,10 @@ export function useSettingsChoices(): SettingsChoice[] {
     {
       name: 'imageSizeMp',
       label: t('imageSize.label'),
-      options: [...imageSizeMp.values].map((value) => ({ value, label: t('imageSize.value', { size: value }) })),
+      options: [...imageSizeMp.values].map((value) => ({
+        value,
+        label: t('imageSize.value', { size: value }),
+      })),
     },
   ];
 }

@@ -24,7 +24,12 @@ export function VideoStatus({ picture, videoState }: VideoStatusProps): ReactNod
   return (
     <View style={styles.status}>
       <View style={styles.poster}>
-        <PictureImage picture={picture} variant="preview" hasRetryButton={false} style={StyleSheet.absoluteFill} />
+        <PictureImage
+          picture={picture}
+          variant="preview"
+          hasRetryButton={false}
+          style={StyleSheet.absoluteFill}
+        />
         {isUnderway && (
           <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
             <Spinner size="large" />
