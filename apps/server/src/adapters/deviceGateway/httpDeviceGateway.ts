@@ -32,8 +32,8 @@ export function createHttpDeviceGateway({
   const { origin } = new URL(url);
   const commandUrl = url.replace(/\/$/, '') + DEVICE_COMMAND_PATH;
   const authorization = `Bearer ${token}`;
-  const isFileUrl = (fileUrl: string): boolean =>
-    fileUrl.startsWith('http') && URL.parse(fileUrl)?.origin === origin;
+  // The normalized URL must start with the origin, which also rules out credentials and `blob:` URLs.
+  const isFileUrl = (fileUrl: string): boolean => URL.parse(fileUrl)?.href.startsWith(`${origin}/`) ?? false;
 
   return {
     isFileUrl,
