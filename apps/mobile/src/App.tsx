@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,7 +7,6 @@ import { i18n } from './i18n/i18n';
 import { Navigation } from './navigation/Navigation';
 import { type PlatformServices, ServicesContext } from './platform/services';
 import { DataProvider } from './store/DataProvider';
-import { CrashScreen } from './ui/CrashScreen';
 import { useAppFonts } from './ui/fonts';
 
 interface AppProps {
@@ -26,11 +24,9 @@ export function App({ services, apiUrl }: AppProps): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <DataProvider services={services} serverUrl={apiUrl}>
-                  {areFontsReady && <Navigation apiUrl={apiUrl} />}
-                </DataProvider>
-              </ErrorBoundary>
+              <DataProvider services={services} serverUrl={apiUrl}>
+                {areFontsReady && <Navigation apiUrl={apiUrl} />}
+              </DataProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -35,8 +35,8 @@ const DATE_FORMATS = {
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
-function getAge(instant: Instant): { unit: 'now' | 'minute' | 'hour' | 'day'; count: number } {
-  const minuteCount = differenceInMinutes(Date.now(), instant);
+function getAge(instant: Instant, now: number): { unit: 'now' | 'minute' | 'hour' | 'day'; count: number } {
+  const minuteCount = differenceInMinutes(now, instant);
   if (minuteCount < 1) {
     return { unit: 'now', count: 0 };
   }
@@ -49,16 +49,16 @@ function getAge(instant: Instant): { unit: 'now' | 'minute' | 'hour' | 'day'; co
   return { unit: 'day', count: Math.floor(minuteCount / MINUTES_PER_DAY) };
 }
 
-export function createFormatters(language: Language, t: TFunction): Formatters {
+export function createFormatters(language: Language, t: TFunction, now: number): Formatters {
   const { locale, day } = DATE_FORMATS[language];
 
   const formatTime = (instant: Instant): string => format(instant, 'HH:mm');
 
   const formatDayAndMonth = (instant: Instant, monthPattern: string): string =>
-    format(instant, `${day} ${monthPattern}${isSameYear(instant, Date.now()) ? '' : ' yyyy'}`, { locale });
+    format(instant, `${day} ${monthPattern}${isSameYear(instant, now) ? '' : ' yyyy'}`, { locale });
 
   function formatDay(instant: Instant): string {
-    const dayCount = differenceInCalendarDays(Date.now(), instant);
+    const dayCount = differenceInCalendarDays(now, instant);
     if (dayCount === 0) {
       return t('today');
     }
@@ -79,11 +79,11 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatDay,
     formatDateTime: (instant) => `${formatDay(instant)}, ${formatTime(instant)}`,
     formatRelativeTime: (instant) => {
-      const { unit, count } = getAge(instant);
+      const { unit, count } = getAge(instant, now);
       return t(`relativeTime.${unit}`, { count });
     },
     formatAge: (instant) => {
-      const { unit, count } = getAge(instant);
+      const { unit, count } = getAge(instant, now);
       return t(`age.${unit}`, { count });
     },
     formatNumber,

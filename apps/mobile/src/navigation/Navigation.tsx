@@ -1,10 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useLocaleSync } from '../features/account/useLocaleSync';
 import { PushRegistration } from '../features/alerts/PushRegistration';
 import { useAppSelector } from '../store/hooks';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
+import { CrashScreen } from '../ui/CrashScreen';
 import { useTheme } from '../ui/theme';
 import { RootNavigator } from './RootNavigator';
 import { PendingLinkContext } from './pendingLink';
@@ -31,12 +33,14 @@ export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
       }}
     >
       <PendingLinkContext value={setPendingLink}>
-        <ConfirmProvider>
-          <BottomSheetModalProvider>
-            <RootNavigator isSignedIn={isSignedIn} />
-            {isSignedIn && <PushRegistration />}
-          </BottomSheetModalProvider>
-        </ConfirmProvider>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ConfirmProvider>
+            <BottomSheetModalProvider>
+              <RootNavigator isSignedIn={isSignedIn} />
+              {isSignedIn && <PushRegistration />}
+            </BottomSheetModalProvider>
+          </ConfirmProvider>
+        </ErrorBoundary>
       </PendingLinkContext>
     </NavigationContainer>
   );

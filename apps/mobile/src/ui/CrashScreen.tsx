@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { useTheme } from './theme';
 
-/** The error boundary's fallback. It renders outside the navigator, which a reset mounts anew. */
+/** The error boundary's fallback. A reset mounts the navigator anew, on its first screen. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const [updateAccount, { isLoading, error }] = useUpdateAccountMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName: user?.displayName },
+    defaultValues: { displayName: user?.displayName ?? '' },
   });
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 

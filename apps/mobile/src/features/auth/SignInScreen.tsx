@@ -63,7 +63,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onPress: () => navigation.navigate('Register'),
       }}
     >
-      {hasExpired && !error && !magicLink.recipient && <Notice title={t('errors:unauthenticated')} />}
+      {hasExpired && !error && !magicLink.recipient && (
+        <Notice title={t('errors:unauthenticated')} message={t('signIn.changesKept')} />
+      )}
       <EmailField control={control} onNext={() => setFocus('password')} />
       <FormTextField
         {...passwordProps}

@@ -15,6 +15,7 @@ export const de: typeof en = {
     submit: 'Anmelden',
     sendLink: 'Anmeldelink per E-Mail',
     forgotPassword: 'Passwort vergessen?',
+    changesKept: 'Noch nicht gesendete Änderungen bleiben bis dahin erhalten.',
     question: 'Neu hier?',
     register: 'Konto erstellen',
   },

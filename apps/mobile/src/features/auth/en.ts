@@ -13,6 +13,7 @@ export const en = {
     submit: 'Sign in',
     sendLink: 'E-mail me a sign-in link',
     forgotPassword: 'Forgot your password?',
+    changesKept: 'Any changes that were not sent yet are kept until then.',
     question: 'New here?',
     register: 'Create an account',
   },

@@ -1,15 +1,180 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
-import { renderApp } from '@trail-camera/test/app/renderApp';
+import { fillField, pressButton } from '@trail-camera/test/app/interactions';
+import { openLink, renderApp } from '@trail-camera/test/app/renderApp';
+import { errorResponse } from '@trail-camera/test/app/responses';
 
-test('signs in', async () => {
+async function renderSignedOut(options = {}) {
   const server = installFakeServer();
-  server.on('POST', '/auth/sign-in', () => ({ token: 'token', user: server.user }));
-  await renderApp({ server, isSignedIn: false, path: 'account/language' });
+  const session = { token: 'token', user: server.user };
+  server.on('POST', '/auth/sign-in', () => session);
+  server.on('POST', '/auth/register', () => session);
+  server.on('POST', '/auth/magic-link', () => undefined);
+  server.on('POST', '/auth/magic-link/redeem', () => ({ ...session, isPasswordRevoked: false }));
+  server.on('GET', '/account/password', () => ({ isCurrentPasswordRequired: false }));
+  await renderApp({ server, isSignedIn: false, ...options });
+  return server;
+}
 
-  await userEvent.paste(await screen.findByLabelText('E-mail'), 'a@example.org');
-  await userEvent.paste(screen.getByLabelText('Password'), 'secret');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+async function submitCredentials(buttonName: string, password = 'correct horse') {
+  await fillField('E-mail', ' Anna@Example.org ');
+  await fillField('Password', password);
+  await pressButton(buttonName);
+}
 
-  expect(await screen.findByRole('radio', { name: 'Deutsch' })).toBeOnTheScreen();
+describe('Sign-in', () => {
+  test('leads to the Gallery', async () => {
+    await renderSignedOut();
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByRole('tab', { name: 'Gallery' })).toBeSelected();
+  });
+
+  test('continues to the link that was opened while signed out', async () => {
+    await renderSignedOut({ path: 'account/language' });
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByRole('heading', { name: 'Language' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['wrong_credentials', 'E-mail or password is wrong.'],
+    ['rate_limited', 'Too many attempts. Try again in a few minutes.'],
+    ['internal_error', 'Sign-in unavailable, try again'],
+  ])('explains the error %s and keeps the input', async (code, expectedText) => {
+    const server = await renderSignedOut();
+    server.on('POST', '/auth/sign-in', () => errorResponse(code));
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByRole('alert', { name: expectedText })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
+  });
+
+  test('says that it is unavailable without a connection', async () => {
+    const server = await renderSignedOut();
+    server.isReachable = false;
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByText('Sign-in unavailable, try again')).toBeOnTheScreen();
+  });
+
+  test('is skipped with a stored session while the server is unreachable', async () => {
+    const server = installFakeServer();
+    server.isReachable = false;
+
+    await renderApp({ server });
+
+    expect(await screen.findByRole('tab', { name: 'Gallery' })).toBeSelected();
+  });
+
+  test('says so when the session has expired', async () => {
+    const server = installFakeServer();
+    server.on('GET', '/account', () => errorResponse('unauthenticated'));
+
+    await renderApp({ server });
+
+    expect(await screen.findByText('Your session has ended. Please sign in again.')).toBeOnTheScreen();
+  });
+});
+
+describe('Register', () => {
+  test("sends the normalised address with the phone's language", async () => {
+    const server = await renderSignedOut({ path: 'register', phoneLanguage: 'de' });
+
+    await fillField('E-Mail', ' Anna@Example.org ');
+    await fillField('Passwort', 'correct horse');
+    await pressButton('Registrieren');
+
+    expect(server.findRequests('POST', '/auth/register')).toMatchObject([
+      { body: { email: 'anna@example.org', language: 'de' } },
+    ]);
+  });
+
+  test('refuses a short password without a request', async () => {
+    const server = await renderSignedOut({ path: 'register' });
+
+    await submitCredentials('Create account', 'short');
+
+    expect(await screen.findByRole('alert', { name: 'Use at least 8 characters.' })).toBeOnTheScreen();
+    expect(server.requests).toEqual([]);
+  });
+
+  test('says that an address is taken', async () => {
+    const server = await renderSignedOut({ path: 'register' });
+    server.on('POST', '/auth/register', () => errorResponse('email_taken'));
+
+    await submitCredentials('Create account');
+
+    expect(await screen.findByRole('alert', { name: /already an account/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a magic link', () => {
+  test('is requested with the address alone', async () => {
+    await renderSignedOut();
+
+    await fillField('E-mail', 'anna@example.org');
+    await pressButton('E-mail me a sign-in link');
+
+    expect(await screen.findByText(/We sent a sign-in link to anna@example.org/)).toBeOnTheScreen();
+  });
+
+  test('signs in when it is opened', async () => {
+    await renderSignedOut({ path: 'sign-in/abc' });
+
+    expect(await screen.findByRole('tab', { name: 'Gallery' })).toBeSelected();
+  });
+
+  test('says that it has expired', async () => {
+    const server = await renderSignedOut();
+    server.on('POST', '/auth/magic-link/redeem', () => errorResponse('link_invalid'));
+
+    await openLink('trailcamera://sign-in/abc');
+
+    expect(await screen.findByRole('heading', { name: 'Link no longer valid' })).toBeOnTheScreen();
+  });
+
+  test('asks for a new password after the earlier one was revoked', async () => {
+    const server = await renderSignedOut();
+    server.on('POST', '/auth/magic-link/redeem', () => ({
+      token: 'token',
+      user: server.user,
+      isPasswordRevoked: true,
+    }));
+
+    await openLink('trailcamera://sign-in/abc');
+
+    expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
+  });
+
+  test('for a forgotten password leads to the Password screen', async () => {
+    const server = await renderSignedOut();
+    server.on('POST', '/auth/sign-in', () => errorResponse('wrong_credentials'));
+    await submitCredentials('Sign in');
+    await pressButton('Forgot your password?');
+
+    await openLink('trailcamera://sign-in/abc');
+
+    expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+  });
+
+  test('does not replace a session without a question', async () => {
+    const { server } = await renderApp({ path: 'sign-in/abc' });
+
+    expect(await screen.findByRole('heading', { name: 'Continue with this link?' })).toBeOnTheScreen();
+    expect(server.findRequests('POST', '/auth/magic-link/redeem')).toEqual([]);
+  });
+});
+
+test('a verification link confirms the address', async () => {
+  const server = installFakeServer();
+  server.on('POST', '/account/email-verification/confirm', () => undefined);
+
+  await renderApp({ server, path: 'verify-email/abc' });
+
+  expect(await screen.findByRole('heading', { name: 'Address confirmed' })).toBeOnTheScreen();
 });

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+
+const MINUTE_MS = 60_000;
+
+function subscribe(onChange: () => void): () => void {
+  const timer = setInterval(onChange, MINUTE_MS);
+  return () => clearInterval(timer);
+}
+
+/** Returns the minute's last millisecond, so that "5 minutes ago" is never rounded down to 4. */
+function getEndOfMinute(): number {
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS + MINUTE_MS - 1;
+}
+
+/** Returns the time in epoch milliseconds, and renders again each minute so that relative times stay true. */
+export function useNow(): number {
+  return useSyncExternalStore(subscribe, getEndOfMinute);
+}
