@@ -1,5 +1,64 @@
+import type { Location } from '@trail-camera/contract/locations';
+import { hasPermission } from '@trail-camera/contract/permissions';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../../offline/OfflineBanner';
+import { Header, Screen, spacing, Text } from '../../ui';
+import { OpenInvitesSection } from '../invites/OpenInvitesSection';
+import { CamerasSection } from './detail/CamerasSection';
+import { LocationMenu } from './detail/LocationMenu';
+import { MembersSection } from './detail/MembersSection';
+import { PositionCard } from './detail/PositionCard';
+import { RecentPicturesSection } from './detail/RecentPicturesSection';
+import { useRefreshLocation } from './detail/useRefreshLocation';
+import { LocationGate } from './LocationGate';
 
-export function LocationScreen(): ReactNode {
-  return null;
+export function LocationScreen({ route }: ScreenProps<'Location'>): ReactNode {
+  return (
+    <LocationGate locationId={route.params.locationId} permission="location:read">
+      {(location) => <LocationDetail key={location.id} location={location} />}
+    </LocationGate>
+  );
 }
+
+function LocationDetail({ location }: { location: Location }): ReactNode {
+  const { t } = useTranslation('locations');
+  const refreshLocation = useRefreshLocation();
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header title="" actions={<LocationMenu location={location} />} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={refreshLocation}
+    >
+      <View style={styles.heading}>
+        <Text role="heading" variant="largeTitle">
+          {location.name}
+        </Text>
+        {location.role !== 'owner' && (
+          <Text variant="label" color="accent">
+            {t(`detail.yourRole.${location.role}`)}
+          </Text>
+        )}
+        {location.note !== '' && (
+          <Text color="textMuted" selectable>
+            {location.note}
+          </Text>
+        )}
+      </View>
+      <PositionCard location={location} />
+      <RecentPicturesSection locationId={location.id} />
+      <CamerasSection location={location} />
+      <MembersSection location={location} />
+      {hasPermission(location.role, 'member:manage') && <OpenInvitesSection locationId={location.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xs } });
