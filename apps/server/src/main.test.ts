@@ -106,7 +106,7 @@ describe('with two API processes, an SMTP process and two workers that start tog
 
     const events = await Promise.all(
       clients.map((client) =>
-        client.waitForEvent('picture', ({ picture }) => picture.analysisState === 'done'),
+        client.waitForEvent('picture.upserted', ({ picture }) => picture.analysisState === 'done'),
       ),
     );
     expect(events[0].picture.id).toBe(events[1].picture.id);
