@@ -1,1 +1,57 @@
-export const en = {};
+export const en = {
+  title: 'Alerts',
+  channels: { push: 'Push', email: 'E-mail' },
+  species: 'Species',
+  locations: 'Locations',
+  all: 'All',
+  none: 'None',
+  clearSpecies: 'Clear selection',
+  speciesHint: {
+    rule: 'Without a selection, every species alerts you.',
+    alwaysAlert: 'These species alert you during quiet hours too.',
+    group: '“{{groups}}” is ticked as well, because recognition cannot always tell these apart.',
+  },
+  allLocations: 'All locations',
+  firstOfSeriesOnly: 'Only the first picture of a series',
+  quietHours: {
+    title: 'Quiet hours',
+    quietStart: 'From',
+    quietEnd: 'Until',
+    alwaysAlert: 'Always alert for',
+    hint: 'Pictures still arrive in your gallery. Camera warnings wait until quiet hours end.',
+    sameTime: 'Start and end must differ',
+    notInRules: 'No alert for {{species}}: add it under Species as well.',
+  },
+  lowBattery: 'Low battery warning',
+  permission: {
+    allow: 'Allow notifications',
+    requestableTitle: 'Notifications are not allowed yet',
+    deniedTitle: 'Notifications are blocked on this phone',
+    requestableMessage: 'This phone shows no push until you allow it.',
+    deniedMessage: "Allow them for this app in your phone's settings.",
+  },
+  unverified: {
+    title: 'Confirm your e-mail address',
+    message: 'E-mail alerts start once you have opened the link that we sent to {{email}}.',
+    resend: 'Send the link again',
+  },
+  bounce: {
+    title: 'E-mail alerts were turned off',
+    message: 'A message to {{email}} came back undelivered. Check your mailbox, then turn them on again.',
+    enable: 'Turn on again',
+  },
+  prompt: {
+    title: 'Know it as it happens',
+    message:
+      'See at once what your camera saw, and when a battery runs low. You choose species and quiet hours under Alerts.',
+    later: 'Not now',
+    exampleTitle: 'Fox – Forest edge',
+    exampleBody: 'Old oak · 06:41',
+  },
+  androidChannels: {
+    picture: 'New pictures',
+    repeat: 'More pictures of a series',
+    warning: 'Camera warnings',
+    share: 'Pictures shared with you',
+  },
+};

@@ -1,5 +1,6 @@
 import type { Box } from '@trail-camera/contract/detections';
 import sharp, { type OverlayOptions, type Region, type Sharp } from 'sharp';
+import { openImage } from '../../pictures';
 
 /** At this size a JPEG stays below the 1 MB that FCM accepts. */
 const MAX_EDGE_PIXELS = 1024;
@@ -38,9 +39,8 @@ async function createBlurOverlay(image: Sharp, region: Region): Promise<OverlayO
 
 /** Returns an upright JPEG without metadata in which `personBoxes` are blurred. */
 export async function renderAlertImage(original: Buffer, personBoxes: Box[]): Promise<Buffer> {
-  const { data, info } = await sharp(original, { failOn: 'none', autoOrient: true })
+  const { data, info } = await openImage(original)
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten()
     .raw()
     .toBuffer({ resolveWithObject: true });
   const image = sharp(data, { raw: info });
