@@ -1,5 +1,80 @@
+import { MESSAGE_RETENTION_DAYS } from '@trail-camera/contract/messageLog';
+import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../../offline/OfflineBanner';
+import { EmptyState, ErrorState, Header, List, radius, Screen, Section, Skeleton, spacing } from '../../ui';
+import { useGetMessageLogQuery } from './mailboxApi';
+import { MessageRow } from './MessageRow';
 
-export function MessageLogScreen(): ReactNode {
-  return null;
+const SKELETON_ROW_COUNT = 5;
+
+function MessageLogSkeleton(): ReactNode {
+  return (
+    <List>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} style={styles.skeletonRow}>
+          <Skeleton width={40} height={40} borderRadius={radius.pill} />
+          <Skeleton width="60%" height={20} />
+        </View>
+      ))}
+    </List>
+  );
 }
+
+export function MessageLogScreen({ route, navigation }: ScreenProps<'MessageLog'>): ReactNode {
+  const { cameraId } = route.params;
+  const { t } = useTranslation('mailbox');
+  const { currentData: entries, error, refetch } = useGetMessageLogQuery(cameraId);
+
+  function renderContent(): ReactNode {
+    if (!entries) {
+      return error ? <ErrorState error={error} onRetry={refetch} /> : <MessageLogSkeleton />;
+    }
+    if (entries.length === 0) {
+      const action = { label: t('log.backToCamera'), onPress: () => navigation.goBack() };
+      return (
+        <EmptyState
+          icon={Inbox}
+          title={t('log.emptyTitle')}
+          message={t('log.emptyMessage')}
+          action={action}
+        />
+      );
+    }
+    return (
+      <Section footnote={t('log.footnote', { count: MESSAGE_RETENTION_DAYS })}>
+        <List>
+          {entries.map((entry, index) => (
+            <MessageRow
+              key={entry.id}
+              cameraId={cameraId}
+              entry={entry}
+              isExpandedByDefault={index === 0 && entry.isProcessed && entry.pictureIds.length === 0}
+            />
+          ))}
+        </List>
+      </Section>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header title={t('log.title')} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={refetch}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+});

@@ -1,1 +1,13 @@
-export type ExportsTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export type ExportsTables = {
+  exports: {
+    id: Generated<string>;
+    userId: string;
+    state: 'preparing' | 'ready' | 'failed';
+    requestedAt: Date;
+    expiresAt: Date;
+    pictureCount: Generated<number>;
+    sizeBytes: Generated<number>;
+  };
+};

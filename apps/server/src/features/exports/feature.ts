@@ -1,3 +1,15 @@
 import type { Feature } from '../../feature';
+import { createJobHandler } from '../../jobs/job';
+import { buildExport } from './buildExport';
+import { buildExportJob, deleteExpiredExports } from './exportRecords';
+import { registerExportRoutes } from './routes';
 
-export const exportsFeature: Feature = {};
+export const exportsFeature: Feature = {
+  registerRoutes: registerExportRoutes,
+  createJobHandlers: (dependencies) => [
+    createJobHandler(buildExportJob, (identity, attempt) => buildExport(dependencies, identity, attempt)),
+  ],
+  createSweeps: ({ database }) => [
+    { name: 'deleteExpiredExports', intervalMinutes: 15, run: (now) => deleteExpiredExports(database, now) },
+  ],
+};

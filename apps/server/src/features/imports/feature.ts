@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { registerImportRoutes } from './routes';
 
-export const importsFeature: Feature = {};
+export const importsFeature: Feature = { registerRoutes: registerImportRoutes };

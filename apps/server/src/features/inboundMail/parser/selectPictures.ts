@@ -72,7 +72,10 @@ export async function selectPictures(images: ImageFile[], context: TimeContext):
     problems.push({ code: 'image_too_small', detail: `${fileName} (${width} × ${height})`.trim() });
   }
   if (selectedImages.length > MAX_PICTURE_COUNT_PER_MESSAGE) {
-    problems.push({ code: 'too_many_pictures', detail: String(selectedImages.length) });
+    problems.push({
+      code: 'too_many_pictures',
+      detail: `${selectedImages.length} > ${MAX_PICTURE_COUNT_PER_MESSAGE}`,
+    });
   }
   return {
     pictures: selectedImages

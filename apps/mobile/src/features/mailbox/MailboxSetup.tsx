@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Camera } from '@trail-camera/contract/cameras';
+import type { Picture } from '@trail-camera/contract/pictures';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useCachedPicture } from '../../offline/usePicture';
+import { Introduction, Notice, spacing } from '../../ui';
+import { PictureTile } from '../gallery/PictureTile';
+import { useGetMessageLogQuery } from './mailboxApi';
+import { MailboxCredentials } from './MailboxCredentials';
+import { getMessageOutcome } from './messageOutcome';
+
+function WaitingNotice({ cameraId }: { cameraId: string }): ReactNode {
+  const { t } = useTranslation('mailbox');
+  const navigation = useNavigation();
+  const latestEntry = useGetMessageLogQuery(cameraId).currentData?.[0];
+  if (!latestEntry?.isProcessed || latestEntry.pictureIds.length > 0) {
+    return <Notice isBusy title={t('setup.waitingTitle')} message={t('setup.waitingMessage')} />;
+  }
+  const hasProblem = latestEntry.problems.length > 0;
+  return (
+    <Notice
+      tone={hasProblem ? 'warning' : 'accent'}
+      icon={hasProblem ? undefined : Mail}
+      title={t('setup.noPictureTitle')}
+      message={getMessageOutcome(t, latestEntry).title}
+      action={{
+        label: t('setup.showMessage'),
+        onPress: () => navigation.navigate('MessageLog', { cameraId }),
+      }}
+    />
+  );
+}
+
+function FirstPicture({ cameraName, picture }: { cameraName: string; picture: Picture }): ReactNode {
+  const { t } = useTranslation('mailbox');
+  const navigation = useNavigation();
+  const cachedPicture = useCachedPicture(picture.id);
+  return (
+    <Animated.View entering={FadeIn} aria-live="polite" style={styles.content}>
+      <Introduction
+        title={t('setup.arrivedTitle')}
+        message={t('setup.arrivedMessage', { name: cameraName })}
+      />
+      <PictureTile
+        picture={cachedPicture ?? picture}
+        onPress={({ id }) => navigation.navigate('Picture', { pictureId: id })}
+      />
+    </Animated.View>
+  );
+}
+
+/** Shows what to enter in a camera of another brand, until its first picture arrives. */
+export function MailboxSetup({ camera }: { camera: Camera }): ReactNode {
+  const { t } = useTranslation('mailbox');
+  if (camera.latestPicture) {
+    return <FirstPicture cameraName={camera.name} picture={camera.latestPicture} />;
+  }
+  return (
+    <View style={styles.content}>
+      <Introduction title={t('setup.title')} message={t('setup.message')} />
+      <MailboxCredentials isLoginShown cameraId={camera.id} />
+      <WaitingNotice cameraId={camera.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });
