@@ -27,10 +27,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table message_pictures (
       message_id uuid not null references inbound_messages on delete cascade,
-      -- No foreign key: after a picture is deleted, a job finds its raw messages by this id.
-      picture_id uuid not null,
+      -- Null marks a deleted picture, whose raw message a sweep then deletes.
+      picture_id uuid references pictures on delete set null,
       is_duplicate boolean not null,
-      primary key (message_id, picture_id)
+      unique (message_id, picture_id)
     );
     create index on message_pictures (picture_id);
   `.execute(database);

@@ -19,5 +19,5 @@ export type InboundMailTables = {
     sender: string;
     summary: MessageSummary | null;
   };
-  messagePictures: { messageId: string; pictureId: string; isDuplicate: boolean };
+  messagePictures: { messageId: string; pictureId: string | null; isDuplicate: boolean };
 };

@@ -1,9 +1,8 @@
 import type { Feature } from '../../feature';
 import { createJobHandler } from '../../jobs/job';
-import { deleteRawMessagesJob } from '../../jobs/sharedJobs';
 import { processMessageJob, processSlowMessageJob } from './jobs';
 import { processMessage } from './processMessage';
-import { deleteExpiredMessages, deleteMessagesOfPicture } from './retention';
+import { deleteExpiredMessages, deleteMessagesOfDeletedPictures } from './retention';
 import { registerMessageRoutes } from './routes';
 
 export const inboundMailFeature: Feature = {
@@ -15,11 +14,13 @@ export const inboundMailFeature: Feature = {
     createJobHandler(processSlowMessageJob, ({ messageId }) =>
       processMessage(dependencies, messageId, { canDownload: true }),
     ),
-    createJobHandler(deleteRawMessagesJob, ({ pictureId }) =>
-      deleteMessagesOfPicture(dependencies, pictureId),
-    ),
   ],
   createSweeps: (dependencies) => [
+    {
+      name: 'deleteMessagesOfDeletedPictures',
+      intervalMinutes: 1,
+      run: () => deleteMessagesOfDeletedPictures(dependencies),
+    },
     {
       name: 'deleteExpiredMessages',
       intervalMinutes: 60,

@@ -33,7 +33,9 @@ export async function listMessageLog(
     const { videoFileNames, ...content } = summary ?? EMPTY_SUMMARY;
     const createUrl = (path: string): string =>
       createSignedUrl(dependencies, userId, `/api/messages/${id}/${path}`).url;
-    const pictureIds = pictures.filter(({ isDuplicate }) => !isDuplicate).map(({ pictureId }) => pictureId);
+    const pictureIds = pictures
+      .filter(({ isDuplicate }) => !isDuplicate)
+      .flatMap(({ pictureId }) => pictureId ?? []);
     return {
       ...content,
       id,
@@ -41,7 +43,7 @@ export async function listMessageLog(
       receivedAt: receivedAt.toISOString(),
       isProcessed: state !== 'queued',
       pictureIds,
-      duplicateCount: pictures.length - pictureIds.length,
+      duplicateCount: pictures.filter(({ isDuplicate }) => isDuplicate).length,
       videos: videoFileNames.map((fileName, index) => ({ fileName, url: createUrl(`videos/${index}`) })),
       rawMessageUrl: state === 'refused' ? null : createUrl('raw'),
     };

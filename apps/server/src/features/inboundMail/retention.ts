@@ -19,20 +19,15 @@ async function deleteMessages(
   }
 }
 
-/** Deletes the messages that delivered a picture, resends included, since each holds a copy of it. */
-export async function deleteMessagesOfPicture(
-  dependencies: RetentionDependencies,
-  pictureId: string,
-): Promise<void> {
+/** Deletes the messages that delivered a deleted picture, resends included, since each holds a copy of it. */
+export async function deleteMessagesOfDeletedPictures(dependencies: RetentionDependencies): Promise<void> {
   const messages = await dependencies.database
     .selectFrom('messagePictures')
     .innerJoin('inboundMessages', 'inboundMessages.id', 'messagePictures.messageId')
-    .select(['id', 'locationId', 'state'])
-    .where('pictureId', '=', pictureId)
+    .select(['id', 'locationId'])
+    .where('pictureId', 'is', null)
+    .where('state', '=', 'processed')
     .execute();
-  if (messages.some(({ state }) => state === 'queued')) {
-    throw new Error(`a message of picture ${pictureId} is still needed for its other pictures`);
-  }
   await deleteMessages(dependencies, messages);
 }
 
