@@ -1,3 +1,14 @@
 export function createFakePhotoLibrary() {
-  return {};
+  const photoLibrary = {
+    isPermissionGranted: true,
+    savedImages: [],
+    async saveImage(image): Promise<'saved' | 'permissionDenied'> {
+      if (!photoLibrary.isPermissionGranted) {
+        return 'permissionDenied';
+      }
+      photoLibrary.savedImages.push(image);
+      return 'saved';
+    },
+  };
+  return photoLibrary;
 }

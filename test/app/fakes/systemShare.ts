@@ -1,3 +1,10 @@
 export function createFakeSystemShare() {
-  return {};
+  const sharedTexts = [];
+  const sharedImages = [];
+  return {
+    sharedTexts,
+    sharedImages,
+    shareText: async (message) => void sharedTexts.push(message),
+    shareImage: async (image) => void sharedImages.push(image),
+  };
 }

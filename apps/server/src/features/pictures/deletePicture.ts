@@ -1,7 +1,7 @@
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
-import { deleteDirectoryJob, deleteRawMessagesJob } from '../../jobs/sharedJobs';
+import { deleteDirectoryJob } from '../../jobs/sharedJobs';
 import { getPictureDirectory, type PictureIdentity } from './fileKeys';
 import { publishSummaryChanges } from './latestPictures';
 import { findPicture, type PictureRow } from './queries';
@@ -11,7 +11,6 @@ export async function deletePicture(database: Database, picture: PictureRow): Pr
   await database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('pictures').where('id', '=', id).execute();
     await enqueueJob(transaction, deleteDirectoryJob, { directory: getPictureDirectory(picture) });
-    await enqueueJob(transaction, deleteRawMessagesJob, { pictureId: id });
     await publishChange(transaction, { locationId }, { type: 'picture', id });
     await publishSummaryChanges(transaction, picture);
   });
