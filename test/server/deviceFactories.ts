@@ -11,10 +11,10 @@ export const DEVICE_ID = 'TC4GTEST0001';
 
 export const SETTINGS = { mode: 'both', sensitivity: 'high', imageSizeMp: 12, intervalSec: 30 };
 
+type ServerFactory<Server> = (options: TestServerOptions) => Promise<Server>;
+
 /** Starts the stand-in device backend, and a server from `createServer` that talks to it over HTTP. */
-export async function createServerWithDeviceBackend<Server extends TestServer>(
-  createServer: (options: TestServerOptions) => Promise<Server>,
-) {
+async function createServerWithDeviceBackend<Server extends TestServer>(createServer: ServerFactory<Server>) {
   const backend = await startDeviceBackend({
     answerDelayMs: 0,
     getWebhook: () => ({ apiUrl: server.url, secret: server.settings.deviceWebhookSecret }),
@@ -25,7 +25,9 @@ export async function createServerWithDeviceBackend<Server extends TestServer>(
 }
 
 /** Returns an owner with a location, and an unpaired device that answers only when the test tells it to. */
-export async function createPairingFixture(createServer = createTestServer) {
+export async function createPairingFixture<Server extends TestServer>(
+  createServer = createTestServer as ServerFactory<Server>,
+) {
   const server = await createServerWithDeviceBackend(createServer);
   server.backend.addDevice({ deviceId: DEVICE_ID, isAnswering: false });
   const owner = await createUser(server);
@@ -35,7 +37,9 @@ export async function createPairingFixture(createServer = createTestServer) {
 export type DeviceServer = Awaited<ReturnType<typeof createPairingFixture>>['server'];
 
 /** Like `createPairingFixture`, with the device paired and online. */
-export async function createOwnCameraFixture(createServer = createTestServer) {
+export async function createOwnCameraFixture<Server extends TestServer>(
+  createServer?: ServerFactory<Server>,
+) {
   const { server, owner, location } = await createPairingFixture(createServer);
   const camera = { locationId: location.id, name: 'High seat', deviceId: DEVICE_ID };
   const id = await createCamera(server, { ...camera, kind: 'own', simType: 'own' });

@@ -71,7 +71,8 @@ test.each([
 test('yields the start of a file before its end has arrived', async () => {
   const { gateway, origin } = await startBackend((_request, response) => response.write('start'));
 
-  const [chunk] = await once(await gateway.openFile(`${origin}/1.mp4`, LIMITS), 'data');
+  const stream = await gateway.openFile(`${origin}/1.mp4`, LIMITS);
+  const { value: chunk } = await stream.iterator().next();
 
   expect(chunk.toString()).toBe('start');
 });
