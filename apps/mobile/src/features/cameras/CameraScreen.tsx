@@ -10,6 +10,7 @@ import { useCameras } from '../../offline/useCameras';
 import { useAppDispatch } from '../../store/hooks';
 import { Button, Header, Screen } from '../../ui';
 import { SettingsSection } from '../devices/settings/SettingsSection';
+import { MailboxSection } from '../mailbox/MailboxSection';
 import { CameraFacts } from './detail/CameraFacts';
 import { CameraGuard } from './detail/CameraGuard';
 import { CameraMenu } from './detail/CameraMenu';
@@ -52,6 +53,7 @@ function CameraDetail({ camera }: { camera: Camera }): ReactNode {
         />
       )}
       {camera.kind === 'own' && <SettingsSection cameraId={camera.id} isReadOnly={!canManage} />}
+      {camera.kind === 'foreign' && canManage && <MailboxSection camera={camera} />}
       <CameraFacts camera={camera} />
     </Screen>
   );

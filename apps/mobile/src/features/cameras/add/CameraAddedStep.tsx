@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCamera } from '../../../offline/useCameras';
 import { Button, Card, EmptyState, Screen } from '../../../ui';
+import { MailboxSetup } from '../../mailbox/MailboxSetup';
 import { MetricsLine } from '../MetricsLine';
 
 interface CameraAddedStepProps {
@@ -25,6 +26,7 @@ export function CameraAddedStep({ header, camera: addedCamera }: CameraAddedStep
     const variant = camera.status === 'waiting' ? 'secondary' : 'primary';
     return (
       <Screen header={header}>
+        <MailboxSetup camera={camera} />
         <Button variant={variant} label={t('openCamera')} onPress={() => replaceScreen('Camera')} />
       </Screen>
     );
