@@ -22,7 +22,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   internal_error: 500,
   device_backend_unavailable: 503,
   mail_unavailable: 503,
-  pairing_timeout: 504,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
