@@ -1,7 +1,10 @@
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { GERMANY } from './germany';
 import { HUNTING_GROUND } from './huntingGround';
 
-const SOURCE_ID = 'huntingGround';
+const SOURCE_ID = 'landscape';
+/** From here on, the hunting ground's own forests replace the sketched uplands. */
+const MAX_OVERVIEW_ZOOM = 10;
 
 function createFillLayer(kind: string, color: string): LayerSpecification {
   return {
@@ -31,9 +34,18 @@ function createLineLayer(kind: string, color: string, width: number, dashes?: nu
 /** Stands in for the map provider. The data is inline and has no labels, so it needs no further request. */
 export const DEMO_MAP_STYLE: StyleSpecification = {
   version: 8,
-  sources: { [SOURCE_ID]: { type: 'geojson', data: HUNTING_GROUND } },
+  sources: {
+    [SOURCE_ID]: {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [...GERMANY, ...HUNTING_GROUND] },
+    },
+  },
   layers: [
-    { id: 'background', type: 'background', paint: { 'background-color': '#EFECD8' } },
+    { id: 'background', type: 'background', paint: { 'background-color': '#DDE2DC' } },
+    createFillLayer('country', '#EFECD8'),
+    { ...createFillLayer('upland', '#C3D8AE'), maxzoom: MAX_OVERVIEW_ZOOM },
+    createLineLayer('river', '#9CC3DC', 6),
+    createLineLayer('country', '#A9AC98', 4),
     createFillLayer('forest', '#C3D8AE'),
     createFillLayer('conifers', '#B5CFA2'),
     createFillLayer('field', '#E9E0BD'),

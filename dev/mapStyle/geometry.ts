@@ -1,11 +1,16 @@
-import type { Position } from 'geojson';
+import type { Feature, Geometry, Position } from 'geojson';
 
-/** Metres east and north of `ORIGIN`. */
+/** A distance east and north. `toCoordinates` takes it as metres from `ORIGIN`. */
 export type Offset = [east: number, north: number];
 
 const ORIGIN = { lat: 50.62, lng: 9.31 };
 const METRES_PER_DEGREE = 111_320;
 const SMOOTHING_PASS_COUNT = 3;
+
+/** The style's layers select features by `kind`. */
+export function createFeature(kind: string, geometry: Geometry): Feature {
+  return { type: 'Feature', properties: { kind }, geometry };
+}
 
 export function toCoordinates([east, north]: Offset): { lat: number; lng: number } {
   const lng = ORIGIN.lng + east / (METRES_PER_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180));

@@ -1,5 +1,13 @@
-import type { Feature, FeatureCollection } from 'geojson';
-import { closeRing, createContour, type Offset, parseOffsets, smoothLine, toPositions } from './geometry';
+import type { Feature } from 'geojson';
+import {
+  closeRing,
+  createContour,
+  createFeature,
+  type Offset,
+  parseOffsets,
+  smoothLine,
+  toPositions,
+} from './geometry';
 
 // An invented landscape. The numbers are metres east and north of the origin.
 
@@ -23,7 +31,7 @@ const MEADOWS = [
 ];
 const FIELDS = [
   '660,-115 1260,70 1330,-460 780,-660',
-  '-380,-620 -230,-470 -170,-1050 -300,-1400 -440,-1300',
+  '-390,-640 -190,-560 -160,-1180 -400,-1240',
   '-330,1520 80,1330 420,1440 330,1850 -300,2050',
   '-860,1500 -400,1530 -370,2060 -1050,2100',
 ];
@@ -33,7 +41,7 @@ const CREEKS = [
 ];
 const ROADS = [
   '3200,700 1500,300 700,10 150,-130 -150,-380 -70,-900 -120,-1350 -480,-1750 -380,-3200',
-  '-120,-1350 -900,-1560 -1600,-1400 -3200,-1500',
+  '-182,-1372 -900,-1560 -1600,-1400 -3200,-1500',
 ];
 const TRACKS = [
   '20,-235 -10,120 20,480 -40,880 -160,1250 -350,1500 -330,2200',
@@ -50,19 +58,11 @@ const HILLS: { center: Offset; contourCount: number }[] = [
 const CONTOUR_SPACING_METRES = 115;
 
 function createArea(kind: string, ring: Offset[]): Feature {
-  return {
-    type: 'Feature',
-    properties: { kind },
-    geometry: { type: 'Polygon', coordinates: [toPositions(ring)] },
-  };
+  return createFeature(kind, { type: 'Polygon', coordinates: [toPositions(ring)] });
 }
 
 function createLine(kind: string, offsets: Offset[]): Feature {
-  return {
-    type: 'Feature',
-    properties: { kind },
-    geometry: { type: 'LineString', coordinates: toPositions(offsets) },
-  };
+  return createFeature(kind, { type: 'LineString', coordinates: toPositions(offsets) });
 }
 
 function createParcels(kind: string, outlines: string[]): Feature[] {
@@ -77,22 +77,19 @@ function createCurves(kind: string, lines: string[]): Feature[] {
   return lines.map((line) => createLine(kind, smoothLine(parseOffsets(line))));
 }
 
-export const HUNTING_GROUND: FeatureCollection = {
-  type: 'FeatureCollection',
-  features: [
-    ...createRoundedAreas('forest', FORESTS),
-    ...createRoundedAreas('conifers', CONIFER_STANDS),
-    ...createRoundedAreas('meadow', CLEARINGS),
-    ...createRoundedAreas('pond', PONDS),
-    ...createParcels('meadow', MEADOWS),
-    ...createParcels('field', FIELDS),
-    ...createCurves('creek', CREEKS),
-    ...createCurves('road', ROADS),
-    ...createCurves('track', TRACKS),
-    ...HILLS.flatMap(({ center, contourCount }) =>
-      Array.from({ length: contourCount }, (_, index) =>
-        createLine('contour', createContour(center, (index + 1) * CONTOUR_SPACING_METRES)),
-      ),
+export const HUNTING_GROUND: Feature[] = [
+  ...createRoundedAreas('forest', FORESTS),
+  ...createRoundedAreas('conifers', CONIFER_STANDS),
+  ...createRoundedAreas('meadow', CLEARINGS),
+  ...createRoundedAreas('pond', PONDS),
+  ...createParcels('meadow', MEADOWS),
+  ...createParcels('field', FIELDS),
+  ...createCurves('creek', CREEKS),
+  ...createCurves('road', ROADS),
+  ...createCurves('track', TRACKS),
+  ...HILLS.flatMap(({ center, contourCount }) =>
+    Array.from({ length: contourCount }, (_, index) =>
+      createLine('contour', createContour(center, (index + 1) * CONTOUR_SPACING_METRES)),
     ),
-  ],
-};
+  ),
+];

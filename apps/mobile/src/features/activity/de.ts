@@ -42,6 +42,6 @@ export const de: typeof en = {
   empty: 'Kein Anblick in diesem Zeitraum',
   emptyMessage: 'Sobald Wild an deinen Kameras vorbeizieht, siehst du hier, wann und wo es kommt.',
   emptyFilteredMessage: 'Versuch es mit einer anderen Wildart, mehr Standorten oder einem längeren Zeitraum.',
-  showEverything: 'Alles aus 12 Monaten zeigen',
+  showEverything: 'Gesamte Aktivität zeigen',
   openCameras: 'Zu den Kameras',
 };

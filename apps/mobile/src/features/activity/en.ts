@@ -40,6 +40,6 @@ export const en = {
   empty: 'Nothing seen in this period',
   emptyMessage: 'Once animals pass your cameras, you see here when and where they come.',
   emptyFilteredMessage: 'Try another species, more locations or a longer period.',
-  showEverything: 'Show all of 12 months',
+  showEverything: 'Show all activity',
   openCameras: 'Go to the cameras',
 };

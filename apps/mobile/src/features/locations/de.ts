@@ -24,10 +24,11 @@ export const de: typeof en = {
     tapToMove: 'Zum Versetzen auf die Karte tippen',
     pin: 'Markierung',
     useCurrentPosition: 'Meine Position verwenden',
-    placeByHand: 'Tippe stattdessen auf die Karte oder gib die Koordinaten ein.',
+    placeByHand: 'Setze die Markierung von Hand.',
     mapUnreachable: 'Die Karte lässt sich nicht laden',
     mapUnreachableMessage: 'Verwende deine Position oder gib unten die Koordinaten ein.',
     coordinates: 'Koordinaten',
+    coordinatesPlaceholder: 'Breite, Länge',
     coordinatesHint: 'Du kannst sie auch aus einer Karten-App einfügen.',
     coordinatesMissing: 'Setze die Markierung auf der Karte oder gib Koordinaten ein.',
     coordinatesInvalid:

@@ -1,14 +1,15 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { Coordinates, Location } from '@trail-camera/contract/locations';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapMarker, Viewport } from '../../platform/mapView';
-import { IconButton, Sheet, spacing } from '../../ui';
+import { IconButton, spacing } from '../../ui';
 import { type Cluster, clusterLocations } from './clusterLocations';
-import { LocationRow } from './LocationRow';
+import { ClusterSheet } from './ClusterSheet';
 import { MapSurface } from './MapSurface';
 import { PhotoPin, PIN_SIZE } from './PhotoPin';
 import { PositionNotice } from './PositionNotice';
@@ -18,8 +19,7 @@ import { useDescribeLatestPicture } from './useDescribeLatestPicture';
 import { fitViewport, LOCATION_ZOOM } from './viewport';
 
 const MAX_FIT_ZOOM = 17;
-/** Half a pin on every side, and the header and tab bar above and below. */
-const FIT_MARGIN = { width: PIN_SIZE.width + spacing.xl, height: PIN_SIZE.height + 300 };
+const HEADER_HEIGHT = 60;
 
 interface LocationsMapProps {
   locations: Location[];
@@ -30,6 +30,8 @@ interface LocationsMapProps {
 export function LocationsMap({ locations, onOpenLocation, onLoadError }: LocationsMapProps): ReactNode {
   const { t } = useTranslation('map');
   const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomTabBarHeight();
   const describeLatestPicture = useDescribeLatestPicture();
   const { status, requestPosition } = useCurrentPosition();
   const [viewport, setViewport] = useState(() => fitLocations(locations));
@@ -39,10 +41,13 @@ export function LocationsMap({ locations, onOpenLocation, onLoadError }: Locatio
     isOpen: false,
     locations: [],
   });
-  const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
 
   function fitLocations(fittedLocations: Location[]): Viewport {
-    const size = { width: frame.width - FIT_MARGIN.width, height: frame.height - FIT_MARGIN.height };
+    // The header covers the map's top. The same margin at the bottom keeps the pins centred and off the buttons.
+    const size = {
+      width: frame.width - PIN_SIZE.width - spacing.xl,
+      height: frame.height - tabBarHeight - 2 * (insets.top + HEADER_HEIGHT) - PIN_SIZE.height,
+    };
     return fitViewport(fittedLocations, size, fittedLocations.length === 1 ? LOCATION_ZOOM : MAX_FIT_ZOOM);
   }
 
@@ -110,24 +115,11 @@ export function LocationsMap({ locations, onOpenLocation, onLoadError }: Locatio
           />
         </View>
       </View>
-      <Sheet
-        isOpen={sheet.isOpen}
-        onClose={closeSheet}
-        title={t('cluster', { count: sheet.locations.length })}
-      >
-        <View>
-          {sheet.locations.map((location) => (
-            <LocationRow
-              key={location.id}
-              location={location}
-              onPress={() => {
-                closeSheet();
-                onOpenLocation(location);
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <ClusterSheet
+        {...sheet}
+        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        onSelect={onOpenLocation}
+      />
     </>
   );
 }

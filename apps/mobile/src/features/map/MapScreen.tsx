@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Location } from '@trail-camera/contract/locations';
+import { LinearGradient } from 'expo-linear-gradient';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -7,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useIsOnline } from '../../offline/useIsOnline';
@@ -23,6 +24,8 @@ import {
   radius,
   Screen,
   Skeleton,
+  spacing,
+  useTheme,
 } from '../../ui';
 import { LocationRow } from './LocationRow';
 import { LocationsMap } from './LocationsMap';
@@ -33,6 +36,7 @@ type ViewMode = 'map' | 'list' | 'fallback';
 export function MapScreen(): ReactNode {
   const { t } = useTranslation(['map', 'locations', 'invites', 'common']);
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { locations, isLoading, error, refresh } = useLocations();
@@ -131,9 +135,19 @@ export function MapScreen(): ReactNode {
         onOpenLocation={openLocation}
         onLoadError={() => setSelectedMode('fallback')}
       />
-      <View style={{ marginTop: insets.top }}>{header}</View>
+      {/* The gradient keeps the title and the status bar legible above the map's own labels. */}
+      <LinearGradient
+        colors={[`${colors.background}E6`, `${colors.background}00`]}
+        locations={[0.35, 1]}
+        style={[styles.header, { paddingTop: insets.top }]}
+      >
+        {header}
+      </LinearGradient>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1 },
+  header: { paddingBottom: spacing.xl, pointerEvents: 'box-none' },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import { radius, spacing, Text, useTheme } from '../../ui';
+import { useCurrentTime } from '../cameras/useCurrentTime';
 import type { Cluster } from './clusterLocations';
 import { getMainSpeciesName } from './getMainSpeciesName';
 import { LocationThumbnail } from './LocationThumbnail';
@@ -14,6 +15,7 @@ export function PhotoPin({ cluster }: { cluster: Cluster }): ReactNode {
   const { colors } = useTheme();
   const { formatAge } = useFormat();
   const language = useLanguage();
+  useCurrentTime();
   const [{ name, latestPicture }] = cluster;
   const textProps = { numberOfLines: 1, allowFontScaling: false, weight: 'semibold' } as const;
 

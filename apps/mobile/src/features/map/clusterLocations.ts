@@ -8,7 +8,7 @@ function getLatestTimeMs({ latestPicture }: Location): number {
   return latestPicture ? Date.parse(latestPicture.effectiveCapturedAt) : 0;
 }
 
-export function sortByLatestPicture(locations: Location[]): Location[] {
+function sortByLatestPicture(locations: Location[]): Location[] {
   return [...locations].sort((first, second) => getLatestTimeMs(second) - getLatestTimeMs(first));
 }
 

@@ -15,7 +15,7 @@ export const de: typeof en = {
   empty: 'Noch keine Standorte',
   emptyMessage: 'Lege die Stelle an, an der deine Kamera hängt. Sie erscheint hier mit ihrem neuesten Bild.',
   position: {
-    refused: 'Die App darf deine Position nicht verwenden',
+    refused: 'Kein Zugriff auf deine Position',
     unavailable: 'Deine Position ließ sich nicht bestimmen',
   },
 };

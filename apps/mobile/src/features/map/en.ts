@@ -13,7 +13,7 @@ export const en = {
   empty: 'No locations yet',
   emptyMessage: 'Add the spot where your camera hangs, and it appears here with its latest picture.',
   position: {
-    refused: 'The app may not use your position',
+    refused: 'No access to your position',
     unavailable: 'Your position could not be found',
   },
 };

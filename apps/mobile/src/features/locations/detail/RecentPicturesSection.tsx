@@ -5,8 +5,9 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../i18n/useFormat';
 import { usePictureList } from '../../../offline/usePictureList';
-import { Button, ErrorState, List, ListRow, Section, Skeleton, spacing } from '../../../ui';
+import { Button, ErrorState, List, ListRow, Section, Skeleton, spacing, Text } from '../../../ui';
 import { PictureTile } from '../../gallery/PictureTile';
 import { useOpenGallery } from '../../gallery/useOpenGallery';
 
@@ -16,6 +17,7 @@ const TILE_SIZE = { width: 164, height: 123 };
 export function RecentPicturesSection({ locationId }: { locationId: string }): ReactNode {
   const { t } = useTranslation('locations');
   const navigation = useNavigation();
+  const { formatDay } = useFormat();
   const openGallery = useOpenGallery();
   const filter = pictureFilterSchema.parse({ locationIds: [locationId] });
   const { pictures, isLoading, error, refresh } = usePictureList(filter);
@@ -46,8 +48,11 @@ export function RecentPicturesSection({ locationId }: { locationId: string }): R
         contentContainerStyle={styles.tiles}
       >
         {pictures.slice(0, MAX_PICTURE_COUNT).map((picture) => (
-          <View key={picture.id} style={TILE_SIZE}>
+          <View key={picture.id} style={styles.tile}>
             <PictureTile picture={picture} onPress={openPicture} />
+            <Text aria-hidden variant="small" color="textMuted">
+              {formatDay(picture.effectiveCapturedAt)}
+            </Text>
           </View>
         ))}
       </ScrollView>
@@ -76,5 +81,6 @@ export function RecentPicturesSection({ locationId }: { locationId: string }): R
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg },
   tiles: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  tile: { width: TILE_SIZE.width, gap: spacing.xs },
   showAll: { marginVertical: -spacing.md },
 });

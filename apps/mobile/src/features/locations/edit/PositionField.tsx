@@ -1,3 +1,4 @@
+import type { Coordinates } from '@trail-camera/contract/locations';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
@@ -17,6 +18,9 @@ import type { locationFormSchema } from './locationFormSchema';
 
 const MAP_HEIGHT = 250;
 const FIT_SIZE = { width: 260, height: 170 };
+/** Below this zoom a fingertip covers more than a kilometre. */
+const MIN_PRECISE_ZOOM = 11;
+const TAP_ZOOM_STEP = 3;
 
 interface PositionFieldProps {
   field: ControllerRenderProps<z.input<typeof locationFormSchema>, 'coordinates'>;
@@ -36,6 +40,7 @@ export function PositionField({
   const [viewport, setViewport] = useState(() =>
     fitViewport(pin ? [pin] : locations, FIT_SIZE, LOCATION_ZOOM),
   );
+  const [zoom, setZoom] = useState(viewport.zoom);
   const [hasMapFailed, setHasMapFailed] = useState(false);
 
   function changeTextAndMoveMap(text: string): void {
@@ -43,6 +48,13 @@ export function PositionField({
     const center = parseCoordinates(text);
     if (center) {
       setViewport({ center, zoom: LOCATION_ZOOM });
+    }
+  }
+
+  function placePin(coordinates: Coordinates): void {
+    onChange(formatCoordinates(coordinates));
+    if (zoom < MIN_PRECISE_ZOOM) {
+      setViewport({ center: coordinates, zoom: zoom + TAP_ZOOM_STEP });
     }
   }
 
@@ -74,11 +86,13 @@ export function PositionField({
         <MapSurface
           viewport={viewport}
           markers={pin ? [createPositionMarker(pin, t('edit.pin'))] : []}
-          onPress={(coordinates) => onChange(formatCoordinates(coordinates))}
+          onPress={placePin}
+          onZoomChange={setZoom}
           onLoadError={() => setHasMapFailed(true)}
           style={styles.map}
         />
       )}
+      <PositionNotice status={status} message={t('edit.placeByHand')} />
       <Button
         label={t('edit.useCurrentPosition')}
         variant="secondary"
@@ -86,11 +100,10 @@ export function PositionField({
         isBusy={status === 'locating'}
         onPress={movePinToCurrentPosition}
       />
-      <PositionNotice status={status} message={t('edit.placeByHand')} />
       <TextField
         ref={ref}
         label={t('edit.coordinates')}
-        placeholder="50.62000, 9.31000"
+        placeholder={t('edit.coordinatesPlaceholder')}
         value={value}
         onChangeText={changeTextAndMoveMap}
         onBlur={onBlur}
