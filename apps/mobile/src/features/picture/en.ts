@@ -1,1 +1,87 @@
-export const en = {};
+export const en = {
+  deleted: {
+    title: 'This picture is gone',
+    message: 'It was deleted, or you no longer have access to its location.',
+  },
+  viewer: {
+    label: 'Picture: {{title}}',
+    position: '{{number}} of {{total}}',
+    exitFullScreen: 'Exit full screen',
+    hideBoxes: 'Hide boxes',
+    showBoxes: 'Show boxes',
+    preparing: 'Preparing the picture',
+    hd: 'HD',
+    loadingHd: 'Loading HD',
+    failed: 'Not loaded. Try again',
+    hdFailed: 'HD not loaded. Try again',
+  },
+  series: { label: 'Series', item: 'Picture {{number}} of {{total}} in the series, {{time}}' },
+  infrared: 'Infrared',
+  imported: 'Imported',
+  corrected: 'Corrected by hand',
+  correctedFrom: 'Corrected by hand · recognised as {{names}}',
+  sharedBy: '{{name}} shared this with you',
+  analysisFailed: {
+    title: 'Recognition did not work for this picture',
+    message: 'You can name the species yourself.',
+  },
+  wrongClock: {
+    title: 'The camera’s clock looks wrong',
+    message:
+      'Camera time: {{capturedAt}}\nReceived: {{receivedAt}}\nThe picture is sorted by when it arrived.',
+  },
+  facts: {
+    temperature: 'Temperature',
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+    moon: { new: 'New moon', waxing: 'Waxing moon', full: 'Full moon', waning: 'Waning moon' },
+  },
+  camera: { removed: 'Camera removed', online: 'Online', silent: 'Not reporting', waiting: 'Just added' },
+  menu: { openLocation: 'Open location', cameraPictures: 'All pictures from this camera' },
+  favourite: 'Favourite',
+  correction: {
+    correct: 'Correct',
+    label: 'Add species',
+    title: 'What is it?',
+    targets: 'Boxes to correct',
+    all: 'All',
+    box: 'Box {{number}}: {{name}}',
+    markEmpty: 'Mark picture as empty',
+    removeBox: 'Nothing in this box',
+  },
+  share: {
+    action: 'Share',
+    title: 'Share picture',
+    partners: 'Send to partners',
+    partnersHint: 'Inside the app, with a note',
+    otherApp: 'Share with another app',
+    save: 'Save to phone',
+    noLocationData: 'Without GPS data',
+    saved: 'Saved to your photos',
+    failed: 'The picture could not be prepared. Check your connection and try again.',
+    permission: {
+      title: 'Allow saving photos',
+      message: 'To save pictures, allow this app to add photos in the phone’s settings.',
+    },
+  },
+  partners: {
+    note: 'Note (optional)',
+    notePlaceholder: 'Same boar as last week?',
+    noteTooLong: 'Use at most {{max}} characters.',
+    recipientMissing: 'Choose at least one partner.',
+    send: 'Send',
+    sent: 'Picture sent',
+    empty: {
+      title: 'No partners here yet',
+      message: 'You can send pictures to everyone who belongs to {{location}}.',
+      action: 'Invite a partner',
+    },
+  },
+  deletion: {
+    title: 'Delete this picture?',
+    message:
+      'It is deleted for everyone at {{location}}, with its original and any video. This cannot be undone.',
+    confirm: 'Delete picture',
+    done: 'Picture deleted',
+  },
+};
