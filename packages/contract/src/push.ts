@@ -8,7 +8,7 @@ export const pushDeviceSchema = z.object({
 export type PushDevice = z.infer<typeof pushDeviceSchema>;
 
 /** Each kind is an Android notification channel of the same id. `repeat` is the only one without sound. */
-export const PUSH_KINDS = ['picture', 'repeat', 'warning', 'share'] as const;
+export const PUSH_KINDS = ['picture', 'repeat', 'warning', 'share', 'export'] as const;
 export type PushKind = (typeof PUSH_KINDS)[number];
 
 /** What the app reads from a push on both platforms. */

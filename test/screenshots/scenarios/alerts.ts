@@ -56,7 +56,7 @@ export const alertSettingsStates: Scenario = async ({ server, openPhone, t, capt
   await capture(page, 'alerts-always-alert-without-rule');
 
   await enableAirplaneMode(page);
-  await expectVisible(page.getByText(t('pendingChanges:banner.offline')));
+  await expectVisible(page.getByText(t('alerts:offline')));
   await capture(page, 'alerts-offline');
 };
 

@@ -31,6 +31,7 @@ const IMPORTANCE_BY_KIND: Record<PushKind, Notifications.AndroidImportance> = {
   repeat: Notifications.AndroidImportance.LOW,
   warning: Notifications.AndroidImportance.DEFAULT,
   share: Notifications.AndroidImportance.DEFAULT,
+  export: Notifications.AndroidImportance.DEFAULT,
 };
 
 /**

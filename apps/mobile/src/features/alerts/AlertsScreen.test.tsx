@@ -3,6 +3,7 @@ import { DEFAULT_ALERT_SETTINGS } from '@trail-camera/contract/alerts';
 import { buildUser } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { createFakeServices } from '@trail-camera/test/app/fakeServices';
+import { goOffline } from '@trail-camera/test/app/gallery';
 import { expectToast, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
@@ -143,4 +144,12 @@ test('loads the settings on retry after a failure', async () => {
   await press('button', 'Try again');
 
   expect(await screen.findByRole('switch', { name: 'Push' })).toBeOnTheScreen();
+});
+
+test('disables the controls while offline', async () => {
+  const app = await renderAlerts();
+
+  await goOffline(app);
+
+  expect(await screen.findByRole('switch', { name: 'Push', disabled: true })).toBeOnTheScreen();
 });

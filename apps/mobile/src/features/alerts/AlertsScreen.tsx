@@ -1,7 +1,8 @@
 import type { AlertSettings } from '@trail-camera/contract/alerts';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '../../offline/OfflineBanner';
+import { StatusBanner } from '../../offline/StatusBanner';
 import { useIsOnline } from '../../offline/useIsOnline';
 import { ErrorState, Header, Screen } from '../../ui';
 import { AlertsSkeleton } from './AlertsSkeleton';
@@ -15,6 +16,7 @@ import { alertsApi } from './alertsApi';
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation('alerts');
   const { data: settings, error, isFetching, refetch } = alertsApi.useGetAlertSettingsQuery();
+  const isOnline = useIsOnline();
   const hasFailed = error !== undefined && !isFetching;
 
   return (
@@ -22,26 +24,38 @@ export function AlertsScreen(): ReactNode {
       header={
         <>
           <Header title={t('title')} />
-          {settings && <OfflineBanner />}
+          {settings && !isOnline && <StatusBanner icon={CloudOff} text={t('offline')} />}
         </>
       }
       onRefresh={refetch}
     >
-      {settings && <SettingsCards settings={settings} />}
+      {settings && <SettingsCards settings={settings} isDisabled={!isOnline} />}
       {!settings && (hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <AlertsSkeleton />)}
     </Screen>
   );
 }
 
-function SettingsCards({ settings }: { settings: AlertSettings }): ReactNode {
-  const isDisabled = !useIsOnline();
-
+function SettingsCards({
+  settings,
+  isDisabled,
+}: {
+  settings: AlertSettings;
+  isDisabled: boolean;
+}): ReactNode {
   return (
     <>
-      {settings.push.enabled && <PushPermissionNotice />}
-      <ChannelCard channel="push" rule={settings.push} isDisabled={isDisabled} />
-      <EmailNotice settings={settings} />
-      <ChannelCard channel="email" rule={settings.email} isDisabled={isDisabled} />
+      <ChannelCard
+        channel="push"
+        rule={settings.push}
+        isDisabled={isDisabled}
+        notice={settings.push.enabled && <PushPermissionNotice />}
+      />
+      <ChannelCard
+        channel="email"
+        rule={settings.email}
+        isDisabled={isDisabled}
+        notice={<EmailNotice settings={settings} />}
+      />
       <QuietHoursCard settings={settings} isDisabled={isDisabled} />
       <LowBatteryCard prefs={settings.prefs} isDisabled={isDisabled} />
     </>

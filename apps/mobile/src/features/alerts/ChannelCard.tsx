@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { List, SwitchRow } from '../../ui';
 import { LocationsRow } from './LocationsRow';
 import { SpeciesRow } from './SpeciesRow';
@@ -14,9 +15,11 @@ interface ChannelCardProps {
   channel: AlertChannel;
   rule: AlertRule;
   isDisabled: boolean;
+  /** A `ChannelNotice`. It appears below the switch, so that the switch stays under the user's finger. */
+  notice: ReactNode;
 }
 
-export function ChannelCard({ channel, rule, isDisabled }: ChannelCardProps): ReactNode {
+export function ChannelCard({ channel, rule, isDisabled, notice }: ChannelCardProps): ReactNode {
   const { t } = useTranslation('alerts');
   const { saveRule } = useAlertSettingsActions();
   const updateRule = (changes: Partial<AlertRule>): Promise<void> =>
@@ -24,14 +27,17 @@ export function ChannelCard({ channel, rule, isDisabled }: ChannelCardProps): Re
 
   return (
     <List>
-      <SwitchRow
-        icon={ICON_BY_CHANNEL[channel]}
-        title={t(`channels.${channel}`)}
-        isEmphasized
-        isOn={rule.enabled}
-        isDisabled={isDisabled}
-        onChange={(enabled) => updateRule({ enabled })}
-      />
+      <View>
+        <SwitchRow
+          icon={ICON_BY_CHANNEL[channel]}
+          title={t(`channels.${channel}`)}
+          isEmphasized
+          isOn={rule.enabled}
+          isDisabled={isDisabled}
+          onChange={(enabled) => updateRule({ enabled })}
+        />
+        {notice}
+      </View>
       {rule.enabled && (
         <SpeciesRow
           title={t('species')}

@@ -4,8 +4,8 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../store/useSession';
-import { Notice } from '../../ui';
 import { useVerificationResend } from '../account/useVerificationResend';
+import { ChannelNotice } from './ChannelNotice';
 import { useAlertSettingsActions } from './useAlertSettingsActions';
 
 /** Says why no alert mails arrive: a bounce, or an address that is not verified. */
@@ -18,7 +18,7 @@ export function EmailNotice({ settings }: { settings: AlertSettings }): ReactNod
 
   if (user && settings.hasEmailBounced && !rule.enabled) {
     return (
-      <Notice
+      <ChannelNotice
         tone="danger"
         icon={MailX}
         title={t('bounce.title')}
@@ -29,7 +29,7 @@ export function EmailNotice({ settings }: { settings: AlertSettings }): ReactNod
   }
   if (user && !user.isEmailVerified && rule.enabled) {
     return (
-      <Notice
+      <ChannelNotice
         tone="warning"
         icon={MailWarning}
         title={t('unverified.title')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocations } from '../../offline/useLocations';
 import { Button, Divider, ListRow, OptionRow, Sheet } from '../../ui';
+import { summarizeNames } from './summarizeNames';
 
 interface LocationsRowProps {
   /** Empty means all, including those added later. It can name locations that the user has since lost. */
@@ -17,7 +18,7 @@ export function LocationsRow({ locationIds, isDisabled, onChange }: LocationsRow
   const [isOpen, setIsOpen] = useState(false);
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const selectedLocations = locations.filter(({ id }) => locationIds.includes(id));
-  const selectedNames = selectedLocations.map(({ name }) => name).join(', ') || t('none');
+  const selectedNames = summarizeNames(selectedLocations.map(({ name }) => name)) || t('none');
 
   function openSheet(): void {
     setDraftIds(selectedLocations.map(({ id }) => id));

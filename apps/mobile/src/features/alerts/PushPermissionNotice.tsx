@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../platform/services';
-import { Notice } from '../../ui';
+import { ChannelNotice } from './ChannelNotice';
 import { usePushPermission } from './push/usePushPermission';
 
 export function PushPermissionNotice(): ReactNode {
@@ -14,7 +14,7 @@ export function PushPermissionNotice(): ReactNode {
     return null;
   }
   return (
-    <Notice
+    <ChannelNotice
       tone="warning"
       icon={BellOff}
       title={t(`permission.${permission}Title`)}

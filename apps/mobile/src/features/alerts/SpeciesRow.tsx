@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
-import { Button, ListRow, spacing, Text } from '../../ui';
+import { Button, Divider, ListRow, spacing, Text } from '../../ui';
 import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { applyGroupSelection, getAccompanyingGroupCodes } from './speciesSelection';
+import { summarizeNames } from './summarizeNames';
 
 interface SpeciesRowProps {
   title: string;
@@ -30,9 +31,8 @@ export function SpeciesRow({
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const [draftCodes, setDraftCodes] = useState(speciesCodes);
-  const formatNames = (codes: string[]): string =>
-    codes.map((code) => getSpeciesName(code, language)).join(', ');
-  const groupNames = formatNames(getAccompanyingGroupCodes(draftCodes));
+  const getNames = (codes: string[]): string[] => codes.map((code) => getSpeciesName(code, language));
+  const groupNames = getNames(getAccompanyingGroupCodes(draftCodes)).join(', ');
 
   function openSheet(): void {
     setDraftCodes(speciesCodes);
@@ -48,7 +48,7 @@ export function SpeciesRow({
     <>
       <ListRow
         title={title}
-        value={formatNames(speciesCodes) || emptyLabel}
+        value={summarizeNames(getNames(speciesCodes)) || emptyLabel}
         isDisabled={isDisabled}
         onPress={openSheet}
       />
@@ -61,6 +61,7 @@ export function SpeciesRow({
         onChange={(codes) => setDraftCodes(applyGroupSelection(draftCodes, codes))}
         footer={
           <>
+            <Divider />
             <Text variant="caption" color="textMuted" aria-live="polite">
               {groupNames ? t('speciesHint.group', { groups: groupNames }) : hint}
             </Text>

@@ -3,13 +3,14 @@ export const en = {
   channels: { push: 'Push', email: 'E-mail' },
   species: 'Species',
   locations: 'Locations',
+  offline: 'Offline. Changes need a connection.',
   all: 'All',
   none: 'None',
   clearSpecies: 'Clear selection',
   speciesHint: {
     rule: 'Without a selection, every species alerts you.',
     alwaysAlert: 'These species alert you during quiet hours too.',
-    group: '“{{groups}}” is ticked as well, because recognition cannot always tell these apart.',
+    group: '“{{groups}}” is ticked too: recognition often knows only the group.',
   },
   allLocations: 'All locations',
   firstOfSeriesOnly: 'Only the first picture of a series',
@@ -20,7 +21,7 @@ export const en = {
     alwaysAlert: 'Always alert for',
     hint: 'Pictures still arrive in your gallery. Camera warnings wait until quiet hours end.',
     sameTime: 'Start and end must differ',
-    notInRules: 'No alert for {{species}}: add it under Species as well.',
+    notInRules: 'No alert for {{species}}: add it under “Species” as well.',
   },
   lowBattery: 'Low battery warning',
   permission: {
@@ -53,5 +54,6 @@ export const en = {
     repeat: 'More pictures of a series',
     warning: 'Camera warnings',
     share: 'Pictures shared with you',
+    export: 'Exports',
   },
 };

@@ -66,17 +66,18 @@ export function createWarningMail(settings: Settings, warning: Warning): MailCon
   const { language } = recipient;
   const texts = WARNING_TEXTS[language];
   const { battery, lastReport } = formatCameraValues(warning);
-  const title = `${texts[kind].title} – ${camera.name}`;
+  const { title, advice } = texts[kind];
   const facts = [
+    { label: ALERT_TEXTS[language].camera, value: camera.name },
     { label: ALERT_TEXTS[language].location, value: camera.locationName },
     { label: texts.battery, value: battery },
     { label: texts.lastReport, value: lastReport },
   ];
   return {
     language,
-    subject: title,
+    subject: `${title} – ${camera.name}`,
     heading: title,
-    paragraphs: [texts[kind].advice],
+    paragraphs: [advice],
     facts: facts.filter(({ value }) => value !== ''),
     action: { label: texts.openCamera, url: `${settings.publicUrl}/camera/${camera.id}` },
   };
