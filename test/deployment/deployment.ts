@@ -6,6 +6,8 @@ import { pino } from 'pino';
 import { registerCleanup } from '../server/cleanup';
 import { findFreePort } from '../server/freePort';
 import { createTemporaryDirectory } from '../server/temporaryDirectory';
+import { waitUntil } from '../server/waitUntil';
+import { startMailRecorder } from './mailRecorder';
 import { startPushRecorder } from './pushRecorder';
 import { type Environment, startServerProcess } from './serverProcess';
 
@@ -15,7 +17,7 @@ function generateSecret() {
   return randomBytes(24).toString('hex');
 }
 
-/** What production processes share: an empty database, a file directory, secrets and a push provider. */
+/** What production processes share: an empty database, a file directory, secrets, and recorders for push and mail. */
 export async function createDeployment({ manifestPath, modelDirectory }: ModelPaths) {
   const databaseName = `trail_camera_test_deployment_${randomBytes(4).toString('hex')}`;
   await createDatabase(databaseName);
@@ -23,6 +25,7 @@ export async function createDeployment({ manifestPath, modelDirectory }: ModelPa
   const { database, pool } = connectDatabase(getDatabaseUrl(databaseName), pino({ level: 'silent' }));
   registerCleanup(() => pool.end());
   const pushRecorder = await startPushRecorder();
+  const mailRecorder = await startMailRecorder();
   const closedPort = await findFreePort();
   const environment = {
     ...pushRecorder.environment,
@@ -36,7 +39,7 @@ export async function createDeployment({ manifestPath, modelDirectory }: ModelPa
     FILE_DIRECTORY: await createTemporaryDirectory(),
     MODEL_MANIFEST: manifestPath,
     MODEL_DIRECTORY: modelDirectory,
-    MAIL_RELAY_URL: `smtp://127.0.0.1:${closedPort}`,
+    MAIL_RELAY_URL: mailRecorder.url,
     MAIL_FROM: 'alerts@trailcam.example',
     DEVICE_BACKEND_URL: `http://127.0.0.1:${closedPort}`,
     DEVICE_BACKEND_TOKEN: generateSecret(),
@@ -46,6 +49,7 @@ export async function createDeployment({ manifestPath, modelDirectory }: ModelPa
     database,
     pool,
     environment,
+    mails: mailRecorder.mails,
     pushes: pushRecorder.pushes,
     startProcess: (overrides: Environment = {}) => startServerProcess({ ...environment, ...overrides }),
     /** Ends every database connection of the server's processes. */
@@ -68,9 +72,13 @@ export async function countFinishedPictures({ pool }: Deployment) {
 }
 
 /** Resolves to the number of jobs that run, are due or wait for a retry. */
-export async function countOpenJobs({ pool }: Deployment) {
+async function countOpenJobs({ pool }: Deployment) {
   const { rows } = await pool.query<{ count: number }>(`
     select count(*)::integer from graphile_worker.jobs
     where locked_at is not null or (attempts < max_attempts and (attempts > 0 or run_at <= now()))`);
   return rows[0]?.count ?? 0;
+}
+
+export async function waitForIdleQueue(deployment: Deployment, timeoutMs = 60_000) {
+  await waitUntil(async () => (await countOpenJobs(deployment)) === 0, timeoutMs);
 }

@@ -3,8 +3,8 @@ import { readDemoFile } from '@trail-camera/dev/demoPictures';
 import { callApi, HUNTER_PASSWORD, registerHunter } from '@trail-camera/test/deployment/apiClient';
 import {
   countFinishedPictures,
-  countOpenJobs,
   createDeployment,
+  waitForIdleQueue,
 } from '@trail-camera/test/deployment/deployment';
 import { buildServer, BUNDLE_PATH, spawnServerProcess } from '@trail-camera/test/deployment/serverProcess';
 import { deliverPicture, encodeAttachment } from '@trail-camera/test/deployment/smtpClient';
@@ -28,10 +28,6 @@ async function sendPicture(server, hunter) {
     hunter.camera.address,
     encodeAttachment(await readDemoFile('fox-night-01.jpg')),
   );
-}
-
-function waitForIdleQueue(deployment) {
-  return waitUntil(async () => (await countOpenJobs(deployment)) === 0, 40_000);
 }
 
 /** Sends a picture whose analysis cannot be stored until `releaseAnalysis` is called. */
