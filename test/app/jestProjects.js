@@ -27,6 +27,8 @@ module.exports = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: path.resolve(__dirname, '../..'),
   roots: ['<rootDir>/apps/mobile'],
+  // A file named *.ios.test.tsx or *.android.test.tsx runs under that platform only.
+  testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
     '\\.m?[jt]sx?$': [

@@ -18,3 +18,13 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 configure({ asyncUtilTimeout: 10_000 });
 
 afterEach(() => jest.clearAllMocks());
+
+// RTK Query keeps a 60-second timer for each unused result, which would keep the jest worker alive.
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...parameters) => {
+  const timer = startTimer(...parameters);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

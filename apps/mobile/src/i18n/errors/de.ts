@@ -22,7 +22,6 @@ export const de: typeof en = {
   internal_error: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
   device_backend_unavailable: 'Die Kameras sind gerade nicht erreichbar. Versuche es später erneut.',
   mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuche es später erneut.',
-  pairing_timeout: 'Die Kamera hat nicht rechtzeitig geantwortet.',
   unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung.',
   timeout: 'Der Server hat zu lange gebraucht. Bitte versuche es erneut.',
 };

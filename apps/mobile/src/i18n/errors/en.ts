@@ -22,7 +22,6 @@ export const en = {
   internal_error: 'Something went wrong. Please try again.',
   device_backend_unavailable: 'Cameras cannot be reached right now. Try again later.',
   mail_unavailable: 'The e-mail could not be sent. Try again later.',
-  pairing_timeout: 'The camera did not answer in time.',
   unreachable: 'The server cannot be reached. Check your connection.',
   timeout: 'The server took too long to answer. Please try again.',
 } satisfies Record<ErrorCode | 'unreachable' | 'timeout', string>;
