@@ -31,7 +31,7 @@ test('acceptance check 7: "Load HD" becomes requested, then available, and the f
 
   await expectVisible(page.getByText('HD loaded'));
   await page.waitForFunction(
-    (width) => [...document.images].some((image) => image.naturalWidth === width && image.checkVisibility()),
+    (width) => [...document.images].find((image) => image.naturalWidth === width)?.checkVisibility(),
     ORIGINAL_WIDTH,
   );
   await expectVisible(page.getByText(/^Fox \d+\s%$/));

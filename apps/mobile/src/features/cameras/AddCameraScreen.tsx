@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCameras } from '../../offline/useCameras';
 import { useLocations } from '../../offline/useLocations';
 import { EmptyState, ErrorState, Header, Screen } from '../../ui';
 import { CameraDetailSkeleton } from './CameraSkeletons';
@@ -10,10 +11,12 @@ import { useLocationsWithPermission } from './usePermissions';
 
 export function AddCameraScreen({ navigation, route }: ScreenProps<'AddCamera'>): ReactNode {
   const { t } = useTranslation('cameras');
-  const { isLoading, error, refresh } = useLocations();
+  const { isLoading: isLoadingLocations, error, refresh } = useLocations();
+  // The proposed name counts the cameras.
+  const isLoading = useCameras().isLoading || isLoadingLocations;
   const locations = useLocationsWithPermission('camera:manage');
   const initialLocation = locations.find(({ id }) => id === route.params?.locationId) ?? locations[0];
-  if (initialLocation) {
+  if (initialLocation && !isLoading) {
     return <AddCameraFlow locations={locations} initialLocationId={initialLocation.id} />;
   }
 

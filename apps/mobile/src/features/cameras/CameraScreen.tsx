@@ -28,7 +28,9 @@ function CameraDetail({ camera }: { camera: Camera }): ReactNode {
   const canImport = useHasPermission(camera.locationId, 'picture:import');
 
   function refresh(): Promise<void> {
-    dispatch(api.util.invalidateTags(['statusHistory', 'cameraSettings', 'mailbox', 'pictures']));
+    dispatch(
+      api.util.invalidateTags(['statusHistory', 'cameraSettings', 'mailbox', 'messageLog', 'pictures']),
+    );
     return refreshCameras();
   }
 

@@ -1,5 +1,6 @@
 import type { Camera } from '@trail-camera/contract/cameras';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, spacing, Text } from '../../ui';
 import { MetricIcon } from './MetricIcon';
@@ -13,7 +14,22 @@ interface MetricsLineProps {
 
 /** Battery, signal and SD card side by side. They wrap if large text leaves no room. */
 export function MetricsLine({ camera, warnings }: MetricsLineProps): ReactNode {
+  const { t } = useTranslation('cameras');
   const formatMetric = useFormatMetric();
+
+  // Many other brands send no status at all.
+  if (METRICS.every((metric) => camera[FIELD_BY_METRIC[metric]] === null)) {
+    return (
+      <View style={styles.metric}>
+        {METRICS.map((metric) => (
+          <MetricIcon key={metric} metric={metric} value={null} color="textMuted" />
+        ))}
+        <Text variant="caption" color="textMuted">
+          {t('notReported')}
+        </Text>
+      </View>
+    );
+  }
 
   return (
     <View style={styles.line}>

@@ -52,9 +52,8 @@ export const de: typeof en = {
     kind: 'Typ',
     lastReport: 'Letzte Meldung',
     import: 'Bilder importieren',
-    messageLog: 'Nachrichtenprotokoll',
   },
-  kinds: { own: '4G-Minikamera', foreign: 'Andere Marke', manual: 'Ohne Funk' },
+  kinds: { own: '4G-Mini', foreign: 'Andere Marke', manual: 'Ohne Funk' },
   edit: {
     title: 'Kamera bearbeiten',
     rename: 'Umbenennen',
@@ -85,8 +84,9 @@ export const de: typeof en = {
       message: 'Schalte die Kamera ein und scanne den QR-Code auf ihrem Etikett.',
     },
     foreign: {
-      title: 'Jede Kamera, die E-Mail oder MMS sendet',
-      message: 'Sie bekommt eine eigene Adresse. Die trägst du im Menü der Kamera ein.',
+      title: 'Behalte deine Kamera',
+      message:
+        'Jede Kamera, die E-Mail oder MMS sendet, passt. Sie bekommt eine eigene Adresse, die du in ihrem Menü einträgst.',
     },
     manual: {
       title: 'Bilder von der SD-Karte',

@@ -50,7 +50,6 @@ export const en = {
     kind: 'Type',
     lastReport: 'Last report',
     import: 'Import pictures',
-    messageLog: 'Message log',
   },
   kinds: { own: '4G mini camera', foreign: 'Other brand', manual: 'No modem' },
   edit: {
@@ -84,8 +83,9 @@ export const en = {
       message: 'Switch the camera on, then scan the QR code on its label.',
     },
     foreign: {
-      title: 'Any camera that sends e-mail or MMS',
-      message: 'It gets an address of its own. You enter that in the camera’s menu.',
+      title: 'Keep the camera you have',
+      message:
+        'Any camera that sends e-mail or MMS works. It gets an address of its own, which you enter in its menu.',
     },
     manual: {
       title: 'Pictures from the SD card',

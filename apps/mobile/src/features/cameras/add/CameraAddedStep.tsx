@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCamera } from '../../../offline/useCameras';
-import { Button, Card, EmptyState, Screen } from '../../../ui';
+import { Button, Card, EmptyState, Screen, spacing } from '../../../ui';
 import { MailboxSetup } from '../../mailbox/MailboxSetup';
 import { MetricsLine } from '../MetricsLine';
 
@@ -67,5 +67,5 @@ export function CameraAddedStep({ header, camera: addedCamera }: CameraAddedStep
 }
 
 const styles = StyleSheet.create({
-  status: { alignSelf: 'stretch', marginHorizontal: -16 },
+  status: { alignSelf: 'stretch', marginHorizontal: -spacing.lg },
 });

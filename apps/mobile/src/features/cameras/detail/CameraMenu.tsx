@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Camera } from '@trail-camera/contract/cameras';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,12 +55,6 @@ export function CameraMenu({ camera }: { camera: Camera }): ReactNode {
           icon: ImagePlus,
           onPress: () => navigation.navigate('Import', params),
         },
-        canManage &&
-          camera.kind === 'foreign' && {
-            label: t('detail.messageLog'),
-            icon: ScrollText,
-            onPress: () => navigation.navigate('MessageLog', params),
-          },
         canManage && { label: t('remove.action'), icon: Trash, isDestructive: true, onPress: confirmRemoval },
       ]}
     />

@@ -5,8 +5,9 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../i18n/useFormat';
 import { usePictureList } from '../../../offline/usePictureList';
-import { Button, Card, EmptyState, ErrorState, Section, Skeleton, spacing } from '../../../ui';
+import { Button, Card, EmptyState, ErrorState, Section, Skeleton, spacing, Text } from '../../../ui';
 import { PictureTile } from '../../gallery/PictureTile';
 import { useOpenGallery } from '../../gallery/useOpenGallery';
 
@@ -16,6 +17,7 @@ const TILE_WIDTH = 160;
 export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
   const { t } = useTranslation('cameras');
   const navigation = useNavigation();
+  const { formatDay } = useFormat();
   const openGallery = useOpenGallery();
   const filter = pictureFilterSchema.parse({ cameraId: camera.id });
   const { pictures, isLoading, error, refresh } = usePictureList(filter);
@@ -49,6 +51,9 @@ export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
                 picture={picture}
                 onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })}
               />
+              <Text aria-hidden variant="caption" color="textMuted" style={styles.day}>
+                {formatDay(picture.effectiveCapturedAt)}
+              </Text>
             </View>
           ))}
         </ScrollView>
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   tiles: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   tile: { width: TILE_WIDTH },
+  day: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
   emptyCard: { padding: spacing.xs },
 });

@@ -16,6 +16,8 @@ interface HistoryChartProps {
   /** The time at the right edge. A silent camera's line ends before it. */
   endMs: number;
   maxValue: number;
+  /** Grid lines divide the range from 0 to `maxValue` into this many parts. */
+  gridStepCount: number;
   threshold?: { value: number; label: string };
   endColor: ColorName;
   startLabel: string;
@@ -28,6 +30,7 @@ export function HistoryChart({
   samples,
   endMs,
   maxValue,
+  gridStepCount,
   threshold,
   endColor,
   startLabel,
@@ -39,8 +42,10 @@ export function HistoryChart({
   const scale = { width, height: PLOT_HEIGHT, startMs: samples[0]?.timeMs ?? endMs, endMs, maxValue };
   const points = samples.map((sample) => getPoint(sample, scale));
   const lastPoint = points.at(-1);
-  const bottomY = getY(0, scale);
-  const { linePath, areaPath } = createPaths(points, bottomY);
+  const { linePath, areaPath } = createPaths(points, getY(0, scale));
+  const gridYs = Array.from({ length: gridStepCount + 1 }, (_, step) =>
+    getY((step * maxValue) / gridStepCount, scale),
+  );
   const thresholdY = getY(threshold?.value ?? 0, scale);
   const isLabelBelowLine = thresholdY < LABEL_HEIGHT;
 
@@ -53,8 +58,10 @@ export function HistoryChart({
       style={styles.chart}
     >
       <Svg width="100%" height={PLOT_HEIGHT}>
+        {gridYs.map((y, index) => (
+          <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+        ))}
         <Path d={areaPath} fill={colors.accent} fillOpacity={0.12} />
-        <Line x1={0} x2={width} y1={bottomY} y2={bottomY} stroke={colors.border} />
         {threshold && (
           <Line
             x1={0}

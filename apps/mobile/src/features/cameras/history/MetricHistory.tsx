@@ -53,10 +53,11 @@ export function MetricHistory({
     label: t('history.threshold', { value: formatPercent(percent) }),
   });
   const axisByMetric = {
-    battery: { maxValue: 100, threshold: createThreshold(lowBatteryPct, lowBatteryPct) },
-    signal: { maxValue: MAX_SIGNAL_BARS },
+    battery: { maxValue: 100, gridStepCount: 1, threshold: createThreshold(lowBatteryPct, lowBatteryPct) },
+    signal: { maxValue: MAX_SIGNAL_BARS, gridStepCount: MAX_SIGNAL_BARS },
     card: {
       maxValue: maxCardMb,
+      gridStepCount: 1,
       threshold: camera.sdTotalMb
         ? createThreshold(camera.sdTotalMb * CARD_FULL_RATIO, 100 * CARD_FULL_RATIO)
         : undefined,

@@ -11,7 +11,7 @@ test('a point stays inside the chart, also on an empty scale', () => {
   fc.assert(
     fc.property(fc.nat(), fc.nat(3), fc.nat(3), (value, maxValue, spanMs) => {
       const { x, y } = getPoint({ timeMs: spanMs, value }, { ...SCALE, startMs: 0, endMs: spanMs, maxValue });
-      return x >= 0 && x <= SCALE.width && y >= 0 && y <= SCALE.height;
+      expect(Math.min(x, y, SCALE.width - x, SCALE.height - y)).toBeGreaterThanOrEqual(0);
     }),
   );
 });
