@@ -32,7 +32,7 @@ export const de: typeof en = {
   },
   history: {
     label: 'Statusverlauf',
-    reported: 'gemeldet {{time}}',
+    reported: '{{time}} gemeldet',
     threshold: 'Warnung bei {{value}}',
     summary: '{{metric}}: {{first}} am {{date}}, jetzt {{last}}',
     none: 'Der Verlauf beginnt mit den nächsten Meldungen.',

@@ -37,7 +37,7 @@ export const de: typeof en = {
       unset: 'Noch nicht per App gesetzt',
     },
     failedTitle: 'Die Kamera hat diese Einstellungen nicht bestätigt',
-    failedMessage: 'Gesendet {{time}}. Sie arbeitet noch mit den bisherigen.',
+    failedMessage: 'Sie wurden {{time}} gesendet. Es gelten noch die bisherigen.',
     offline: 'Zum Ändern brauchst du eine Verbindung.',
     readOnly: 'Nur Besitzer und Verwalter können Einstellungen ändern.',
     mode: { label: 'Modus', photo: 'Foto', video: 'Video', both: 'Beides' },
@@ -46,7 +46,7 @@ export const de: typeof en = {
     interval: {
       label: 'Intervall',
       unit: 's',
-      hint: 'Pause zwischen Aufnahmen: 5 Sekunden bis 60 Minuten',
+      hint: 'Aufnahmepause: 5 Sekunden bis 60 Minuten',
       error: 'Gib {{min}} bis {{max}} Sekunden ein, als ganze Zahl.',
     },
     save: 'Einstellungen speichern',

@@ -35,7 +35,7 @@ export const en = {
       unset: 'Not set from the app yet',
     },
     failedTitle: 'The camera has not confirmed these settings',
-    failedMessage: 'Sent {{time}}. It still works with its previous ones.',
+    failedMessage: 'Sent {{time}}. The previous ones still apply.',
     offline: 'Changing settings needs a connection.',
     readOnly: 'Only the owner and managers can change settings.',
     mode: { label: 'Mode', photo: 'Photo', video: 'Video', both: 'Both' },

@@ -6,6 +6,7 @@ export {
   findCameraByDeviceId,
   getAuthorizedCamera,
   getCamera,
+  getCameraTimezone,
   lockCamera,
 } from './queries';
 export { recordCameraReport } from './recordCameraReport';

@@ -35,6 +35,16 @@ export async function getAuthorizedCamera(
   return camera;
 }
 
+/** Returns the zone in which the camera's clock is read, which is that of its location. */
+export async function getCameraTimezone(database: Database, { locationId }: CameraRow): Promise<string> {
+  const { timezone } = await database
+    .selectFrom('locations')
+    .select('timezone')
+    .where('id', '=', locationId)
+    .executeTakeFirstOrThrow();
+  return timezone;
+}
+
 /** Serializes the transactions that concern one camera. Rows that reference it can still be inserted. */
 export function lockCamera(transaction: Database, cameraId: string): Promise<CameraRow | undefined> {
   return transaction

@@ -4,11 +4,11 @@ import { FileTooLargeError } from '../../adapters/deviceGateway/deviceGateway';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { findCamera } from '../cameras';
-import { attachHdImage, attachVideo, findPicture, ingestPicture, inspectImage } from '../pictures';
+import { attachHdImage, attachVideo, findPicture, inspectImage } from '../pictures';
 import { completeCommand, failCommand } from './commandOutcomes';
 import { type CommandRow, findCommand } from './commandQueries';
+import { ingestDevicePicture } from './ingestDevicePicture';
 import type { ImageDownload, VideoDownload } from './jobs';
-import { getFileName } from './messageRules';
 
 type DownloadDependencies = Dependencies<'database' | 'fileStore' | 'clock' | 'deviceGateway' | 'logger'>;
 
@@ -56,7 +56,7 @@ export async function downloadImage(
   download: ImageDownload,
 ): Promise<void> {
   const { database, deviceGateway } = dependencies;
-  const { cameraId, commandId, imageUrl, capturedAt, isDeclaredHd } = download;
+  const { cameraId, commandId, imageUrl, isDeclaredHd } = download;
   const camera = await findCamera(database, cameraId);
   const command = commandId ? await findCommand(database, commandId) : undefined;
   const isPictureDeleted = isDeclaredHd && commandId !== undefined && !command;
@@ -68,18 +68,7 @@ export async function downloadImage(
     if (command && (await tryAttachHd(dependencies, command, download, bytes))) {
       return;
     }
-    await ingestPicture(dependencies, {
-      cameraId,
-      locationId: camera.locationId,
-      source: 'device',
-      bytes,
-      fileName: getFileName(imageUrl),
-      // Later requests for HD and video name the picture by this URL.
-      messageId: imageUrl,
-      reportedCapturedAt: capturedAt ? new Date(capturedAt) : null,
-      receivedAt: new Date(download.receivedAt),
-      temperatureC: download.temperatureC ?? null,
-    });
+    await ingestDevicePicture(dependencies, camera, download, bytes);
   } catch (error) {
     await handleDownloadError(dependencies, error, isDeclaredHd ? command : undefined);
   }

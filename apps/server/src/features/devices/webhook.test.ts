@@ -9,6 +9,7 @@ import {
   sendDeviceMessage,
 } from '@trail-camera/test/server/deviceFactories';
 import { runDelayedJobs, runPendingJobs } from '@trail-camera/test/server/jobs';
+import { createBlankImage } from '@trail-camera/test/server/pictureFactories';
 import { fetchBody, sendRequest } from '@trail-camera/test/server/requests';
 
 let server: DeviceServer;
@@ -97,6 +98,15 @@ test('a picture message yields an analyzed preview with its capture time and tem
       detections: [{ speciesCode: 'fox' }],
     },
   ]);
+});
+
+test("without capturedAt, the EXIF time counts in the location's zone", async () => {
+  server.clock.setTime('2026-11-01T10:00Z');
+  const image = createBlankImage().withExif({ IFD2: { DateTimeOriginal: '2026:11:01 10:30:00' } });
+
+  await deliverDeviceFile(server, await image.jpeg().toBuffer());
+
+  expect(await fetchPictures()).toMatchObject([{ capturedAt: '2026-11-01T09:30:00.000Z' }]);
 });
 
 test('a replayed picture message without messageId adds no picture', async () => {

@@ -3,10 +3,11 @@ import type { Location } from '@trail-camera/contract/locations';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { type ApiError, toApiError } from '../../../api/apiError';
 import { OfflineBanner } from '../../../offline/OfflineBanner';
 import { useCameras } from '../../../offline/useCameras';
-import { Button, ErrorNotice, Header, Screen, useUnsavedChangesGuard } from '../../../ui';
+import { Button, ErrorNotice, Header, Screen, spacing, useUnsavedChangesGuard } from '../../../ui';
 import { PairingStep } from '../../devices/pairing/PairingStep';
 import { AddCameraFields } from './AddCameraFields';
 import { CameraAddedStep } from './CameraAddedStep';
@@ -74,16 +75,17 @@ export function AddCameraFlow({ locations, initialLocationId }: AddCameraFlowPro
     );
   }
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <ErrorNotice error={refusal} />
-          <Button label={t(`form.submit.${kind}`)} isBusy={formState.isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <Screen header={header}>
       <AddCameraFields control={control} locations={locations} />
+      {/* Not a fixed footer: on a small phone it would invite submitting before the location was seen. */}
+      <View style={styles.actions}>
+        <ErrorNotice error={refusal} />
+        <Button label={t(`form.submit.${kind}`)} isBusy={formState.isSubmitting} onPress={submit} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', gap: spacing.sm },
+});
