@@ -1,1 +1,25 @@
-export const en = {};
+export const en = {
+  title: 'Export',
+  heading: 'Your pictures belong to you',
+  message: 'Take everything from your own locations with you, in one ZIP file.',
+  contents: {
+    pictures: 'Original pictures',
+    picturesDetail: 'Full resolution, one folder per location.',
+    videos: 'Videos',
+    videosDetail: 'Each next to its picture.',
+    table: 'Table for Excel',
+    tableDetail: 'Time, location and species of every picture.',
+  },
+  footnote: 'Locations that partners share with you are not included.',
+  create: 'Create export',
+  createAgain: 'Create new export',
+  download: 'Download ZIP',
+  preparingTitle: 'Your export is being prepared',
+  preparingMessage: 'You can close the app. We let you know when it is ready.',
+  failedTitle: 'The export did not work',
+  failedMessage: 'Your pictures are safe. Please try again.',
+  readyTitle: 'Your export is ready',
+  pictureCount_one: '{{formattedCount}} picture',
+  pictureCount_other: '{{formattedCount}} pictures',
+  validity: 'Created {{created}} · available until {{expiry}}',
+};

@@ -1,3 +1,45 @@
 import type { en } from './en';
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Bilder importieren',
+  start: {
+    title: 'Hol die Bilder von {{name}} herein',
+    message: 'Wähl beliebig viele aus, direkt von der SD-Karte oder von deinem Handy.',
+    recognition: 'Das Wild wird erkannt',
+    recognitionDetail: 'Die Bilder werden nach Aufnahmezeit einsortiert.',
+    duplicates: 'Nichts kommt doppelt',
+    duplicatesDetail: 'Bilder, die du schon hast, werden übersprungen.',
+    alerts: 'Keine Meldungen',
+    alertsDetail: 'Weder du noch deine Mitjäger werden benachrichtigt.',
+    files: 'SD-Karte oder Dateien',
+    photos: 'Fotos auf diesem Handy',
+    preparing: 'Deine Auswahl wird gelesen …',
+    forbidden: 'Nur Besitzer und Verwalter können Bilder importieren.',
+  },
+  progress: {
+    running: 'Import läuft …',
+    stopped: 'Import angehalten',
+    finished: 'Import abgeschlossen',
+    count: '{{done}} von {{total}}',
+    runningHint: 'Lass die App geöffnet, bis alle Bilder hochgeladen sind.',
+    stoppedHint: 'Was schon hochgeladen ist, bleibt in deiner Galerie.',
+    finishedHint: 'Das Wild wird jetzt im Hintergrund erkannt.',
+  },
+  outcomes: { imported: 'Importiert', duplicate: 'Schon vorhanden', skipped: 'Übersprungen' },
+  skippedFiles: 'Übersprungene Dateien',
+  moreSkipped: 'und {{count}} weitere',
+  skipReasons: {
+    tooLarge: 'Größer als {{maxMb}} MB oder {{maxMegapixels}} Megapixel',
+    unreadable: 'Kein lesbares JPEG oder PNG',
+  },
+  resume: 'Fortsetzen',
+  showPictures: 'Bilder ansehen',
+  importMore: 'Weitere importieren',
+  leave: {
+    title: 'Import verlassen?',
+    message_one: '{{count}} Bild ist noch nicht hochgeladen. Du müsstest es neu auswählen.',
+    message_other: '{{count}} Bilder sind noch nicht hochgeladen. Du müsstest sie neu auswählen.',
+    confirm: 'Verlassen',
+    cancel: 'Bleiben',
+  },
+};
