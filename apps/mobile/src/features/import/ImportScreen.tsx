@@ -1,5 +1,5 @@
 import type { Camera } from '@trail-camera/contract/cameras';
-import CardSd from 'lucide-react-native/icons/card-sd';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ function CameraImport({ camera }: { camera: Camera }): ReactNode {
   const footerByPhase: Record<typeof phase, ReactNode> = {
     idle: (
       <>
-        <Button icon={CardSd} label={t('start.files')} onPress={() => start('files')} />
+        <Button icon={FolderOpen} label={t('start.files')} onPress={() => start('files')} />
         <Button icon={Images} variant="secondary" label={t('start.photos')} onPress={() => start('photos')} />
       </>
     ),

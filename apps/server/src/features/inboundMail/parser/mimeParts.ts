@@ -19,6 +19,11 @@ export function findHeaderParameter(header: string, name: string): string | unde
   return match?.[1] ?? match?.[2];
 }
 
+/** Without its semicolon, the boundary parameter reads as a part of the type. */
+function isUnsplitMultipart({ contentType }: MimeNode): boolean {
+  return String(contentType).includes('boundary=');
+}
+
 async function decodeBody(node: MimeNode, chunks: Buffer[]): Promise<Buffer> {
   const decoder = node.getDecoder();
   chunks.splice(0).forEach((chunk) => decoder.write(chunk));
@@ -54,7 +59,7 @@ export async function* readMimeParts(source: Readable): AsyncGenerator<MimePart>
         yield await createPart(node, chunks);
       }
       node = item;
-    } else if (item.type === 'body') {
+    } else if (item.type === 'body' || (item.node === node && isUnsplitMultipart(node))) {
       chunks.push(item.value);
     }
   }

@@ -1,27 +1,31 @@
-/** Patterns match normalized text. Every repetition is bounded, so matching takes linear time. */
-type StatusPattern = {
-  field: StatusField;
-  pattern: RegExp;
-  /** Receives the pattern's groups, and returns the value in the field's unit. */
-  convert: (...groups: string[]) => number;
-};
+import {
+  convertCsq,
+  convertFahrenheit,
+  convertRange,
+  convertSignalNumber,
+  convertSignalPercent,
+  toMegabytes,
+  toNumber,
+} from './statusUnits';
 
 export type StatusField =
   'batteryPct' | 'signalBars' | 'sdFreeMb' | 'sdUsedMb' | 'sdTotalMb' | 'temperatureC';
+
+/** Receives a pattern's groups, and returns the value in the field's unit, or NaN. */
+type Converter = (...groups: string[]) => number;
+
+// Patterns match normalized text. Every repetition is bounded, so matching takes linear time.
 
 const { raw } = String;
 
 const SEPARATOR = raw`(?:[ :=|.([\n]|- ){0,6}`;
 const END = raw`(?![\p{L}\d])`;
+const OUT_OF = raw` ?(?:/|of|out of|von) ?`;
 const NUMBER = raw`(\d{1,3}(?:[.,]\d{1,3})?)`;
 const INTEGER = raw`(\d{1,2})(?![.,]?\d)`;
 const PERCENT = raw`${NUMBER} ?(?:%|percent|prozent)`;
-const DEGREES = raw`((?:[-+] ?)?\d{1,3}(?:[.,]\d{1,2})?) ?`;
-const CELSIUS = raw`(?:° ?|deg(?:rees?)? ?|grad )?c(?:elsius)?${END}`;
-const FAHRENHEIT = raw`(?:° ?|deg(?:rees?)? ?|grad )?f(?:ahrenheit)?${END}`;
-const AMOUNT = raw`(\d{1,7}(?:[.,]\d{1,3})?)`;
-const UNIT = raw` ?([kmgt])(?:i?b|bytes?)?${END}`;
-const OUT_OF = raw` ?(?:/|of|out of|von) ?`;
+/** Tells "battery low" from the name of a setting, as in "battery low alarm: on". */
+const NOT_A_SETTING = raw`(?! (?:alarm|alert|warning|warnung|threshold) ?[:=]| ?[:=] ?(?:on|off|no|an|aus|nein))`;
 
 /** A label is one of `names`, and up to three of the words that cameras add to it. */
 function createLabel(names: string, qualifiers: string): string {
@@ -29,134 +33,113 @@ function createLabel(names: string, qualifiers: string): string {
 }
 
 const BATTERY = createLabel(
-  'batter(?:y|ies|ien?)|batt?|akku|bp',
+  '(?<!low )(?:batter(?:y|ies|ien?)|batt?|akku|bp)',
   'level|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|stand|ladung|ladestand|zustand|kapazität|ist|bei',
 );
+const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?v|low|ok|good|full|niedrig|schwach|voll)`;
+
 const SIGNAL = createLabel(
   'signal|sig|empfangs?|netz|reception',
   'strength|level|quality|value|is|stärke|staerke|qualität|ist|gsm|lte|[2-5]g',
 );
 const CSQ = createLabel('csq', 'signal|value|wert');
-const TEMPERATURE = createLabel('(?:außen|aussen)?temp(?:erature?)?', 'is|ist');
 
 const CARD = 'sd|tf|card|memory|storage|speicher|karte';
-const CARD_WORDS = 'card|karte|space|memory|storage|speicher|platz|status|capacity|kapazität';
-const FREE_WORDS = 'free|available|remaining|left|frei(?:er)?|verfügbar';
-const USED_WORDS = 'used|usage|belegt(?:er)?|belegung|benutzt|genutzt|verwendet';
-const TOTAL_WORDS = 'total|size|capacity|gesamt|größe|kapazität';
-const SD_ANY = createLabel(
-  `${CARD}|${FREE_WORDS}|${USED_WORDS}`,
-  `${CARD_WORDS}|${FREE_WORDS}|${USED_WORDS}|/ ?total`,
+const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität`;
+const FREE = '(?:free|available|remaining|left|frei(?:er)?|verfügbar)';
+const USED = '(?:used|usage|belegt(?:er)?|belegung|benutzt|genutzt|verwendet)';
+const TOTAL = '(?:total|gesamt|capacity|kapazität)';
+/** A SIM's data volume is stated in the same words as card space. */
+const NOT_MOBILE_DATA = '(?<!(?:data|daten|sim|traffic|volumen) ?)';
+const SD = createLabel(CARD, CARD_WORDS);
+const SD_FREE = createLabel(`${NOT_MOBILE_DATA}(?:${CARD})?${FREE}`, `${CARD_WORDS}|/ ?${TOTAL}`);
+const SD_USED = createLabel(`${NOT_MOBILE_DATA}(?:${CARD})?${USED}`, `${CARD_WORDS}|/ ?${TOTAL}`);
+const SD_TOTAL = createLabel(
+  `${NOT_MOBILE_DATA}(?:${CARD})?${TOTAL}|(?:${CARD}) ?(?:size|größe)`,
+  CARD_WORDS,
 );
-const SD_PLAIN = createLabel(CARD, CARD_WORDS);
-const SD_FREE = createLabel(`(?:${CARD})?(?:${FREE_WORDS})`, `${CARD}|${CARD_WORDS}|/ ?total`);
-const SD_USED = createLabel(`(?:${CARD})?(?:${USED_WORDS})`, `${CARD}|${CARD_WORDS}|/ ?total`);
-const SD_TOTAL = createLabel(`(?:${CARD})?(?:${TOTAL_WORDS})`, `${CARD}|${CARD_WORDS}`);
-// "12.25gb/14.75gb", or "12/32 gb" with one unit for both.
-const SIZE_PAIR = raw`${AMOUNT}(?:${UNIT})?(?: (?:${FREE_WORDS}|${USED_WORDS}))?${OUT_OF}${AMOUNT}${UNIT}`;
-const FIRST_SIZE = raw`${AMOUNT}(?=(?:${OUT_OF}\d{1,7}(?:[.,]\d{1,3})?)?${UNIT})`;
+const AMOUNT = raw`\d{1,7}(?:[.,]\d{1,3})?`;
+const UNIT = raw` ?[kmgt](?:i?b|bytes?)?${END}`;
+const SIZE = `(${AMOUNT})(${UNIT})`;
+/** In "12/32 gb", the first amount shares the second one's unit. */
+const FIRST_SIZE = `(${AMOUNT})(?=(?:${OUT_OF}${AMOUNT})?(${UNIT}))`;
+/** What follows the first amount in "12 gb free of 32 gb", up to the total. */
+const UP_TO_TOTAL = `(?:${UNIT})?(?: ${FREE}| ${USED})?${OUT_OF}`;
+/** An earlier value on the same line, as in "sd: 12 gb free, 20 gb used". */
+const EARLIER_VALUES = '(?:.{1,40}[,;|] ?)??';
+/** A word that a number follows labels that number, not the one before it. */
+const NO_NUMBER_FOLLOWS = raw`${END}(?![ :=]{0,3}\d)`;
 
-const MEGABYTES_BY_UNIT: Record<string, number> = { k: 1 / 1024, m: 1, g: 1024, t: 1024 * 1024 };
+const TEMPERATURE = createLabel('(?:außen|aussen)?temp(?:erature?)?', 'is|ist');
+const DEGREES = raw`((?:[-+] ?)?\d{1,3}(?:[.,]\d{1,2})?) ?`;
+/** In "cam1-5°c" the dash is no minus. */
+const UNLABELLED_DEGREES = raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?`;
+const DEGREE_SIGN = '(?:° ?|deg(?:rees?)? ?|grad )?';
+const CELSIUS = `${DEGREE_SIGN}c(?:elsius)?${END}`;
+const FAHRENHEIT = `${DEGREE_SIGN}f(?:ahrenheit)?${END}`;
 
-function toNumber(text: string): number {
-  return Number(text.replace(' ', '').replace(',', '.'));
-}
-
-function toMegabytes(amount: string, unit: string): number {
-  // In "59.628 MB" the point groups thousands; in "14.750 GB" it does not.
-  const isGrouped = 'km'.includes(unit) && /[.,]\d{3}$/.test(amount);
-  return Math.round(
-    toNumber(isGrouped ? amount.replace(/[.,]/, '') : amount) * (MEGABYTES_BY_UNIT[unit] ?? NaN),
-  );
-}
-
-function convertRange(low: string, high: string): number {
-  return (toNumber(low) + toNumber(high)) / 2;
-}
-
-/** CSQ 99 means "unknown". */
-function convertCsq(csq: string): number {
-  return Number(csq) <= 31 ? (Number(csq) * 5) / 31 : NaN;
-}
-
-function convertFahrenheit(degrees: string): number {
-  return ((toNumber(degrees) - 32) * 5) / 9;
-}
-
-const TABLE: [StatusField, string, StatusPattern['convert']][] = [
-  ['batteryPct', raw`${BATTERY}${NUMBER} ?%? ?(?:~|-|to|bis) ?${PERCENT}`, convertRange],
-  ['batteryPct', raw`${BATTERY}(?:[<>~] ?|ca\.? )?${PERCENT}`, toNumber],
-  [
-    'batteryPct',
-    raw`${BATTERY}(?:[\d.,]{1,5} ?v|low|ok|good|full|niedrig|schwach|voll)[ ,:(/[-]{1,3}${PERCENT}`,
-    toNumber,
+/** Each row has an example, a pattern and its conversion. A field's first row with a value in range wins. */
+const TABLE: Record<StatusField, [example: string, source: string, convert: Converter][]> = {
+  batteryPct: [
+    ['Battery:60%~80%', `${BATTERY}${NUMBER} ?%? ?(?:~|-|to|bis) ?${PERCENT}`, convertRange],
+    ['Battery:75.00%', raw`${BATTERY}(?:[<>~] ?|ca\.? )?${PERCENT}`, toNumber],
+    ['Battery: 6.1V (80%)', `${BATTERY}${BATTERY_STATE}[ ,:(/[-]{1,3}${PERCENT}`, toNumber],
+    ['Battery (%): 80', raw`${BATTERY}%[)\]]?${SEPARATOR}${NUMBER}${END}`, toNumber],
+    ['Low battery: 15%', `low battery${SEPARATOR}${PERCENT}`, toNumber],
+    ['80% battery', raw`(?<![\d.,]|[:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
+    ['Battery:Low', `${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}${NOT_A_SETTING}`, () => 10],
+    ['Low battery', `low battery${END}${NOT_A_SETTING}`, () => 10],
   ],
-  ['batteryPct', raw`${BATTERY}%[)\]]?${SEPARATOR}${NUMBER}${END}`, toNumber],
-  ['batteryPct', raw`(?<![\d.,:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
-  [
-    'batteryPct',
-    raw`${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}(?! \p{L}{1,12} ?[:=])`,
-    () => 10,
+  signalBars: [
+    ['Signal:80%', `${SIGNAL}${PERCENT}`, convertSignalPercent],
+    ['Signal: 3/5', `${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
+    ['Signal: 25/31', `${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
+    ['CSQ:31', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
+    ['Signal:full', `${SIGNAL}(?:full|voll)${END}`, () => 5],
+    ['Signal: 25', `${SIGNAL}${INTEGER}${END}(?! ?(?:[%/]|db|of|von))`, convertSignalNumber],
   ],
-  ['batteryPct', raw`(?<!\p{L}|[:=] ?)low battery(?! ?[:=]| \p{L}{1,12} ?[:=])`, () => 10],
+  sdUsedMb: [
+    [
+      'SD: 3 of 32 GB used',
+      raw`${SD}${EARLIER_VALUES}${FIRST_SIZE}(?:${UP_TO_TOTAL}${AMOUNT})?${UNIT} ?\(?${USED}${NO_NUMBER_FOLLOWS}`,
+      toMegabytes,
+    ],
+    ['SD used: 3GB/32GB', `${SD_USED}${FIRST_SIZE}`, toMegabytes],
+  ],
+  sdFreeMb: [
+    ['SD: 12 GB free', raw`${SD}${EARLIER_VALUES}${SIZE} ?\(?${FREE}${NO_NUMBER_FOLLOWS}`, toMegabytes],
+    ['SD Free Space: 12.25GB/ 14.75GB', `${SD_FREE}${FIRST_SIZE}`, toMegabytes],
+    ['SD:59000M/59628M', `${SD}${FIRST_SIZE}${UP_TO_TOTAL}`, toMegabytes],
+  ],
+  sdTotalMb: [
+    [
+      'SD card free space: 21.5GB of 29.0GB',
+      `(?:${SD}|${SD_FREE}|${SD_USED})${AMOUNT}${UP_TO_TOTAL}${SIZE}`,
+      toMegabytes,
+    ],
+    [
+      'SD: 12 GB free, 32 GB total',
+      `${SD}${EARLIER_VALUES}${SIZE} ${TOTAL}${NO_NUMBER_FOLLOWS}`,
+      toMegabytes,
+    ],
+    ['SD total: 32GB', `${SD_TOTAL}${SIZE}`, toMegabytes],
+  ],
+  temperatureC: [
+    ['Temp:-4℃', `${TEMPERATURE}${DEGREES}${CELSIUS}`, toNumber],
+    [
+      'Temp: 41F / 5C',
+      `${TEMPERATURE}${DEGREES}${FAHRENHEIT}[ ,/(|]{0,3}${DEGREES}${CELSIUS}`,
+      (_fahrenheit, celsius) => toNumber(celsius),
+    ],
+    ['Temp (°C): 5', raw`${TEMPERATURE}°?c[)\]]?${SEPARATOR}${DEGREES}`, toNumber],
+    ['5°C', `${UNLABELLED_DEGREES}c${END}`, toNumber],
+    ['Temp:23F', `${TEMPERATURE}${DEGREES}${FAHRENHEIT}`, convertFahrenheit],
+    ['Temp (°F): 41', raw`${TEMPERATURE}°?f[)\]]?${SEPARATOR}${DEGREES}`, convertFahrenheit],
+    ['41°F', `${UNLABELLED_DEGREES}f${END}`, convertFahrenheit],
+    ['Temperatur: 5 Grad', `${TEMPERATURE}${DEGREES}(?:°|grad)(?! ?f)`, toNumber],
+  ],
+};
 
-  [
-    'signalBars',
-    raw`${SIGNAL}${PERCENT}`,
-    (percent) => (toNumber(percent) <= 100 ? toNumber(percent) / 20 : NaN),
-  ],
-  ['signalBars', raw`${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
-  ['signalBars', raw`${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
-  ['signalBars', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
-  ['signalBars', raw`${SIGNAL}(?:full|voll)${END}`, () => 5],
-  // Without a scale, a number above 5 can only be a CSQ.
-  [
-    'signalBars',
-    raw`${SIGNAL}${INTEGER}${END}(?! ?(?:[%/]|db|of|von))`,
-    (value) => (Number(value) > 5 ? convertCsq(value) : Number(value)),
-  ],
-
-  ['sdUsedMb', raw`${SD_USED}(?<!\d ?[kmgt]i?b? \p{L}{1,10}.{0,3})${FIRST_SIZE}`, toMegabytes],
-  [
-    'sdUsedMb',
-    raw`(?<![\d.,]|${OUT_OF})${FIRST_SIZE}(?:${OUT_OF}[\d.,]{1,11})?[ a-z]{1,6}(?:${OUT_OF}[\d.,]{1,11}[ a-z]{1,6})?(?<= )\(?(?:${USED_WORDS})${END}(?! ?[:=])`,
-    toMegabytes,
-  ],
-  ['sdFreeMb', raw`${SD_FREE}(?<!\d ?[kmgt]i?b? \p{L}{1,10}.{0,3})${FIRST_SIZE}`, toMegabytes],
-  [
-    'sdFreeMb',
-    raw`${SD_PLAIN}${FIRST_SIZE}(?=[ a-z]{0,16}${OUT_OF}\d|[ a-z]{1,6}(?:${FREE_WORDS}))`,
-    toMegabytes,
-  ],
-  [
-    'sdTotalMb',
-    raw`${SD_ANY}${SIZE_PAIR}`,
-    (_amount, _unit, total, totalUnit) => toMegabytes(total, totalUnit),
-  ],
-  ['sdTotalMb', raw`${SD_TOTAL}${AMOUNT}${UNIT}`, toMegabytes],
-  ['sdTotalMb', raw`(?<![\d.,])${AMOUNT}${UNIT} (?:total|gesamt)${END}(?! ?[:=])`, toMegabytes],
-
-  ['temperatureC', raw`${TEMPERATURE}${DEGREES}${CELSIUS}`, toNumber],
-  [
-    'temperatureC',
-    raw`${TEMPERATURE}${DEGREES}${FAHRENHEIT}[ ,/(|]{0,3}${DEGREES}${CELSIUS}`,
-    (_fahrenheit, celsius) => toNumber(celsius),
-  ],
-  ['temperatureC', raw`${TEMPERATURE}°?c[)\]]?${SEPARATOR}${DEGREES}`, toNumber],
-  ['temperatureC', raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?c${END}`, toNumber],
-  ['temperatureC', raw`${TEMPERATURE}${DEGREES}${FAHRENHEIT}`, convertFahrenheit],
-  ['temperatureC', raw`${TEMPERATURE}°?f[)\]]?${SEPARATOR}${DEGREES}`, convertFahrenheit],
-  [
-    'temperatureC',
-    raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?f${END}`,
-    convertFahrenheit,
-  ],
-  ['temperatureC', raw`${TEMPERATURE}${DEGREES}(?:°|grad)(?! ?f${END})`, toNumber],
-];
-
-/** For each field, the first pattern that gives a value in range wins. */
-export const STATUS_PATTERNS: StatusPattern[] = TABLE.map(([field, source, convert]) => ({
-  field,
-  pattern: new RegExp(source, 'u'),
-  convert,
-}));
+export const STATUS_PATTERNS = Object.entries(TABLE).flatMap(([field, rows]) =>
+  rows.map(([example, source, convert]) => ({ field, example, pattern: new RegExp(source, 'u'), convert })),
+);

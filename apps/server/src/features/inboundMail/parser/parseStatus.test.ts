@@ -1,0 +1,150 @@
+import { statusValuesSchema } from '@trail-camera/contract/cameras';
+import fc from 'fast-check';
+import { normalizeText } from './normalizeText';
+import { parseStatus, parseTemperature } from './parseStatus';
+import { readHtml } from './readHtml';
+import { STATUS_PATTERNS } from './statusPatterns';
+
+test.each(STATUS_PATTERNS)('the $field pattern matches its example "$example"', ({ pattern, example }) => {
+  expect(normalizeText(example)).toMatch(pattern);
+});
+
+test.each([
+  ['BATTERY : 75 %', 75],
+  ['Battery Level=8%', 8],
+  ['Batterie: 62,5 %', 63],
+  ['Akkustand：40％', 40],
+  ['Batteriestatus - 100%', 100],
+  ['Bat.: 0%', 0],
+  ['> > *Battery:* 20 - 40 %', 30],
+  ['Battery:\r\n85%', 85],
+  ['Battery: Low (15%)', 15],
+  ['Akku: schwach', 10],
+  ['Battery:Low CSQ:20', 10],
+  ['Low battery warning', 10],
+  ['BL=6900,BP=50%,BS=EXT', 50],
+  ['Signal: 80% Battery: OK', null],
+  ['Battery: 8.12V', null],
+  ['Battery Days: 71', null],
+  ['Battery: 150%', null],
+  ['Low battery alarm: on', null],
+  ['Combat: 50%', null],
+])('reads the battery in %j as %s', (text, batteryPct) => {
+  expect(parseStatus([text])).toMatchObject({ batteryPct });
+});
+
+test.each([
+  ['CSQ: 0', 0],
+  ['+CSQ: 16,99', 3],
+  ['Signal(CSQ): 25', 4],
+  ['csq=99', null],
+  ['CSQ:32', null],
+  ['Signalstärke: 50 %', 3],
+  ['Signal: 4G 60%', 3],
+  ['Empfang: 2 von 5', 2],
+  ['Signal strength: 3 bars', 3],
+  ['Signal: FULL', 5],
+  ['Signal:4G', null],
+  ['Signal: -85 dBm', null],
+  ['Signal: 7/5', null],
+])('reads the signal in %j as %s', (text, signalBars) => {
+  expect(parseStatus([text])).toMatchObject({ signalBars });
+});
+
+test.each([
+  ['SD: 12/32 GB', 20480, 32768],
+  ['SD-Karte: 12,25 GB / 14,75 GB', 2560, 15104],
+  ['SD frei: 500 MB von 2 GB', 1548, 2048],
+  ['Freier Speicher: 1 GB von 4 GB', 3072, 4096],
+  ['Speicherkarte: 59.000 MB / 59.628 MB', 628, 59628],
+  ['SD Used: 1GB/4GB', 1024, 4096],
+  ['SD card used space: 1GB of 4GB(25%)', 1024, 4096],
+  ['SD (used/total): 1G/4G', 1024, 4096],
+  ['SD belegt: 1,5 GB von 4 GB', 1536, 4096],
+  ['SD: 1 GB von 4 GB belegt', 1024, 4096],
+  ['SD: 1GB used / 4GB', 1024, 4096],
+  ['SD: 1 GB free of 4 GB', 3072, 4096],
+  ['SD: 3 GB free, 1 GB used', 1024, 4096],
+  ['SD Total: 4GB Used: 1GB', 1024, 4096],
+  ['SD Free: 3GB\nSD Total: 4GB', 1024, 4096],
+  ['Data used: 120MB\nSD: 3GB/4GB', 1024, 4096],
+  ['SD Free Space: 27 GB', null, null],
+  ['SD Free: 5MB\nPhoto size: 12M', null, null],
+  ['SD: 40GB/32GB', null, null],
+  ['SD: 412/9999', null, null],
+])('reads the card in %j as %s of %s MB used', (text, sdUsedMb, sdTotalMb) => {
+  expect(parseStatus([text])).toMatchObject({ sdUsedMb, sdTotalMb });
+});
+
+test.each([
+  ['Temperatur: −2,5 °C', -2.5],
+  ['TEMP - 7C', 7],
+  ['Temp:-7C', -7],
+  ['Temp: 40°F (4°C)', 4],
+  ['Temperature: 50 °F', 10],
+  ['Temp: 33F', 0.6],
+  ['Oak 12/15 19:18 -3°C', -3],
+  ['Temp: 300C', null],
+  ['Attempt: 3 cameras', null],
+])('reads the temperature in %j as %s', (text, temperatureC) => {
+  expect(parseTemperature([text])).toBe(temperatureC);
+});
+
+test.each([
+  ['a label beside its value', '<tr><td>Signal</td><td>3/5</td></tr><tr><td>Battery</td><td>85%</td></tr>'],
+  ['a row of labels', '<tr><th>Signal</th><th>Battery</th></tr>\n<tr><td>60%</td><td>85%</td></tr>'],
+  [
+    'paragraphs and empty cells',
+    '<tr> <td></td> <td><p>Battery</p></td> <td><p>Signal</p></td> </tr> <tr> <td>Oak</td> <td><p>85&nbsp;%</p></td> <td><p>3/5</p></td> </tr>',
+  ],
+])('reads an HTML table with %s', (_layout, rows) => {
+  expect(parseStatus([readHtml(`<table>${rows}</table>`).text])).toMatchObject({
+    batteryPct: 85,
+    signalBars: 3,
+  });
+});
+
+describe('for any text', () => {
+  const words = 'Battery Signal CSQ SD Temp free used total of low full GB M T % °C F'.split(' ');
+  const unit = fc.oneof(
+    fc.constantFrom(...words, ...': / ~ - , . ( \n \t'.split(' '), ' '),
+    fc.nat().map(String),
+    fc.nat(120).map(String),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  const anyText = fc.oneof(
+    fc.string({ unit, maxLength: 30 }),
+    fc
+      .tuple(fc.constantFrom(...STATUS_PATTERNS), fc.nat({ max: 99_999 }), fc.nat(200))
+      .map(([{ example }, first, last]) =>
+        example.replace(/\d+/, `${first}`).replace(/\d+(?=\D*$)/, `${last}`),
+      ),
+  );
+
+  test('status values are in range', () => {
+    fc.assert(
+      fc.property(anyText, (text) => statusValuesSchema.safeParse(parseStatus([text])).success),
+      { numRuns: 2000 },
+    );
+  });
+
+  test('the temperature is in range', () => {
+    fc.assert(
+      fc.property(anyText, (text) => Math.abs(parseTemperature([text]) ?? 0) <= 80),
+      { numRuns: 2000 },
+    );
+  });
+
+  test('case and spaces around colons change nothing', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...STATUS_PATTERNS), ({ example }) => {
+        expect(parseStatus([example.toUpperCase().replace(':', '  :  ')])).toEqual(parseStatus([example]));
+      }),
+    );
+  });
+});
+
+// Without an unbounded repetition, the work at each position of the text has a constant limit.
+test.each(STATUS_PATTERNS)('the pattern for "$example" takes linear time', ({ pattern }) => {
+  expect(pattern.source.replace(/\[(?:\\.|[^\]])+\]/g, '')).not.toMatch(/[*+]|,\}/);
+});
