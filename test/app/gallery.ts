@@ -65,6 +65,10 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
   await userEvent.press((await screen.findAllByRole(role, { name }))[0]);
 }
 
+export function getGalleryScrollView() {
+  return screen.getByTestId('galleryGrid').findByType('RCTScrollView');
+}
+
 export async function scrollGallery(offset: number): Promise<void> {
   const layoutMeasurement = Dimensions.get('window');
   const nativeEvent = {
@@ -72,7 +76,7 @@ export async function scrollGallery(offset: number): Promise<void> {
     layoutMeasurement,
     contentSize: { height: 1e6, width: 1 },
   };
-  await act(async () => fireEvent.scroll(screen.getByTestId('galleryGrid'), { nativeEvent }));
+  await act(async () => fireEvent.scroll(getGalleryScrollView(), { nativeEvent }));
 }
 
 /** Counts the tiles that render during `action`. A render gives a tile's host view a new props object. */

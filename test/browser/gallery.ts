@@ -15,5 +15,9 @@ export function getTile(page: Page, title: string) {
 }
 
 export function scrollGallery(page: Page, offset: number) {
-  return page.getByTestId('galleryGrid').evaluate((element, top) => element.scrollTo({ top }), offset);
+  return page
+    .getByTestId('galleryGrid')
+    .locator('> div')
+    .first()
+    .evaluate((element, top) => element.scrollTo({ top }), offset);
 }

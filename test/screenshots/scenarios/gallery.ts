@@ -112,7 +112,7 @@ export const loading: Scenario = async ({ seedDemo, openPhone, capture, t, serve
 
   const retryPage = await openPhone({
     user,
-    prepare: (page) => page.route(/\/api\/files\//, (route) => route.abort()),
+    prepare: (page) => page.route(/\/files\//, (route) => route.abort()),
   });
   await expectVisible(retryPage.getByLabel(t('gallery:tile.retryImage')));
   await capture(retryPage, 'retry-tiles');

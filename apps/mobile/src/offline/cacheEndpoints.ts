@@ -17,7 +17,7 @@ import { removePicture, updateCacheOnSuccess } from './cacheActions';
 export const HAS_LOADED_LOCATIONS_KEY = 'cache.hasLoadedLocations';
 export const HAS_LOADED_CAMERAS_KEY = 'cache.hasLoadedCameras';
 
-export type PictureListArgument = { filter: Partial<PictureFilter>; pageSize: number };
+type PictureListArgument = { filter: Partial<PictureFilter>; pageSize: number };
 
 /** `nextCursor` is null on the last page. The pictures themselves are in SQLite. */
 type LoadedPage = { nextCursor: Cursor | null };

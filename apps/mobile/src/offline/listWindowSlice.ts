@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isSessionEnd } from '../store/sessionSlice';
+import { isSessionChange } from '../store/sessionSlice';
 
 const initialState: Record<string, number> = {};
 
@@ -12,7 +12,7 @@ export const listWindowSlice = createSlice({
       state[payload.filterKey] = payload.rowCount;
     },
   },
-  extraReducers: (builder) => builder.addMatcher(isSessionEnd, () => initialState),
+  extraReducers: (builder) => builder.addMatcher(isSessionChange, () => initialState),
 });
 
 export const { listWindowExtended } = listWindowSlice.actions;

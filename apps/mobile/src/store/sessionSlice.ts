@@ -30,3 +30,6 @@ export const sessionSlice = createSlice({
 export const { sessionStarted, userUpdated, sessionExpired, signedOut } = sessionSlice.actions;
 
 export const isSessionEnd = isAnyOf(sessionExpired, signedOut);
+
+/** Matches every action after which another account may be signed in. */
+export const isSessionChange = isAnyOf(sessionStarted, isSessionEnd);

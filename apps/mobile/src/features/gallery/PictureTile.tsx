@@ -56,7 +56,10 @@ export function PictureTile({
     .join(', ');
 
   return (
-    <View testID="pictureTile" style={[styles.tile, isPressed && styles.pressed]}>
+    <View
+      testID="pictureTile"
+      style={[styles.tile, isSelected && styles.selected, isPressed && styles.pressed]}
+    >
       <Pressable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
@@ -95,5 +98,6 @@ const styles = StyleSheet.create({
   tile: { aspectRatio: TILE_ASPECT_RATIO, borderRadius: radius.tile, overflow: 'hidden' },
   image: { flex: 1 },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  selected: { transform: [{ scale: 0.9 }] },
   pressed: { opacity: 0.75 },
 });

@@ -75,7 +75,7 @@ export const de: typeof en = {
     unfavourite: 'Stern entfernen',
     correct: 'Korrigieren',
     correctTitle: 'Wildart korrigieren',
-    viewerHint: 'Einige dieser Bilder darfst du nur ansehen, nicht korrigieren oder löschen.',
+    viewerHint: 'Wo du nur ansehen darfst, kannst du nichts korrigieren oder löschen.',
     corrected_one: '{{count}} Bild korrigiert',
     corrected_other: '{{count}} Bilder korrigiert',
     deleteTitle_one: 'Dieses Bild löschen?',

@@ -73,7 +73,7 @@ export const en = {
     unfavourite: 'Remove star',
     correct: 'Correct',
     correctTitle: 'Correct species',
-    viewerHint: 'As a viewer you cannot correct or delete some of these pictures.',
+    viewerHint: 'Where you are a viewer, you cannot correct or delete.',
     corrected_one: '{{count}} picture corrected',
     corrected_other: '{{count}} pictures corrected',
     deleteTitle_one: 'Delete this picture?',

@@ -5,6 +5,7 @@ import {
   emitEvent,
   expectNoTile,
   findTile,
+  getGalleryScrollView,
   pressByRole,
   renderGallery,
   restartApp,
@@ -41,7 +42,7 @@ test('pull to refresh loads a picture for which no event came', async () => {
   const { server } = await renderGallery({ pictures: [buildPicture()] });
   server.pictures.push(buildPicture({ speciesCodes: ['badger'] }));
 
-  await act(async () => screen.getByTestId('galleryGrid').props.refreshControl.props.onRefresh());
+  await act(async () => getGalleryScrollView().props.refreshControl.props.onRefresh());
 
   expect(await findTile('Badger')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { useIsOnline } from '../../offline/useIsOnline';
 import { useAppSelector } from '../../store/hooks';
 
 /** Most changes are sent sooner; a banner for them would only shift the grid. */
-export const WAITING_BANNER_DELAY_MS = 5000;
+const WAITING_BANNER_DELAY_MS = 5000;
 
 function useIsOverdue(isWaiting: boolean): boolean {
   const [isOverdue, setIsOverdue] = useState(false);

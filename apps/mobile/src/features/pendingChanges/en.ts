@@ -12,7 +12,7 @@ export const en = {
   refusedToast: 'Change not saved',
   refused: 'Not saved',
   waiting: 'Waiting to be sent',
-  waitingNote: 'They are sent by themselves as soon as the server can be reached.',
+  waitingNote: 'They are sent automatically once the server can be reached.',
   favouriteAdded: 'Add to favourites',
   favouriteRemoved: 'Remove from favourites',
   correction: 'Correct to {{species}}',

@@ -7,7 +7,7 @@ export type Cursor = Pick<Picture, 'effectiveCapturedAt' | 'id'>;
 /** Pictures older than `before` (exclusive) and down to `through` (inclusive). A missing bound is open. */
 export type PictureRange = { before?: Cursor | null; through?: Cursor | null };
 
-export type Condition = { sql: string; parameters: SqlValue[] };
+type Condition = { sql: string; parameters: SqlValue[] };
 
 /** The SQLite counterpart of the server's gallery filter. */
 export function buildPictureCondition(filter: Partial<PictureFilter>, range: PictureRange = {}): Condition {

@@ -17,6 +17,10 @@ export function findImage(picture: Picture, variant: ImageVariant): ImageReferen
   return file && { pictureId: picture.id, variant, file };
 }
 
+export function isUrlExpired({ file }: ImageReference): boolean {
+  return Date.parse(file.expiresAt) <= Date.now();
+}
+
 /** The name starts with the picture's id, so that files can be deleted with their picture. */
 export function getFileName({ pictureId, variant, file }: ImageReference): string {
   return `${pictureId}_${variant}_${file.cacheKey}.jpg`;

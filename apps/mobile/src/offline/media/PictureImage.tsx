@@ -69,12 +69,12 @@ export function PictureImage({
             source={{ uri: shownUri }}
             recyclingKey={picture.id}
             contentFit={contentFit}
-            // A zoomed picture needs all its pixels.
-            allowDownscaling={variant === 'thumbnail'}
+            // Android crashes on a bitmap above 100 MB, so an original is always downscaled.
+            allowDownscaling={variant !== 'preview'}
             // The media cache is the only copy on disk, so signing out erases every image.
             cachePolicy="memory"
             transition={FADE_DURATION_MS}
-            style={StyleSheet.absoluteFill}
+            style={variant === 'hd' ? styles.oversampled : StyleSheet.absoluteFill}
           />
         )}
       </View>
@@ -87,6 +87,15 @@ const styles = StyleSheet.create({
   // Touches pass through to the controls behind the image.
   frame: { overflow: 'hidden', pointerEvents: 'box-none' },
   image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  // The image is decoded at its layout size; three times the frame leaves detail for zooming.
+  oversampled: {
+    position: 'absolute',
+    top: '-100%',
+    left: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }],
+  },
   centre: { flex: 1, pointerEvents: 'box-none', alignItems: 'center', justifyContent: 'center' },
   retryButton: {
     minWidth: MIN_TOUCH_SIZE,

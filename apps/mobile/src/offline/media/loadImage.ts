@@ -1,6 +1,6 @@
 import type { AppThunk } from '../../store/store';
 import { cacheApi } from '../cacheEndpoints';
-import { findImage, type ImageReference } from './MediaStore';
+import { findImage, isUrlExpired, type ImageReference } from './MediaStore';
 
 /** Requests the picture again, which signs its URLs anew. */
 function renewUrl({ pictureId, variant }: ImageReference): AppThunk<Promise<ImageReference>> {
@@ -25,8 +25,7 @@ export function loadImage(image: ImageReference): AppThunk<Promise<string>> {
       return storedUri;
     }
     // The phone's clock may be wrong, so a failure also leads to a renewal.
-    const isExpired = Date.parse(image.file.expiresAt) <= Date.now();
-    const uri = isExpired ? null : await mediaStore.download(image).catch(() => null);
+    const uri = isUrlExpired(image) ? null : await mediaStore.download(image).catch(() => null);
     return uri ?? mediaStore.download(await dispatch(renewUrl(image)));
   };
 }

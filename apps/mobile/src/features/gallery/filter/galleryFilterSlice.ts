@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isSessionEnd } from '../../../store/sessionSlice';
+import { isSessionChange } from '../../../store/sessionSlice';
 import { EMPTY_GALLERY_FILTER, type GalleryFilter } from './galleryFilter';
 
 export const galleryFilterSlice = createSlice({
@@ -8,7 +8,7 @@ export const galleryFilterSlice = createSlice({
   reducers: {
     galleryFilterSet: (_filter, { payload }: PayloadAction<GalleryFilter>) => payload,
   },
-  extraReducers: (builder) => builder.addMatcher(isSessionEnd, () => EMPTY_GALLERY_FILTER),
+  extraReducers: (builder) => builder.addMatcher(isSessionChange, () => EMPTY_GALLERY_FILTER),
 });
 
 export const { galleryFilterSet } = galleryFilterSlice.actions;

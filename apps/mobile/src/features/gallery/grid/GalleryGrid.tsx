@@ -1,8 +1,10 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useScrollToTop } from '@react-navigation/native';
 import type { Picture } from '@trail-camera/contract/pictures';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LinearTransition } from 'react-native-reanimated';
 import type { PictureList } from '../../../offline/usePictureList';
 import { useTheme } from '../../../ui';
 import { PictureTile } from '../PictureTile';
@@ -18,6 +20,9 @@ import { useHeldArrivals } from './useHeldArrivals';
 
 /** Up to this scroll offset the user counts as watching the top, where arrivals appear at once. */
 const TOP_OFFSET = 24;
+
+/** Tiles slide aside for an arrival and close up after a deletion. Reanimated skips it under reduced motion. */
+const ITEM_TRANSITION = LinearTransition.duration(250);
 
 type Props = {
   list: PictureList;
@@ -105,10 +110,9 @@ export function GalleryGrid({
   }
 
   return (
-    <View style={styles.container}>
-      <LegendList
+    <View testID="galleryGrid" style={styles.container}>
+      <AnimatedLegendList
         ref={listRef}
-        testID="galleryGrid"
         data={items}
         extraData={extraData}
         renderItem={renderItem}
@@ -121,6 +125,7 @@ export function GalleryGrid({
         }}
         estimatedItemSize={cellHeight}
         getFixedItemSize={(item) => (item.type === 'tile' ? cellHeight : undefined)}
+        itemLayoutAnimation={ITEM_TRANSITION}
         recycleItems
         showImmediately
         maintainVisibleContentPosition={{ data: !isAtTop, size: true }}
@@ -135,8 +140,7 @@ export function GalleryGrid({
             tintColor={colors.textMuted}
           />
         }
-        contentContainerStyle={styles.content}
-        style={styles.container}
+        style={styles.list}
       />
       {heldCount > 0 && !isSelecting && (
         <NewPicturesButton
@@ -149,7 +153,7 @@ export function GalleryGrid({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { paddingHorizontal: CELL_PADDING },
+  container: { flex: 1, paddingHorizontal: CELL_PADDING },
+  list: { flex: 1 },
   cell: { padding: CELL_PADDING },
 });

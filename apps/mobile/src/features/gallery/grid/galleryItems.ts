@@ -16,7 +16,7 @@ export type DayHeaderItem = {
 };
 
 /** `picture` is shown for `members`: itself, or its whole sequence. */
-export type TileItem = { type: 'tile'; key: string; picture: Picture; members: Picture[]; isNew: boolean };
+type TileItem = { type: 'tile'; key: string; picture: Picture; members: Picture[]; isNew: boolean };
 
 export type EmptyCountItem = {
   type: 'emptyCount';
@@ -28,7 +28,7 @@ export type EmptyCountItem = {
 
 export type GalleryItem = DayHeaderItem | TileItem | EmptyCountItem;
 
-export type GalleryItemOptions = {
+type GalleryItemOptions = {
   stacksSequences: boolean;
   hidesEmptyPictures: boolean;
   /** The days whose empty pictures the user has revealed. */
