@@ -10,8 +10,8 @@ import { List, Section } from '../../ui';
 import { useOpenGallery } from '../gallery/useOpenGallery';
 import { LocationThumbnail } from '../map/LocationThumbnail';
 import { HoursCard } from './HoursCard';
-import { getNight } from './night';
 import { RankingRow } from './RankingRow';
+import { getNight } from './night';
 
 interface ActivityReportProps {
   activity: Activity;

@@ -8,8 +8,8 @@ import { useLocations } from '../../offline/useLocations';
 import { useStoredValue } from '../../offline/useStoredValue';
 import { EmptyState, ErrorState, LargeHeader, radius, Screen, Skeleton, Text } from '../../ui';
 import { ActivityFilterBar } from './ActivityFilterBar';
-import { DEFAULT_QUERY, WIDEST_QUERY, YEAR_DAY_COUNT } from './activityQuery';
 import { ActivityReport } from './ActivityReport';
+import { DEFAULT_QUERY, WIDEST_QUERY, YEAR_DAY_COUNT } from './activityQuery';
 import { useActivity } from './useActivity';
 
 export function ActivityScreen(): ReactNode {

@@ -2,8 +2,8 @@ import { HOURS_PER_DAY } from '@trail-camera/contract/activity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from '../../ui';
-import { formatHour, type Night } from './night';
 import { NightShade } from './NightShade';
+import { formatHour, type Night } from './night';
 
 /** The axis runs from noon to noon, so that a night is in one piece. */
 const FIRST_HOUR = 12;

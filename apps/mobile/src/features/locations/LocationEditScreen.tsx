@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { LocationForm } from './edit/LocationForm';
 import { LocationGate } from './LocationGate';
+import { LocationForm } from './edit/LocationForm';
 
 export function LocationEditScreen({ route, navigation }: ScreenProps<'LocationEdit'>): ReactNode {
   const locationId = route.params?.locationId;

@@ -7,13 +7,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { Header, Screen, spacing, Text } from '../../ui';
 import { OpenInvitesSection } from '../invites/OpenInvitesSection';
+import { LocationGate } from './LocationGate';
 import { CamerasSection } from './detail/CamerasSection';
 import { LocationMenu } from './detail/LocationMenu';
 import { MembersSection } from './detail/MembersSection';
 import { PositionCard } from './detail/PositionCard';
 import { RecentPicturesSection } from './detail/RecentPicturesSection';
 import { useRefreshLocation } from './detail/useRefreshLocation';
-import { LocationGate } from './LocationGate';
 
 export function LocationScreen({ route }: ScreenProps<'Location'>): ReactNode {
   return (

@@ -4,9 +4,9 @@ import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import { radius, spacing, Text, useTheme } from '../../ui';
 import { useCurrentTime } from '../cameras/useCurrentTime';
+import { LocationThumbnail } from './LocationThumbnail';
 import type { Cluster } from './clusterLocations';
 import { getMainSpeciesName } from './getMainSpeciesName';
-import { LocationThumbnail } from './LocationThumbnail';
 
 export const PIN_SIZE = { width: 132, height: 100 };
 

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, useTheme } from '../../ui';
 import badgerPhoto from '../../../assets/onboarding/badger.jpg';
 import foxPhoto from '../../../assets/onboarding/fox.jpg';
 import roeDeerPhoto from '../../../assets/onboarding/roeDeer.jpg';
+import { radius, useTheme } from '../../ui';
 
 /** `scale` and `shift` are fractions of the collage's height. The last photo lies on top. */
 const PHOTOS = [

@@ -37,6 +37,13 @@ function getBerlinHour(time: Date) {
   return (time.getUTCHours() + (time < WINTER_TIME_START ? 2 : 1)) % 24;
 }
 
+function countByBerlinHour(sequences) {
+  return Array.from(
+    { length: 24 },
+    (_, hour) => sequences.filter(({ start }) => getBerlinHour(start) === hour).length,
+  );
+}
+
 function countValues(values) {
   return values.reduce((counts, value) => ({ ...counts, [value]: (counts[value] ?? 0) + 1 }), {});
 }
@@ -52,15 +59,12 @@ test(
     server.clock.setTime('2026-10-31T12:00:00Z');
     const { owner, pictures } = await seedDemo(server, { pictureCount: PICTURE_COUNT });
     const sequences = formSequences(pictures);
-    const countByHour = countValues(sequences.map(({ start }) => getBerlinHour(start)));
 
     const activity = await fetchBody(server, owner, 'GET', '/api/activity?dayCount=90');
 
     expect(new Set(sequences.map(({ start }) => start < WINTER_TIME_START))).toEqual(new Set([true, false]));
     expect(activity.sequenceCount).toBe(sequences.length);
-    expect(activity.sequenceCountByHour).toEqual(
-      Array.from({ length: 24 }, (_, hour) => countByHour[hour] ?? 0),
-    );
+    expect(activity.sequenceCountByHour).toEqual(countByBerlinHour(sequences));
     expect(toCountByKey(activity.locations, 'locationId')).toEqual(
       countValues(sequences.map(({ locationId }) => locationId)),
     );

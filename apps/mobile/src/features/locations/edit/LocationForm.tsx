@@ -7,9 +7,9 @@ import { getPhoneTimezone } from '../../../i18n/phoneTimezone';
 import { Button, ErrorNotice, FormTextField, Header, Screen, useUnsavedChangesGuard } from '../../../ui';
 import { formatCoordinates } from '../coordinates';
 import { useSaveLocationMutation } from '../locationsApi';
-import { locationFormSchema } from './locationFormSchema';
 import { PositionField } from './PositionField';
 import { TimezoneField } from './TimezoneField';
+import { locationFormSchema } from './locationFormSchema';
 
 interface LocationFormProps {
   /** Undefined for a new location. */
