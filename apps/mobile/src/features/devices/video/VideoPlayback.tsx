@@ -37,7 +37,7 @@ function Player({ url, onRetry }: { url: string; onRetry: () => unknown }): Reac
 
 /** Streams the picture's video from a freshly signed URL. */
 export function VideoPlayback({ pictureId }: { pictureId: string }): ReactNode {
-  const { data: url, error, isFetching, refetch } = useGetVideoUrlQuery(pictureId);
+  const { data: url, error, isFetching, requestId, refetch } = useGetVideoUrlQuery(pictureId);
   if (isFetching) {
     return (
       <View style={styles.loading}>
@@ -48,7 +48,8 @@ export function VideoPlayback({ pictureId }: { pictureId: string }): ReactNode {
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
-  return url ? <Player url={url} onRetry={refetch} /> : <PlaybackFailure onRetry={refetch} />;
+  // The key discards the failed player and its last status after a retry.
+  return url ? <Player key={requestId} url={url} onRetry={refetch} /> : <PlaybackFailure onRetry={refetch} />;
 }
 
 const styles = StyleSheet.create({
