@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readDemoFile } from '@trail-camera/dev/demoPictures';
 import { createMailboxView, getMailbox } from '@trail-camera/server/features/mailboxes';
@@ -65,4 +65,10 @@ export async function deliverMailFixture(server: TestServer, camera: { id: strin
 
 export function fetchMessageLog(server: TestServer, user, camera: { id: string }) {
   return fetchBody(server, user, 'GET', `/api/cameras/${camera.id}/messages`);
+}
+
+/** Lists the stored raw messages, unfinished ones included. */
+export async function listMessageFiles(server: TestServer) {
+  const filePaths = await readdir(server.fileDirectory, { recursive: true });
+  return filePaths.filter((filePath) => filePath.includes('message.eml'));
 }

@@ -20,8 +20,9 @@ export function createSignedUrl(
   { settings, clock }: UrlDependencies,
   userId: string,
   path: string,
+  lifetimeMs = URL_LIFETIME_MS,
 ): { url: string; expiresAt: string } {
-  const expires = clock.now().getTime() + URL_LIFETIME_MS;
+  const expires = clock.now().getTime() + lifetimeMs;
   const signature = createSignature(settings.signingSecret, ['signedUrl', path, userId, expires]);
   return {
     url: `${settings.publicUrl}${path}?userId=${userId}&expires=${expires}&signature=${signature}`,

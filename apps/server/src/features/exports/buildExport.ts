@@ -49,7 +49,7 @@ async function writeAndAnnounce(dependencies: BuildDependencies, identity: Expor
   }
   const { pushTitle, pushBody } = EXPORT_TEXTS[user.language];
   await sendPushToUser(dependencies, user.id, {
-    kind: 'share',
+    kind: 'export',
     title: pushTitle,
     body: pushBody(EXPORT_RETENTION_DAYS),
     deepLink: APP_LINK_PATHS.Export,

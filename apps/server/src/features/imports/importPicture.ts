@@ -1,26 +1,22 @@
 import type { ImportResult } from '@trail-camera/contract/imports';
 import type { Dependencies } from '../../dependencies';
-import type { CameraRow } from '../cameras';
+import { type CameraRow, getCameraTimezone } from '../cameras';
 import { parseCaptureTime, readImageMetadata } from '../inboundMail';
 import { ingestPicture, inspectImage } from '../pictures';
 
 /** Records no camera report: a card that was read at home says nothing about the camera's state. */
 export async function importPicture(
   dependencies: Dependencies<'database' | 'fileStore' | 'clock'>,
-  { id: cameraId, locationId }: CameraRow,
+  camera: CameraRow,
   { fileName, bytes }: { fileName: string; bytes: Buffer },
 ): Promise<ImportResult> {
   const { exif } = await inspectImage(bytes);
-  const { timezone } = await dependencies.database
-    .selectFrom('locations')
-    .select('timezone')
-    .where('id', '=', locationId)
-    .executeTakeFirstOrThrow();
+  const timezone = await getCameraTimezone(dependencies.database, camera);
   const receivedAt = dependencies.clock.now();
   const { capturedAt, temperatureC } = readImageMetadata(exif, { receivedAt, timezone });
   return ingestPicture(dependencies, {
-    cameraId,
-    locationId,
+    cameraId: camera.id,
+    locationId: camera.locationId,
     source: 'import',
     bytes,
     fileName,

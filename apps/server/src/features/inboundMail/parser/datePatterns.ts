@@ -24,12 +24,13 @@ const ORDINAL = raw`(?:\.|st|nd|rd|th)?`;
 // `first` and `second` are day and month in either order. With a two-digit `third`, `first` can also be the year.
 const DATES = [
   raw`(?<year>\d{4})[-/.:_](?<month>\d\d?)[-/.:_](?<day>\d\d?)`,
-  raw`(?<first>\d\d?)[-/._] ?(?<second>\d\d?)[-/._] ?(?<year>\d{4})`,
-  raw`(?<first>\d\d?)[-/.](?<second>\d\d?)[-/.](?<third>\d\d)`,
+  raw`(?<first>\d\d?)(?<mark>[-/._]) ?(?<second>\d\d?)\k<mark> ?(?<year>\d{4})`,
+  raw`(?<first>\d\d?)(?<mark>[-/.])(?<second>\d\d?)\k<mark>(?<third>\d\d)`,
   raw`(?<day>\d\d?)${ORDINAL}[ /-]?${MONTH_NAME}(?:,?[ /-]?(?<year>\d{4}|\d\d(?![:\d])))?`,
   raw`(?<!\p{L})${MONTH_NAME}[ /-]?(?<day>\d\d?)${ORDINAL}(?:,?[ /-](?<year>\d{4}))?`,
-  raw`(?<![-/.]\d?\d[-/.]|\d[/.])(?<first>\d\d?)[-/.](?<second>\d\d?)\.?(?![-/.]\d)`,
 ];
+// The lookbehind rules out the last two numbers of a longer date.
+const YEARLESS_DATE = raw`(?<first>\d\d?)(?<mark>[-/.])(?<!\d\k<mark>\d\d?.)(?<second>\d\d?)\.?`;
 
 const MERIDIEM = raw`(?: ?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
 const ZONE = raw`(?: ?(?<zone>(?:utc|gmt)(?:[+-]\d\d?(?::?\d\d)?)?|(?<! )z|[+](?:0\d|1[0-4]):?[034][05]|(?<=:\d\d:\d\d ?)-(?:0\d|1[0-2]):?[03]0)(?![\p{L}\d]))?`;
@@ -42,7 +43,10 @@ const FULL_COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?<seconds>\d\d)`;
 
 const SOURCES = [
   ...DATES.map((date) => `${date}${GAP}${TIME}`),
-  ...DATES.slice(0, -1).map((date) => `${TIME}${GAP}${date}`),
+  ...DATES.map((date) => `${TIME}${GAP}${date}`),
+  // "3/5" can be anything, so it counts only directly before a time, or after a label.
+  `${YEARLESS_DATE}[ ,_-]{1,3}(?:um |at )?${TIME}`,
+  `dat(?:e|um)[ :=]{1,3}${YEARLESS_DATE}${GAP}${TIME}`,
   raw`(?<year>20\d\d)[-_]?(?<month>\d\d)[-_]?(?<day>\d\d)[-_ t]?${COMPACT_TIME}`,
   raw`(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)[-_ t]${TIME}`,
   raw`(?<first>\d\d)(?<second>\d\d)(?<year>20\d\d)[-_ ]?${COMPACT_TIME}`,

@@ -42,7 +42,7 @@ const SIGNAL = createLabel(
   'signal|sig|empfangs?|netz|reception',
   'strength|level|quality|value|is|stärke|staerke|qualität|ist|gsm|lte|[2-5]g',
 );
-const CSQ = createLabel('csq', 'signal|value|wert');
+const CSQ = createLabel(raw`csq\)?`, 'signal|value|wert');
 
 const CARD = 'sd|tf|card|memory|storage|speicher|karte';
 const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität`;
@@ -91,7 +91,7 @@ const TABLE: Record<StatusField, [example: string, source: string, convert: Conv
     ['Low battery', `low battery${END}${NOT_A_SETTING}`, () => 10],
   ],
   signalBars: [
-    ['Signal:80%', `${SIGNAL}${PERCENT}`, convertSignalPercent],
+    ['Signal:80%', `${SIGNAL}(?:(?:[2-5]g|lte)[ ,(]{1,2})?${PERCENT}`, convertSignalPercent],
     ['Signal: 3/5', `${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
     ['Signal: 25/31', `${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
     ['CSQ:31', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
