@@ -7,6 +7,7 @@ import { i18n } from './i18n/i18n';
 import { Navigation } from './navigation/Navigation';
 import { type PlatformServices, ServicesContext } from './platform/services';
 import { DataProvider } from './store/DataProvider';
+import { SystemThemeProvider } from './ui/SystemThemeProvider';
 import { useAppFonts } from './ui/fonts';
 
 interface AppProps {
@@ -24,9 +25,11 @@ export function App({ services, apiUrl }: AppProps): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <DataProvider services={services} serverUrl={apiUrl}>
-                {areFontsReady && <Navigation apiUrl={apiUrl} />}
-              </DataProvider>
+              <SystemThemeProvider>
+                <DataProvider services={services} serverUrl={apiUrl}>
+                  {areFontsReady && <Navigation apiUrl={apiUrl} />}
+                </DataProvider>
+              </SystemThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

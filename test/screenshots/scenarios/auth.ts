@@ -1,13 +1,9 @@
 import type { Page } from 'playwright-core';
 import { expectVisible } from '../../browser/expectations';
 import { enableAirplaneMode } from '../../browser/phone';
-import {
-  getMailedLink,
-  repeatConcurrently,
-  requestVerificationLink,
-  signIn,
-} from '../../server/accountFactories';
+import { getMailedLink, repeatConcurrently, signIn } from '../../server/accountFactories';
 import { createUser } from '../../server/factories';
+import { waitUntil } from '../../server/waitUntil';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function submitCredentials(
@@ -70,7 +66,8 @@ export const linkStates: Scenario = async ({ server, openPhone, t, capture }) =>
   await expectVisible(page.getByText(t('auth:verifyEmail.invalidTitle')));
   await capture(page, 'verify-email-expired');
 
-  await requestVerificationLink(server, user);
+  await page.getByRole('button', { name: t('auth:verifyEmail.resend') }).click();
+  await waitUntil(() => server.mailSender.sentMails.at(0));
   await page.goto(getMailedLink(server));
   await expectVisible(page.getByText(t('auth:verifyEmail.doneTitle')));
   await capture(page, 'verify-email-done');

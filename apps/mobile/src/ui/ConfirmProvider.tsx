@@ -1,10 +1,10 @@
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
-import { type Theme, ThemeOverride, useTheme } from './theme';
+import { type Theme, ThemeOverride } from './theme';
 
 interface ConfirmRequest {
   options: ConfirmOptions;
-  theme: Theme;
+  themeOverride: Theme | null;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -13,10 +13,10 @@ const ConfirmContext = createContext<(request: ConfirmRequest) => void>(() => un
 /** Returns a function that asks the user, in the caller's theme, and resolves to true if they agree. */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const showRequest = use(ConfirmContext);
-  const theme = useTheme();
+  const themeOverride = use(ThemeOverride);
   return useCallback(
-    (options) => new Promise((resolve) => showRequest({ options, theme, resolve })),
-    [showRequest, theme],
+    (options) => new Promise((resolve) => showRequest({ options, themeOverride, resolve })),
+    [showRequest, themeOverride],
   );
 }
 
@@ -32,7 +32,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     <ConfirmContext value={setRequest}>
       {children}
       {request && (
-        <ThemeOverride value={request.theme}>
+        <ThemeOverride value={request.themeOverride}>
           <ConfirmDialog {...request.options} onAnswer={handleAnswer} />
         </ThemeOverride>
       )}

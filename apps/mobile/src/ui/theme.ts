@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 const darkColors = {
   background: '#0E120F',
@@ -70,10 +69,12 @@ export const typography = {
   small: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
 } as const;
 
+export const SystemThemeContext = createContext(lightTheme);
+
 /** Overrides the system's theme for a subtree: `<ThemeOverride value={darkTheme}>`. */
 export const ThemeOverride = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-  const systemTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const systemTheme = use(SystemThemeContext);
   return use(ThemeOverride) ?? systemTheme;
 }

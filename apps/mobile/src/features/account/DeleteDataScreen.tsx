@@ -20,14 +20,15 @@ import {
   Skeleton,
   useConfirm,
 } from '../../ui';
-import { useDeleteAccountMutation, useGetDeletionPreviewQuery } from './accountApi';
+import { useSessionEndingRequest } from '../auth/useSessionEndingRequest';
+import { useGetDeletionPreviewQuery } from './accountApi';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): ReactNode {
   const { t } = useTranslation('account');
   const { user, signOut } = useSession();
   const confirm = useConfirm();
   const { data: preview, error: previewError, refetch } = useGetDeletionPreviewQuery();
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  const { send, isSending, error } = useSessionEndingRequest();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -36,7 +37,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
       confirmLabel: t('deleteData.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed && !(await deleteAccount()).error) {
+    if (isConfirmed && !(await send({ url: '/account', method: 'DELETE' })).error) {
       signOut();
       showToast(t('deleteData.deleted'));
     }
@@ -55,7 +56,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
         label={t('deleteData.title')}
         icon={Trash2}
         variant="danger"
-        isBusy={isLoading}
+        isBusy={isSending}
         isDisabled={!preview}
         onPress={confirmDeletion}
       />

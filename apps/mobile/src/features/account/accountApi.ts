@@ -33,9 +33,6 @@ const accountApi = api.injectEndpoints({
       providesTags: ['locations', 'members'],
       keepUnusedDataFor: 0,
     }),
-    deleteAccount: build.mutation<null, void>({
-      query: () => ({ url: '/account', method: 'DELETE' }),
-    }),
   }),
 });
 
@@ -45,5 +42,4 @@ export const {
   useChangePasswordMutation,
   useResendVerificationMutation,
   useGetDeletionPreviewQuery,
-  useDeleteAccountMutation,
 } = accountApi;

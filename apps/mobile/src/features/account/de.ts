@@ -34,7 +34,7 @@ export const de: typeof en = {
     verified: 'Bestätigt',
     unverified: 'Nicht bestätigt',
     timezone: 'Zeitzone',
-    timezoneNote: 'Die Zeitzone folgt deinem Handy. Sie gilt für die Ruhezeit.',
+    timezoneNote: 'Die Ruhezeit folgt der Zeitzone deines Handys.',
   },
   password: {
     title: 'Passwort',

@@ -29,7 +29,7 @@ export const en = {
     verified: 'Confirmed',
     unverified: 'Not confirmed',
     timezone: 'Time zone',
-    timezoneNote: 'The time zone follows your phone. Quiet hours use it.',
+    timezoneNote: 'Quiet hours follow your phone’s time zone.',
   },
   password: {
     title: 'Password',
@@ -52,7 +52,7 @@ export const en = {
   },
   privacy: {
     title: 'Privacy',
-    heading: 'Your pictures belong to you',
+    heading: 'Your pictures are yours',
     introduction:
       'We do not sell your data or use it for advertising. The app has no tracking and no analytics.',
     server: {

@@ -1,25 +1,24 @@
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@trail-camera/contract/accounts';
+import { MAGIC_LINK_LIFETIME_MINUTES, type MagicLinkSession } from '@trail-camera/contract/accounts';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toApiError } from '../../api/apiError';
 import { useSetPendingLink } from '../../navigation/pendingLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/useSession';
 import { EmptyState, ErrorState, Header, Screen } from '../../ui';
 import { ProgressMessage } from './ProgressMessage';
-import { useRedeemMagicLinkMutation } from './authApi';
+import { useSessionEndingRequest } from './useSessionEndingRequest';
 
 export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>): ReactNode {
   const { token } = route.params;
   const { t } = useTranslation(['auth', 'common']);
   const { user, startSession } = useSession();
   const setPendingLink = useSetPendingLink();
-  const [redeemMagicLink, { error, isUninitialized }] = useRedeemMagicLinkMutation();
+  const { send, isSending, error } = useSessionEndingRequest<MagicLinkSession>();
 
   async function signIn(): Promise<void> {
-    const { data } = await redeemMagicLink(token);
+    const { data } = await send({ url: '/auth/magic-link/redeem', method: 'POST', body: { token } });
     if (!data) {
       return;
     }
@@ -42,7 +41,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
   useEffect(() => signInIfSignedOut(), [token]);
 
   function renderContent(): ReactNode {
-    if (toApiError(error).code === 'link_invalid') {
+    if (error?.code === 'link_invalid') {
       return (
         <EmptyState
           icon={Link2Off}
@@ -56,7 +55,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
     if (error) {
       return <ErrorState error={error} onRetry={signIn} />;
     }
-    if (user && isUninitialized) {
+    if (user && !isSending) {
       return (
         <EmptyState
           icon={KeyRound}

@@ -65,11 +65,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
       />
       {!isEmailTaken(error) && <AuthErrorNotice error={error} />}
       <Button label={t('register.submit')} isBusy={isLoading} onPress={submit} />
-      <Button
-        label={t('register.privacy')}
-        variant="secondary"
-        onPress={() => navigation.navigate('Privacy')}
-      />
+      <Button label={t('register.privacy')} variant="plain" onPress={() => navigation.navigate('Privacy')} />
     </AuthLayout>
   );
 }

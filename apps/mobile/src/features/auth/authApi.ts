@@ -1,10 +1,4 @@
-import type {
-  Credentials,
-  MagicLinkRequest,
-  MagicLinkSession,
-  Registration,
-  Session,
-} from '@trail-camera/contract/accounts';
+import type { Credentials, MagicLinkRequest, Registration, Session } from '@trail-camera/contract/accounts';
 import { api } from '../../api/api';
 
 const authApi = api.injectEndpoints({
@@ -18,9 +12,6 @@ const authApi = api.injectEndpoints({
     sendMagicLink: build.mutation<null, MagicLinkRequest>({
       query: (body) => ({ url: '/auth/magic-link', method: 'POST', body }),
     }),
-    redeemMagicLink: build.mutation<MagicLinkSession, string>({
-      query: (token) => ({ url: '/auth/magic-link/redeem', method: 'POST', body: { token } }),
-    }),
     verifyEmail: build.mutation<null, string>({
       query: (token) => ({ url: '/account/email-verification/confirm', method: 'POST', body: { token } }),
       invalidatesTags: ['account', 'alertSettings'],
@@ -28,10 +19,5 @@ const authApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useRegisterMutation,
-  useSignInMutation,
-  useSendMagicLinkMutation,
-  useRedeemMagicLinkMutation,
-  useVerifyEmailMutation,
-} = authApi;
+export const { useRegisterMutation, useSignInMutation, useSendMagicLinkMutation, useVerifyEmailMutation } =
+  authApi;

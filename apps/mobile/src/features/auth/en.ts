@@ -19,7 +19,7 @@ export const en = {
   },
   register: {
     title: 'Create your account',
-    subtitle: 'Your pictures stay yours, on servers in Germany.',
+    subtitle: 'Your pictures, on servers in Germany.',
     submit: 'Create account',
     question: 'Have an account?',
     signIn: 'Sign in',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { LIVE_CLOSE_UNAUTHENTICATED } from '@trail-camera/contract/liveEvents';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { fillField, pressButton } from '@trail-camera/test/app/interactions';
 import { openLink, renderApp } from '@trail-camera/test/app/renderApp';
@@ -160,6 +161,19 @@ describe('a magic link', () => {
     await openLink('trailcamera://sign-in/abc');
 
     expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+  });
+
+  test('signs in although the end of the earlier session is reported before the response', async () => {
+    const { server } = await renderApp({ path: 'sign-in/abc' });
+    server.on('POST', '/auth/magic-link/redeem', () => {
+      server.sockets.at(-1).close(LIVE_CLOSE_UNAUTHENTICATED);
+      return { token: 'new-token', user: server.user, isPasswordRevoked: true };
+    });
+    server.on('GET', '/account/password', () => ({ isCurrentPasswordRequired: false }));
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
   });
 
   test('does not replace a session without a question', async () => {
