@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { waitUntil } from '../server/waitUntil';
 
 export function getTiles(page: Page) {
   return page.getByTestId('pictureTile');
@@ -9,15 +10,16 @@ export function getTilesWithImage(page: Page) {
   return getTiles(page).filter({ has: page.locator('img[src^="blob:"]') });
 }
 
-/** The list keeps recycled tiles mounted off screen, so a tile is found by its label. */
 export function getTile(page: Page, title: string) {
   return getTiles(page).filter({ has: page.getByLabel(new RegExp(`^${title},`)) });
 }
 
-export function scrollGallery(page: Page, offset: number) {
-  return page
-    .getByTestId('galleryGrid')
-    .locator('> div')
-    .first()
-    .evaluate((element, top) => element.scrollTo({ top }), offset);
+/** Scrolls with the wheel, as the list tells a user's scrolling from its own, and waits for the movement. */
+export async function scrollGallery(page: Page, distance: number) {
+  const grid = page.getByTestId('galleryGrid');
+  await grid.hover();
+  await page.mouse.wheel(0, distance);
+  await waitUntil(() =>
+    grid.evaluate((element) => [...element.querySelectorAll('div')].some((child) => child.scrollTop > 0)),
+  );
 }

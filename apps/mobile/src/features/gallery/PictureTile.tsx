@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { PictureImage } from '../../offline/media/PictureImage';
 import { useLocationName } from '../../offline/useLocations';
-import { radius } from '../../ui';
+import { darkTheme, radius, ThemeOverride } from '../../ui';
 import { usePictureTitle } from '../species/pictureTitle';
 import { TILE_ASPECT_RATIO } from './grid/gridLayout';
 import { FavouriteButton } from './tile/FavouriteButton';
@@ -72,23 +72,26 @@ export function PictureTile({
         onPressOut={() => setIsPressed(false)}
         style={StyleSheet.absoluteFill}
       />
-      <PictureImage
-        picture={picture}
-        variant="thumbnail"
-        hasRetryButton={!isSelecting}
-        style={styles.image}
-      />
-      <View aria-hidden style={styles.overlay}>
-        <LinearGradient colors={SHADE_COLORS} locations={SHADE_LOCATIONS} style={StyleSheet.absoluteFill} />
-        <TileLabels
+      {/* The labels are white in both themes, so a tile without its image is dark too. */}
+      <ThemeOverride value={darkTheme}>
+        <PictureImage
           picture={picture}
-          title={title}
-          locationName={locationName}
-          sequenceLength={sequenceLength}
-          isNew={isNew}
+          variant="thumbnail"
+          hasRetryButton={!isSelecting}
+          style={styles.image}
         />
-        {isSelecting && <SelectionMark isSelected={isSelected} />}
-      </View>
+        <View aria-hidden style={styles.overlay}>
+          <LinearGradient colors={SHADE_COLORS} locations={SHADE_LOCATIONS} style={StyleSheet.absoluteFill} />
+          <TileLabels
+            picture={picture}
+            title={title}
+            locationName={locationName}
+            sequenceLength={sequenceLength}
+            isNew={isNew}
+          />
+          {isSelecting && <SelectionMark isSelected={isSelected} />}
+        </View>
+      </ThemeOverride>
       {!isSelecting && <FavouriteButton picture={picture} />}
     </View>
   );

@@ -62,10 +62,9 @@ export function PictureImage({
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}>
-      <View aria-hidden style={styles.image}>
-        {shownUri && (
+      {shownUri && (
+        <View aria-hidden testID="pictureImage" style={styles.image}>
           <Image
-            testID="pictureImage"
             source={{ uri: shownUri }}
             recyclingKey={picture.id}
             contentFit={contentFit}
@@ -76,8 +75,8 @@ export function PictureImage({
             transition={FADE_DURATION_MS}
             style={variant === 'hd' ? styles.oversampled : StyleSheet.absoluteFill}
           />
-        )}
-      </View>
+        </View>
+      )}
       {hasFailed && !shownUri && hasRetryButton && <RetryButton onPress={retry} />}
     </View>
   );

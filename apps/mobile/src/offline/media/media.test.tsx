@@ -4,6 +4,7 @@ import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { pressByRole, renderGallery } from '@trail-camera/test/app/gallery';
 import { renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
+import { Image } from 'expo-image';
 
 const findImage = () => screen.findByTestId('pictureImage', { includeHiddenElements: true });
 
@@ -34,7 +35,7 @@ test.each([
 
   await renderApp({ server });
 
-  expect((await findImage()).props.source).toMatchObject([{ uri: expect.stringContaining('thumbnail') }]);
+  expect((await findImage()).findByType(Image).props.source.uri).toContain('thumbnail');
 });
 
 test('loads the image through the retry tile after a failed download', async () => {

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { darkTheme, Icon, radius, ThemeOverride } from '../../../ui';
+import { darkTheme, Icon, radius } from '../../../ui';
 
 // The light theme's dark green would vanish on a night picture.
 const { colors } = darkTheme;
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (
-    <ThemeOverride value={darkTheme}>
+    <>
       {isSelected && <View style={[styles.outline, { borderColor: colors.accent }]} />}
       <View
         style={[
@@ -18,7 +18,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNod
       >
         {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
       </View>
-    </ThemeOverride>
+    </>
   );
 }
 

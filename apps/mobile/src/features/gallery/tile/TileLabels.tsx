@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
-import { darkTheme, Icon, radius, spacing, Text, ThemeOverride, type IconComponent } from '../../../ui';
+import { darkTheme, Icon, radius, spacing, Text, type IconComponent } from '../../../ui';
 
 /** Larger text would cover the animal; the tile's accessibility label has the same content. */
 const MAX_FONT_SCALE = 1.3;
@@ -50,7 +50,7 @@ export function TileLabels({ picture, title, locationName, sequenceLength, isNew
     picture.detections.length === 0 ? ICON_BY_ANALYSIS_STATE[picture.analysisState] : undefined;
 
   return (
-    <ThemeOverride value={darkTheme}>
+    <>
       <View style={styles.top}>
         <Badge text={title} icon={stateIcon} />
         {isNew && <Badge isHighlighted text={t('tile.new')} />}
@@ -78,7 +78,7 @@ export function TileLabels({ picture, title, locationName, sequenceLength, isNew
           </Text>
         </View>
       </View>
-    </ThemeOverride>
+    </>
   );
 }
 
