@@ -12,7 +12,7 @@ import type { Scenario } from '../scenario';
 const BOARS = 'wild_boar-night-02.jpg';
 
 function waitForImage(page: Page) {
-  return expectVisible(page.getByTestId('viewerImage').locator('img'));
+  return expectVisible(page.getByTestId('currentPage').locator('img'));
 }
 
 function pressButton(page: Page, name: string) {

@@ -2,7 +2,7 @@ import type { en } from './en';
 
 export const de: typeof en = {
   deleted: {
-    title: 'Dieses Bild gibt es nicht mehr',
+    title: 'Bild nicht mehr da',
     message: 'Es wurde gelöscht, oder du hast keinen Zugriff mehr auf den Standort.',
   },
   viewer: {
@@ -14,8 +14,8 @@ export const de: typeof en = {
     preparing: 'Bild wird vorbereitet',
     hd: 'HD',
     loadingHd: 'HD wird geladen',
-    failed: 'Nicht geladen. Erneut versuchen',
-    hdFailed: 'HD nicht geladen. Erneut versuchen',
+    failed: 'Bild erneut laden',
+    hdFailed: 'HD erneut laden',
   },
   series: { label: 'Serie', item: 'Bild {{number}} von {{total}} der Serie, {{time}}' },
   infrared: 'Infrarot',

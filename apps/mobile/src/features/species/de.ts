@@ -9,7 +9,7 @@ export const de: typeof en = {
     message: 'Versuch den deutschen, englischen oder waidmännischen Namen.',
   },
   title: {
-    analysing: 'Wird erkannt …',
+    analysing: 'Wird erkannt\u00a0…',
     failed: 'Nicht erkannt',
     empty: 'Leer',
     counted: '{{count}} × {{name}}',

@@ -70,7 +70,6 @@ export function PictureFacts({ picture, coordinates }: PictureFactsProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  // Cards grow from the width of their text, so that long German labels stay on one line.
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: 88, padding: spacing.md, borderRadius: radius.card },
+  fact: { flex: 1, padding: spacing.md, borderRadius: radius.card },
   value: { marginTop: 6 },
 });

@@ -9,7 +9,7 @@ import { spacing, Text } from '../../../ui';
 import { usePictureTitle } from '../../species/pictureTitle';
 import { CorrectionButton } from '../correction/CorrectionButton';
 
-const MAX_LARGE_TITLE_LENGTH = 14;
+const MAX_LARGE_TITLE_LENGTH = 13;
 
 function listOverruledCodes({ detections }: Picture): string[] {
   const codes = detections.flatMap(({ speciesCode, modelSpeciesCode }) =>

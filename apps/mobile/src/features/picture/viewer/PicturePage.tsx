@@ -25,10 +25,9 @@ export function PicturePage({ picture, maxSize, hasBoxes, current }: PicturePage
   const size = fitContainer(picture.width / picture.height, maxSize);
 
   return (
-    <View aria-hidden={!current} style={size}>
+    <View aria-hidden={!current} testID={current ? 'currentPage' : undefined} style={size}>
       {uri ? (
         <Image
-          testID="viewerImage"
           source={{ uri }}
           // A zoomed picture needs all its pixels.
           allowDownscaling={false}

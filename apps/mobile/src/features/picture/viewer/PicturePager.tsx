@@ -1,17 +1,10 @@
 import type { Picture } from '@trail-camera/contract/pictures';
-import { type ReactNode, type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
-import {
-  Gallery,
-  type GalleryRefType,
-  type SwipeDirection,
-  useTransformationState,
-} from 'react-native-zoom-toolkit';
-import { spacing } from '../../../ui';
+import { type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import type { GalleryRefType, SwipeDirection } from 'react-native-zoom-toolkit';
 import type { Size } from './labelLayout';
 import { PicturePage } from './PicturePage';
-
-const MAX_ZOOM_SCALE = 5;
-const MOUNTED_PAGE_COUNT = 3;
+import { ZoomGallery } from './ZoomGallery';
 
 interface PicturePagerProps {
   galleryRef: RefObject<GalleryRefType | null>;
@@ -23,31 +16,22 @@ interface PicturePagerProps {
   onSelect: (pictureId: string) => void;
   onTap: () => void;
   onSwipe: (direction: SwipeDirection) => void;
-  /** Must be stable: the gallery keeps the function of its first render. */
   onZoomChange: (isZoomed: boolean) => void;
 }
 
 /** Makes the index-based gallery follow `currentIndex`, which also changes when the list does. */
-export function PicturePager(props: PicturePagerProps): ReactNode {
-  const {
-    galleryRef,
-    pictures,
-    currentIndex,
-    currentUri,
-    maxSize,
-    hasBoxes,
-    onSelect,
-    onTap,
-    onSwipe,
-    onZoomChange,
-  } = props;
-  const { onUpdate, state } = useTransformationState('common');
+export function PicturePager({
+  galleryRef,
+  pictures,
+  currentIndex,
+  currentUri,
+  maxSize,
+  hasBoxes,
+  onSelect,
+  ...handlers
+}: PicturePagerProps): ReactNode {
+  const zoomScale = useSharedValue(1);
   const shownIndexRef = useRef(currentIndex);
-  const latestRef = useRef({ pictures, onSelect });
-
-  useLayoutEffect(() => {
-    latestRef.current = { pictures, onSelect };
-  });
 
   useLayoutEffect(() => {
     if (shownIndexRef.current !== currentIndex) {
@@ -56,39 +40,31 @@ export function PicturePager(props: PicturePagerProps): ReactNode {
     }
   }, [currentIndex, galleryRef]);
 
-  // The gallery keeps the callback of its first render, and also reports the indexes that are set above.
-  const handleIndexChange = useCallback((index: number) => {
-    const picture = latestRef.current.pictures[index];
+  function handleIndexChange(index: number): void {
+    const picture = pictures[index];
+    // The gallery also reports the indexes that are set above.
     if (picture && index !== shownIndexRef.current) {
       shownIndexRef.current = index;
-      latestRef.current.onSelect(picture.id);
+      onSelect(picture.id);
     }
-  }, []);
+  }
+
+  function renderPage(pictureId: string): ReactNode {
+    const picture = pictures.find(({ id }) => id === pictureId);
+    const current = picture === pictures[currentIndex] ? { zoomScale, uri: currentUri } : null;
+    return (
+      picture && <PicturePage picture={picture} maxSize={maxSize} hasBoxes={hasBoxes} current={current} />
+    );
+  }
 
   return (
-    <Gallery
-      ref={galleryRef}
-      data={pictures}
-      keyExtractor={(picture) => picture.id}
-      renderItem={(picture, index) => (
-        <PicturePage
-          picture={picture}
-          maxSize={maxSize}
-          hasBoxes={hasBoxes}
-          current={index === currentIndex ? { zoomScale: state.scale, uri: currentUri } : null}
-        />
-      )}
+    <ZoomGallery
+      galleryRef={galleryRef}
+      pageIds={pictures.map((picture) => picture.id)}
       initialIndex={currentIndex}
-      windowSize={MOUNTED_PAGE_COUNT}
-      maxScale={MAX_ZOOM_SCALE}
-      gap={spacing.lg}
-      tapOnEdgeToItem={false}
-      onIndexChange={handleIndexChange}
-      onUpdate={onUpdate}
-      onTap={onTap}
-      onSwipe={onSwipe}
-      onZoomBegin={() => onZoomChange(true)}
-      onZoomEnd={() => onZoomChange(false)}
+      zoomScale={zoomScale}
+      renderPage={renderPage}
+      handlers={{ ...handlers, onIndexChange: handleIndexChange }}
     />
   );
 }

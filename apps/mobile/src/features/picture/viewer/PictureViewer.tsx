@@ -92,7 +92,7 @@ export function PictureViewer({
         >
           {header}
         </View>
-        <View style={[styles.stage, { height: stageHeight }]}>
+        <View style={[styles.stage, !image.isHd && styles.centredStage, { height: stageHeight }]}>
           <PictureAccessibilityTarget picture={picture} pictures={pictures} onSelect={onSelect} />
           {!isFullScreen && <ImageStatus picture={picture} image={image} />}
         </View>
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   stage: { alignItems: 'flex-end', padding: spacing.sm, pointerEvents: 'box-none' },
+  centredStage: { alignItems: 'center', justifyContent: 'center' },
   fullScreenBar: {
     position: 'absolute',
     left: spacing.sm,
