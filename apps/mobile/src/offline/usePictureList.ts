@@ -10,7 +10,7 @@ import { listWindowExtended } from './listWindowSlice';
 import { getLoadState, type LoadState } from './loadState';
 import { useIsOnline } from './useIsOnline';
 
-const PAGE_SIZE = 60;
+export const PAGE_SIZE = 60;
 
 export type PictureList = LoadState & {
   /** Newest first, with the queued stars and corrections applied. */

@@ -6,11 +6,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, LargeHeader } from '../../ui';
+import { ViewSheet } from './ViewSheet';
 import { FilterChips } from './filter/FilterChips';
 import { FilterSheet, type FilterScope } from './filter/FilterSheet';
 import { useGalleryFilter } from './filter/useGalleryFilter';
 import type { Selection } from './selection/useSelection';
-import { ViewSheet } from './ViewSheet';
 
 /** The title with its buttons, the filter chips, and the sheets that they open. */
 export function GalleryHeader({ selection }: { selection: Selection }): ReactNode {

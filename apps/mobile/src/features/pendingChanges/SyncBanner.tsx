@@ -5,8 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../offline/OfflineBanner';
-import { selectRefusedCount } from '../../offline/queue/mutationQueueSlice';
 import { StatusBanner } from '../../offline/StatusBanner';
+import { selectRefusedCount } from '../../offline/queue/mutationQueueSlice';
 import { useIsOnline } from '../../offline/useIsOnline';
 import { useAppSelector } from '../../store/hooks';
 

@@ -2,8 +2,8 @@ import type { Picture } from '@trail-camera/contract/pictures';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useAppDispatch, useStoreDependencies } from '../../store/hooks';
 import { useIsOnline } from '../useIsOnline';
-import { loadImage } from './loadImage';
 import { findImage, getFileName, type ImageVariant } from './MediaStore';
+import { loadImage } from './loadImage';
 
 type ImageState = {
   /** A local URI; null while the file is downloading or does not exist yet. */

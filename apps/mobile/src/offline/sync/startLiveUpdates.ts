@@ -2,8 +2,8 @@ import { AppState } from 'react-native';
 import { sessionExpired } from '../../store/sessionSlice';
 import type { AppStore, AppThunk } from '../../store/store';
 import { cacheApi } from '../cacheEndpoints';
-import { applyLiveEvent, reloadAll } from './applyLiveEvent';
 import { LiveSocket } from './LiveSocket';
+import { applyLiveEvent, reloadAll } from './applyLiveEvent';
 
 const PROBE_INTERVAL_MS = 5000;
 

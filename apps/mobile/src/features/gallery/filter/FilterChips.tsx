@@ -12,8 +12,8 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useCamera } from '../../../offline/useCameras';
 import { useLocations } from '../../../offline/useLocations';
 import { Chip, ChipGroup } from '../../../ui';
-import { getLastDay } from './dateFilter';
 import type { FilterScope } from './FilterSheet';
+import { getLastDay } from './dateFilter';
 import type { DateFilter } from './galleryFilter';
 import { useGalleryFilter } from './useGalleryFilter';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useIsOnline } from '../../../offline/useIsOnline';
 import { Button, Section, Sheet, SwitchRow, Text } from '../../../ui';
 import { DateOptions } from './DateOptions';
-import { EMPTY_GALLERY_FILTER, type GalleryFilter } from './galleryFilter';
 import { LocationOptions } from './LocationOptions';
 import { SpeciesOptions } from './SpeciesOptions';
+import { EMPTY_GALLERY_FILTER, type GalleryFilter } from './galleryFilter';
 import { useGalleryFilter } from './useGalleryFilter';
 import { formatCount, usePictureCounts } from './usePictureCounts';
 

@@ -12,10 +12,10 @@ import type { Selection } from '../selection/useSelection';
 import { toggleValue } from '../toggleValue';
 import { DayHeader } from './DayHeader';
 import { EmptyCountRow } from './EmptyCountRow';
-import { areItemsEqual, buildGalleryItems, type GalleryItem } from './galleryItems';
 import { GridFooter } from './GridFooter';
-import { CELL_PADDING, COLUMN_COUNT, getCellHeight } from './gridLayout';
 import { NewPicturesButton } from './NewPicturesButton';
+import { areItemsEqual, buildGalleryItems, type GalleryItem } from './galleryItems';
+import { CELL_PADDING, COLUMN_COUNT, getCellHeight } from './gridLayout';
 import { useHeldArrivals } from './useHeldArrivals';
 
 /** Up to this scroll offset the user counts as watching the top, where arrivals appear at once. */
