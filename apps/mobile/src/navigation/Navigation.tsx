@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useLocaleSync } from '../features/account/useLocaleSync';
 import { PushRegistration } from '../features/alerts/PushRegistration';
@@ -20,6 +21,7 @@ export function Navigation({ apiUrl }: { apiUrl: string }): ReactNode {
   const navigation = useNavigationContainerRef<RootStackParams>();
   const { linking, setPendingLink } = useLinking(navigation, apiUrl, sessionToken);
   useLocaleSync();
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <NavigationContainer

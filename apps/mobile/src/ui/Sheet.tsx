@@ -5,14 +5,15 @@ import {
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, radius, spacing, ThemeOverride, useTheme } from './theme';
+import { useSheetPresentation } from './useSheetPresentation';
 
 const MIN_TOP_GAP = 56;
 
@@ -46,40 +47,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - MIN_TOP_GAP;
   const keyboardHeight = useKeyboardState((state) => (isOpen && state.isVisible ? state.height : 0));
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) {
-      return;
-    }
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) {
-      modalRef.current?.present();
-    } else {
-      modalRef.current?.dismiss();
-    }
-  }, [isOpen]);
-
-  const closeOnBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (isOpen && Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOnBackPress());
-      return () => subscription.remove();
-    }
-  }, [isOpen]);
-
-  // Only a dismissal by drag or backdrop is reported; the owner already knows of its own.
-  function handleDismiss(): void {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  }
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
 
   return (
     <BottomSheetModal
