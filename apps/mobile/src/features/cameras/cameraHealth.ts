@@ -1,7 +1,7 @@
 import type { Camera } from '@trail-camera/contract/cameras';
 
 export type CameraWarning = 'silent' | 'lowBattery' | 'cardFull';
-export type CameraGroupName = 'attention' | 'online' | 'waiting' | 'manual';
+type CameraGroupName = 'attention' | 'online' | 'waiting' | 'manual';
 export type CameraGroup = { name: CameraGroupName; cameras: Camera[] };
 
 export const CARD_FULL_RATIO = 0.9;

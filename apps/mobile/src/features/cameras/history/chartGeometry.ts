@@ -4,7 +4,7 @@ export type Point = { x: number; y: number };
 export type ChartScale = { width: number; height: number; startMs: number; endMs: number; maxValue: number };
 
 /** Leaves room for the line's width and the dot at its end. */
-export const CHART_INSET = 5;
+const CHART_INSET = 5;
 
 export function getY(value: number, { height, maxValue }: ChartScale): number {
   const ratio = Math.min(value / Math.max(maxValue, 1), 1);

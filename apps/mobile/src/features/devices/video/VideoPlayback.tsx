@@ -22,7 +22,7 @@ function PlaybackFailure({ onRetry }: { onRetry: () => unknown }): ReactNode {
 
 function Player({ url, onRetry }: { url: string; onRetry: () => unknown }): ReactNode {
   const player = useVideoPlayer(url, (newPlayer) => {
-    // Trail camera clips last a few seconds, and the phone may be on a high seat.
+    // Clips last a few seconds. Sound starts off, because it could disturb game near the user.
     newPlayer.loop = true;
     newPlayer.muted = true;
   });
