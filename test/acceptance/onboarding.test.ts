@@ -29,6 +29,6 @@ test('a location is saved where the map was tapped', async () => {
 
   await expectVisible(page.getByRole('heading', { name: 'Bait site' }));
   expect(await fetchBody(server, user, 'GET', '/api/locations')).toMatchObject([
-    { lat: expect.closeTo(51.1, 0), lng: expect.closeTo(10.4, 0), timezone: 'Europe/Berlin' },
+    { lat: expect.closeTo(51.3, 0), lng: expect.closeTo(10.4, 0), timezone: 'Europe/Berlin' },
   ]);
 });

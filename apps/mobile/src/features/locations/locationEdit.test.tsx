@@ -4,6 +4,7 @@ import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { pressByRole } from '@trail-camera/test/app/gallery';
 import { findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
+import { GERMANY_VIEWPORT } from '../map/viewport';
 
 async function renderForm(locationId = '', locations = [buildLocation()]) {
   const server = installFakeServer({ locations });
@@ -60,7 +61,7 @@ test('zooms in towards a pin that was placed on the overview', async () => {
 
   expect(screen.UNSAFE_getByType(services.mapView.MapCanvas).props.viewport).toEqual({
     center: { lat: 48.1, lng: 11.5 },
-    zoom: 7,
+    zoom: GERMANY_VIEWPORT.zoom + 3,
   });
 });
 

@@ -33,7 +33,7 @@ export function LocationsMap({ locations, onOpenLocation, onLoadError }: Locatio
   const insets = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
   const describeLatestPicture = useDescribeLatestPicture();
-  const { status, requestPosition } = useCurrentPosition();
+  const { status, requestPosition, resetStatus } = useCurrentPosition();
   const [viewport, setViewport] = useState(() => fitLocations(locations));
   const [zoom, setZoom] = useState(viewport.zoom);
   const [userPosition, setUserPosition] = useState<Coordinates>();
@@ -91,6 +91,7 @@ export function LocationsMap({ locations, onOpenLocation, onLoadError }: Locatio
           ...clusterLocations(locations, zoom, PIN_SIZE).map(createClusterMarker),
           ...(userPosition ? [createUserMarker(userPosition, t('yourPosition'))] : []),
         ]}
+        onPress={resetStatus}
         onZoomChange={setZoom}
         onLoadError={onLoadError}
         style={StyleSheet.absoluteFill}

@@ -15,6 +15,7 @@ export function PhotoPin({ cluster }: { cluster: Cluster }): ReactNode {
   const { colors } = useTheme();
   const { formatAge } = useFormat();
   const language = useLanguage();
+  // Renders again each minute, so that the age stays true.
   useCurrentTime();
   const [{ name, latestPicture }] = cluster;
   const textProps = { numberOfLines: 1, allowFontScaling: false, weight: 'semibold' } as const;

@@ -68,6 +68,17 @@ test("shows the user's position on request", async () => {
   expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
 });
 
+test('dismisses the notice of a refused position at a tap on the map', async () => {
+  const { services } = await renderMap();
+  services.geolocation.result = { status: 'refused' };
+  await pressByRole('button', 'Show my position');
+  await screen.findByText('No access to your position');
+
+  await act(async () => fireEvent(screen.getByTestId('map'), 'press'));
+
+  expect(screen.queryByText('No access to your position')).toBeNull();
+});
+
 test.each([
   ['Add location', 'New location'],
   ['Scan an invite', 'Scan an invite'],

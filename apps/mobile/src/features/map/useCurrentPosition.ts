@@ -8,6 +8,7 @@ interface CurrentPosition {
   status: PositionStatus;
   /** Resolves to undefined if there is no position; `status` then says why. */
   requestPosition: () => Promise<Coordinates | undefined>;
+  resetStatus: () => void;
 }
 
 export function useCurrentPosition(): CurrentPosition {
@@ -21,5 +22,5 @@ export function useCurrentPosition(): CurrentPosition {
     return result.status === 'found' ? result.coordinates : undefined;
   }
 
-  return { status, requestPosition };
+  return { status, requestPosition, resetStatus: () => setStatus('idle') };
 }

@@ -6,7 +6,7 @@ export type Size = { width: number; height: number };
 /** Shows about a kilometre across a phone: a location with the paths that lead to it. */
 export const LOCATION_ZOOM = 14;
 
-export const GERMANY_VIEWPORT: Viewport = { center: { lat: 51.1, lng: 10.4 }, zoom: 4 };
+export const GERMANY_VIEWPORT: Viewport = { center: { lat: 51.3, lng: 10.4 }, zoom: 3.7 };
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_MERCATOR_LAT = 85;
