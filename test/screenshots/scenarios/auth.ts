@@ -75,3 +75,9 @@ export const linkStates: Scenario = async ({ server, openPhone, t, capture }) =>
   await page.goto(`${server.url}/invite/token`);
   await capture(page, 'link-fallback-page');
 };
+
+export const expiredSession: Scenario = async ({ server, openPhone, t, capture }) => {
+  const page = await openPhone({ user: { ...(await createUser(server)), token: 'expired' } });
+  await expectVisible(page.getByText(t('errors:unauthenticated')));
+  await capture(page, 'session-expired');
+};

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
   filling: { flexGrow: 1, justifyContent: 'center', paddingBottom: 2 * spacing.xxl },
   texts: { maxWidth: 320, gap: spacing.sm },
-  action: { minWidth: 200, paddingHorizontal: spacing.xl },
+  action: { minWidth: 200, marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

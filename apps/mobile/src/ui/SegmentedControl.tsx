@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
                 color={isSelected ? 'onAccent' : 'text'}
                 align="center"
                 maxFontSizeMultiplier={1.4}
+                style={styles.label}
               >
                 {option.label}
               </Text>
@@ -60,5 +61,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.control, paddingHorizontal: spacing.xs },
   // Segments grow from their label's width, so that a long German word takes room from its neighbours.
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
+  label: { fontSize: 14, lineHeight: 18 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radius.tile },
 });

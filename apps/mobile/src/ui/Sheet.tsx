@@ -88,7 +88,7 @@ export function Sheet({
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {Boolean(footer) && <View style={styles.bar}>{footer}</View>}
+            {Boolean(footer) && <View style={[styles.bar, styles.footer]}>{footer}</View>}
           </View>
         </ThemeOverride>
       </BottomSheetView>
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   closeButton: { marginRight: -spacing.md },
   bar: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { paddingTop: spacing.md },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -30,6 +30,10 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       setPendingLink(user.id === session.user.id ? 'account/password' : '');
     }
     startSession(session);
+    if (user) {
+      // `send` still holds the token of the replaced session.
+      void send({ url: '/auth/sign-out', method: 'POST' });
+    }
   }
 
   // A link must not replace a session without a question: anyone can send one for their own account.

@@ -176,6 +176,20 @@ describe('a magic link', () => {
     expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
   });
 
+  test('ends the session that it replaces', async () => {
+    const { server } = await renderApp({ path: 'sign-in/abc' });
+    server.on('POST', '/auth/magic-link/redeem', () => ({
+      token: 'new-token',
+      user: server.user,
+      isPasswordRevoked: false,
+    }));
+
+    await pressButton('Continue');
+
+    const [signOutRequest] = server.findRequests('POST', '/auth/sign-out');
+    expect(signOutRequest.headers.get('authorization')).toBe('Bearer session-token');
+  });
+
   test('does not replace a session without a question', async () => {
     const { server } = await renderApp({ path: 'sign-in/abc' });
 
