@@ -1,6 +1,5 @@
 import { getMoonIllumination, getTimes } from 'suncalc';
-
-export type Coordinates = { lat: number; lng: number };
+import type { Coordinates } from './locations';
 
 /** Both are null during polar day and polar night. */
 export type SunTimes = { sunrise: Date | null; sunset: Date | null };

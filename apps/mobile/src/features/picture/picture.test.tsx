@@ -92,7 +92,7 @@ describe('a missing picture', () => {
   test('can be loaded again after a server error', async () => {
     const picture = buildPicture();
     const server = installFakeServer({ locations: [buildLocation()] });
-    server.on('GET', '/pictures/:pictureId', () => errorResponse('internal_error'));
+    server.on('GET', '/pictures.*', () => errorResponse('internal_error'));
     await renderApp({ server, path: `picture/${picture.id}` });
     await screen.findByText('That did not load');
     server.on('GET', '/pictures/:pictureId', () => picture);

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Button, EmptyState, Sheet, TextField } from '../../ui';
 import { SpeciesOptions } from './SpeciesOptions';
@@ -29,6 +30,8 @@ export function SpeciesPickerSheet(props: SpeciesPickerSheetProps): ReactNode {
   const { isOpen, onClose, title, selectedCodes = [], header, footer } = props;
   const { t } = useTranslation(['species', 'common']);
   const language = useLanguage();
+  // On a small phone, the keyboard leaves room for the results only without `header` and `footer`.
+  const isTyping = useKeyboardState((state) => state.isVisible);
   const [query, setQuery] = useState('');
   // The selection at opening stays on top, so that rows do not move while the user ticks them.
   const [opening, setOpening] = useState({ isOpen, pinnedCodes: selectedCodes });
@@ -66,7 +69,7 @@ export function SpeciesPickerSheet(props: SpeciesPickerSheetProps): ReactNode {
       isFullHeight
       header={
         <>
-          {header}
+          {!isTyping && header}
           <TextField
             label={t('search')}
             isLabelHidden
@@ -80,7 +83,10 @@ export function SpeciesPickerSheet(props: SpeciesPickerSheetProps): ReactNode {
           />
         </>
       }
-      footer={footer ?? (props.mode === 'multiple' && <Button label={t('common:done')} onPress={onClose} />)}
+      footer={
+        !isTyping &&
+        (footer ?? (props.mode === 'multiple' && <Button label={t('common:done')} onPress={onClose} />))
+      }
     >
       {isSearching ? (
         <SpeciesOptions {...optionProps} speciesCodes={matchingCodes} />

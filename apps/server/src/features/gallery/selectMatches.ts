@@ -15,8 +15,8 @@ export type MatchCriteria = Omit<PictureFilter, 'locationIds' | 'speciesCodes'> 
 /** `rows` is indexed by `location_id`, `effective_captured_at` and `picture_id`. */
 type Source = { rows: Fragment; conditions: (Fragment | false)[]; isPerSpecies?: boolean };
 
-function createExistsCondition(table: string, condition: Fragment, idColumn = 'picture_id'): Fragment {
-  return sql`exists (select from ${sql.table(table)} where ${sql.ref(idColumn)} = source.picture_id and ${condition})`;
+function createExistsCondition(table: string, condition: Fragment): Fragment {
+  return sql`exists (select from ${sql.table(table)} where picture_id = source.picture_id and ${condition})`;
 }
 
 /** Chooses the table with the fewest rows that the filter rejects. */
@@ -35,7 +35,8 @@ function chooseSource({
       conditions: [
         isOwn,
         favouritesOnly && sharedWithMeOnly && createExistsCondition('favourites', isOwn),
-        isFromCamera && createExistsCondition('pictures', isFromCamera, 'id'),
+        // As `exists`, the planner would read all of the camera's pictures.
+        isFromCamera && sql`(select ${isFromCamera} from pictures where id = source.picture_id)`,
         speciesCodes !== null &&
           createExistsCondition('picture_species', sql`species_code = any(${speciesCodes})`),
       ],

@@ -1,5 +1,6 @@
+import type { Coordinates } from '@trail-camera/contract/locations';
 import type { Picture } from '@trail-camera/contract/pictures';
-import { type Coordinates, findNearestSunEvent, getMoon } from '@trail-camera/contract/sunAndMoon';
+import { findNearestSunEvent, getMoon } from '@trail-camera/contract/sunAndMoon';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';

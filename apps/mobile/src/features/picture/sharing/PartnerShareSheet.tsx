@@ -21,7 +21,7 @@ import {
   showToast,
   Skeleton,
 } from '../../../ui';
-import { useMembers } from '../../locations/useMembers';
+import { useListMembersQuery } from '../../locations/locationsApi';
 import { RecipientList } from './RecipientList';
 import { useSharePictureMutation } from './sharingApi';
 
@@ -37,7 +37,7 @@ export function PartnerShareSheet({ isOpen, onClose, picture, location }: Partne
   const { t } = useTranslation('picture');
   const navigation = useNavigation();
   const { user } = useSession();
-  const members = useMembers(location.id, { skip: !isOpen });
+  const members = useListMembersQuery(location.id, { skip: !isOpen });
   const partners = members.data?.filter((member) => member.userId !== user?.id);
   const [sharePicture, { isLoading: isSending, error }] = useSharePictureMutation();
   const { control, handleSubmit, reset } = useForm({

@@ -4,13 +4,14 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { GalleryRefType, SwipeDirection } from 'react-native-zoom-toolkit';
 import type { Size } from './labelLayout';
 import { PicturePage } from './PicturePage';
+import type { ViewerImage } from './useViewerImage';
 import { ZoomGallery } from './ZoomGallery';
 
 interface PicturePagerProps {
   galleryRef: RefObject<GalleryRefType | null>;
   pictures: Picture[];
   currentIndex: number;
-  currentUri: string | null;
+  currentImage: ViewerImage;
   maxSize: Size;
   hasBoxes: boolean;
   onSelect: (pictureId: string) => void;
@@ -24,7 +25,7 @@ export function PicturePager({
   galleryRef,
   pictures,
   currentIndex,
-  currentUri,
+  currentImage,
   maxSize,
   hasBoxes,
   onSelect,
@@ -51,7 +52,7 @@ export function PicturePager({
 
   function renderPage(pictureId: string): ReactNode {
     const picture = pictures.find(({ id }) => id === pictureId);
-    const current = picture === pictures[currentIndex] ? { zoomScale, uri: currentUri } : null;
+    const current = picture === pictures[currentIndex] ? { zoomScale, image: currentImage } : null;
     return (
       picture && <PicturePage picture={picture} maxSize={maxSize} hasBoxes={hasBoxes} current={current} />
     );

@@ -71,7 +71,7 @@ export function PictureViewer({
           galleryRef={galleryRef}
           pictures={pictures}
           currentIndex={pictures.indexOf(picture)}
-          currentUri={image.uri}
+          currentImage={image}
           maxSize={{ width: frame.width, height: isExpanded ? frame.height : stageHeight }}
           hasBoxes={hasBoxes}
           onSelect={onSelect}

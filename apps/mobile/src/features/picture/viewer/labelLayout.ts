@@ -35,11 +35,13 @@ function scaleBox({ x, y, w, h }: Box, frame: Size): Rectangle {
   return { x: x * frame.width, y: y * frame.height, width: w * frame.width, height: h * frame.height };
 }
 
-/** Returns positions inside `frame`, in rings around `box`: first those that touch it, above before below. */
-function listCandidateRings(box: Rectangle, width: number, frame: Size): Rectangle[][] {
-  return Array.from({ length: Math.ceil(frame.height / ROW_HEIGHT) }, (_, ringIndex) => {
-    const distance = ringIndex * ROW_HEIGHT;
-    const tops = [box.y - ROW_HEIGHT - distance, box.y + box.height + GAP + distance];
+/** Returns positions inside `frame` in tiers: those that touch `box` from outside, then rows ever further on. */
+function listCandidateTiers(box: Rectangle, width: number, frame: Size): Rectangle[][] {
+  const above = box.y - ROW_HEIGHT;
+  const below = box.y + box.height + GAP;
+  return Array.from({ length: Math.ceil(frame.height / ROW_HEIGHT) }, (_, tierIndex) => {
+    const distance = tierIndex * ROW_HEIGHT;
+    const tops = [above - distance, below + distance, above + distance];
     const lefts = [box.x, box.x + box.width - width];
     return tops.flatMap((top) =>
       lefts.map((left) => ({
@@ -62,9 +64,9 @@ export function layOutLabels(labels: BoxLabel[], frame: Size): PlacedLabel[] {
     const box = scaleBox(label.box, frame);
     const width = Math.min(Math.ceil(label.text.length * CHARACTER_WIDTH + LABEL_PADDING), frame.width);
     const otherBoxes = labels.filter((other) => other !== label).map((other) => scaleBox(other.box, frame));
-    const candidates = listCandidateRings(box, width, frame)
-      .map((ring) => ring.filter(isFree))
-      .find((ring) => ring.length > 0);
+    const candidates = listCandidateTiers(box, width, frame)
+      .map((tier) => tier.filter(isFree))
+      .find((tier) => tier.length > 0);
     const rectangle =
       candidates?.find((candidate) => !otherBoxes.some((other) => isOverlapping(other, candidate))) ??
       candidates?.[0];

@@ -1,1 +1,0 @@
-export { useListMembersQuery as useMembers } from './locationsApi';
