@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { connect as connectTls } from 'node:tls';
 import { MAX_MESSAGE_BYTES } from '@trail-camera/contract/messageLog';
 import { createCamera, createCameraFixture } from '@trail-camera/test/server/factories';
 import { findFreePort } from '@trail-camera/test/server/freePort';
@@ -156,16 +157,23 @@ describe('login', () => {
 });
 
 describe('a camera modem', () => {
-  async function converse(server, commands: string) {
-    const socket = connect(server.smtpPort, '127.0.0.1');
-    socket.write(commands);
+  function greetEarly(socket) {
+    socket.write('EHLO camera\r\nQUIT\r\n');
     return text(socket);
   }
 
   test('may send EHLO before the greeting', async () => {
     const server = await createTestServer();
 
-    expect(await converse(server, 'EHLO camera\r\nQUIT\r\n')).toMatch(/^220 .*250 .*221 /s);
+    expect(await greetEarly(connect(server.smtpPort, '127.0.0.1'))).toMatch(/^220 .*250 .*221 /s);
+  });
+
+  test('may send EHLO before the greeting over implicit TLS', async () => {
+    const [certificate, port] = await Promise.all([createTlsCertificate(), findFreePort()]);
+    await createTestServer({ smtpTls: { ...certificate, implicitTlsPorts: [port] } });
+    const socket = connectTls({ host: '127.0.0.1', port, ca: certificate.cert, servername: 'localhost' });
+
+    expect(await greetEarly(socket)).toMatch(/^220 .*250 .*221 /s);
   });
 
   test('leaves nothing behind when its connection breaks during DATA', async () => {

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { MAX_MESSAGE_BYTES } from '@trail-camera/contract/messageLog';
 import type { Logger } from 'pino';
-import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import type { SMTPServerOptions } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
 import { authenticateCamera } from './authenticateCamera';
+import { CameraSmtpServer } from './cameraSmtpServer';
 import { receiveMessage } from './receiveMessage';
 import { checkRecipient } from './recipients';
 import { SmtpError } from './smtpError';
@@ -57,7 +58,6 @@ function createServerOptions(dependencies: Dependencies, tls: SmtpOptions['tls']
     authOptional: true,
     allowInsecureAuth: true,
     lenientAddressParsing: true,
-    // Some cameras send EHLO without waiting, which is refused unless the greeting goes out first.
     greetingDelay: 0,
     disableReverseLookup: true,
     onAuth: (login, session, callback) =>
@@ -77,7 +77,7 @@ export async function startSmtpServer(
   const implicitTlsPorts = tls?.implicitTlsPorts ?? [];
   const servers = await Promise.all(
     [...ports, ...implicitTlsPorts].map(async (port) => {
-      const server = new SMTPServer({ ...options, secure: implicitTlsPorts.includes(port) });
+      const server = new CameraSmtpServer({ ...options, secure: implicitTlsPorts.includes(port) });
       server.on('error', (error) =>
         dependencies.logger.info({ reason: error.message }, 'SMTP socket failed'),
       );
