@@ -22,8 +22,8 @@ import { type SeededPicture, seedPictures } from './seedPictures';
 import { seedStatusHistory } from './seedStatusHistory';
 
 const TIMEZONE = 'Europe/Berlin';
-/** About four weeks. */
-const DEFAULT_PICTURE_COUNT = 182;
+/** About a month. */
+const DEFAULT_PICTURE_COUNT = 150;
 const FAVOURITE_FILE_NAMES = ['wild_boar-night-02.jpg', 'red_deer-day-01.jpg', 'hare-day-01.jpg'];
 
 export type Demo = {

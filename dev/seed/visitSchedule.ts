@@ -1,9 +1,13 @@
+import { createHash } from 'node:crypto';
 import { getTimes } from 'suncalc';
 import { DEMO_SITES } from '../mapStyle/demoSites';
 
 const MS_PER_DAY = 86_400_000;
 const SEQUENCE_INTERVAL_MS = 70_000;
-const MAX_PHASE_VARIATION = 0.1;
+const MAX_DAY_VARIATION = 0.05;
+const MAX_NIGHT_VARIATION = 0.12;
+/** The schedule starts with whichever of the first visits, which have the best pictures, was last. */
+const START_VISIT_COUNT = 7;
 
 /** `phase` runs from 0 at sunrise through 1 at sunset to 2 at the next sunrise, so that it suits every season. */
 type Visit = { phase: number; pictureNames: string[] };
@@ -55,28 +59,52 @@ function getPhaseTimeMs(dayMs: number, phase: number): number {
   return sunsetMs + (phase - 1) * (getSunTimesMs(dayMs + MS_PER_DAY).sunriseMs - sunsetMs);
 }
 
-function findLatestPhaseTimeMs(phase: number, beforeMs: number): number {
+function findLatestDayMs(phase: number, beforeMs: number): number {
   let dayMs = beforeMs + MS_PER_DAY;
   while (getPhaseTimeMs(dayMs, phase) >= beforeMs) {
     dayMs -= MS_PER_DAY;
   }
-  return Math.round(getPhaseTimeMs(dayMs, phase));
+  return dayMs;
+}
+
+function rotateToLatestVisit(beforeMs: number): Visit[] {
+  const timesMs = VISITS.slice(0, START_VISIT_COUNT).map(({ phase }) =>
+    getPhaseTimeMs(findLatestDayMs(phase, beforeMs), phase),
+  );
+  const startIndex = timesMs.indexOf(Math.max(...timesMs));
+  return [...VISITS.slice(startIndex), ...VISITS.slice(0, startIndex)];
+}
+
+/** Returns a number from -1 to 1 that looks random and is the same in every run. */
+function getNoise(seed: string): number {
+  return createHash('sha256').update(seed).digest().readInt8() / 128;
+}
+
+/** Makes earlier weeks irregular: visits shift, and those of other species than boar are sometimes left out. */
+function varyVisit({ phase, pictureNames }: Visit, repetitionIndex: number): Visit {
+  const seed = `${pictureNames.join()} ${repetitionIndex}`;
+  const isLeftOut = !seed.startsWith('wild_boar-night') && getNoise(`presence ${seed}`) > 0.4;
+  const maxVariation = phase < 1 ? MAX_DAY_VARIATION : MAX_NIGHT_VARIATION;
+  return { phase: phase + getNoise(seed) * maxVariation, pictureNames: isLeftOut ? [] : pictureNames };
 }
 
 /** Returns `pictureCount` pictures before `latestTime`, newest first: daylight ones by day, infrared ones by night. */
 export function schedulePictures(pictureCount: number, latestTime: Date): ScheduledPicture[] {
   const pictures: ScheduledPicture[] = [];
-  let timeMs = latestTime.getTime();
-  while (pictures.length < pictureCount) {
-    for (const { phase, pictureNames } of VISITS) {
-      // The sine varies the hour from one repetition to the next, and gives the same result in every run.
-      const variation = (Math.sin(pictures.length * 7) * MAX_PHASE_VARIATION) / 2;
-      timeMs = findLatestPhaseTimeMs(phase + variation, timeMs);
-      for (const pictureName of pictureNames) {
-        pictures.push({ fileName: `${pictureName}.jpg`, capturedAt: new Date(timeMs) });
-        timeMs -= SEQUENCE_INTERVAL_MS;
-      }
+  let beforeMs = latestTime.getTime();
+  const visits = rotateToLatestVisit(beforeMs);
+  for (let repetitionIndex = 0; pictures.length < pictureCount; repetitionIndex += 1) {
+    for (const visit of visits) {
+      const dayMs = findLatestDayMs(visit.phase, beforeMs);
+      beforeMs = getPhaseTimeMs(dayMs, visit.phase);
+      const { phase, pictureNames } = repetitionIndex === 0 ? visit : varyVisit(visit, repetitionIndex);
+      pictureNames.forEach((pictureName, index) => {
+        const capturedAt = new Date(getPhaseTimeMs(dayMs, phase) - index * SEQUENCE_INTERVAL_MS);
+        pictures.push({ fileName: `${pictureName}.jpg`, capturedAt });
+      });
     }
   }
-  return pictures.slice(0, pictureCount);
+  return pictures
+    .sort((first, second) => second.capturedAt.getTime() - first.capturedAt.getTime())
+    .slice(0, pictureCount);
 }
