@@ -15,7 +15,6 @@ import { MetricsLine } from './MetricsLine';
 import { StateLabel } from './StateLabel';
 import { getCameraWarnings, getWarningTone } from './cameraHealth';
 import { METRICS, useFormatMetric } from './metrics';
-import { useCurrentTime } from './useCurrentTime';
 
 interface CameraRowProps {
   camera: Camera;
@@ -31,7 +30,6 @@ export function CameraRow({ camera, isLocationHidden = false }: CameraRowProps):
   const formatMetric = useFormatMetric();
   const { location } = useLocation(camera.locationId);
   const warnings = getCameraWarnings(camera, useLowBatteryPct());
-  useCurrentTime();
 
   const isWaiting = camera.status === 'waiting';
   const hasReported = camera.lastReportAt !== null;

@@ -46,7 +46,12 @@ function CameraDetail({ camera }: { camera: Camera }): ReactNode {
     >
       <CameraNotices camera={camera} />
       {camera.lastReportAt && <StatusHistoryCard camera={camera} />}
-      {(camera.status !== 'waiting' || camera.latestPicture) && <RecentPictures camera={camera} />}
+      {(camera.status !== 'waiting' || camera.latestPicture) && (
+        <RecentPictures
+          filter={{ cameraId: camera.id }}
+          emptyMessage={t(camera.kind === 'manual' ? 'detail.noPicturesManual' : 'detail.noPicturesMessage')}
+        />
+      )}
       {camera.kind === 'manual' && canImport && (
         <Button
           icon={ImagePlus}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Camera } from '@trail-camera/contract/cameras';
 import { pictureFilterSchema } from '@trail-camera/contract/gallery';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -14,12 +13,17 @@ import { useOpenGallery } from '../../gallery/useOpenGallery';
 const MAX_PICTURE_COUNT = 8;
 const TILE_WIDTH = 160;
 
-export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
+interface RecentPicturesProps {
+  filter: { cameraId: string } | { locationIds: string[] };
+  emptyMessage: string;
+}
+
+export function RecentPictures({ filter: partialFilter, emptyMessage }: RecentPicturesProps): ReactNode {
   const { t } = useTranslation('cameras');
   const navigation = useNavigation();
   const { formatDay } = useFormat();
   const openGallery = useOpenGallery();
-  const filter = pictureFilterSchema.parse({ cameraId: camera.id });
+  const filter = pictureFilterSchema.parse(partialFilter);
   const { pictures, isLoading, error, refresh } = usePictureList(filter);
 
   return (
@@ -60,12 +64,7 @@ export function RecentPictures({ camera }: { camera: Camera }): ReactNode {
       )}
       {!isLoading && !error && pictures.length === 0 && (
         <Card style={styles.emptyCard}>
-          <EmptyState
-            isCompact
-            icon={Images}
-            title={t('detail.noPictures')}
-            message={t(camera.kind === 'manual' ? 'detail.noPicturesManual' : 'detail.noPicturesMessage')}
-          />
+          <EmptyState isCompact icon={Images} title={t('detail.noPictures')} message={emptyMessage} />
         </Card>
       )}
     </Section>

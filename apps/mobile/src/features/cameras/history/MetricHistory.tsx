@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
+import { useNow } from '../../../i18n/useNow';
 import { radius, spacing, Text, useTheme } from '../../../ui';
 import { CARD_FULL_RATIO } from '../cameraHealth';
 import { FIELD_BY_METRIC, MAX_SIGNAL_BARS, type Metric, useFormatMetric } from '../metrics';
-import { useCurrentTime } from '../useCurrentTime';
 import { CHART_HEIGHT, HistoryChart } from './HistoryChart';
 
 interface MetricHistoryProps {
@@ -29,7 +29,7 @@ export function MetricHistory({
   const { colors } = useTheme();
   const { formatPercent, formatShortDate } = useFormat();
   const formatMetric = useFormatMetric();
-  const nowMs = useCurrentTime();
+  const nowMs = useNow();
   const field = FIELD_BY_METRIC[metric];
   const [firstReport] = reports;
 

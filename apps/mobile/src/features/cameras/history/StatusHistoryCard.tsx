@@ -8,7 +8,6 @@ import { useLowBatteryPct } from '../../alerts/useLowBatteryPct';
 import { getCameraWarnings } from '../cameraHealth';
 import { useGetStatusHistoryQuery } from '../camerasApi';
 import { FIELD_BY_METRIC, hasMetricWarning, type Metric, METRICS, useFormatMetric } from '../metrics';
-import { useCurrentTime } from '../useCurrentTime';
 import { useLastResponse } from '../useLastResponse';
 import { CHART_HEIGHT } from './HistoryChart';
 import { MetricHistory } from './MetricHistory';
@@ -24,7 +23,6 @@ export function StatusHistoryCard({ camera }: { camera: Camera }): ReactNode {
   );
   const { currentData, error, refetch } = useGetStatusHistoryQuery(camera.id);
   const history = useLastResponse(`statusHistory:${camera.id}`, currentData);
-  useCurrentTime();
 
   const field = FIELD_BY_METRIC[metric];
   const reports = history?.filter((report) => report[field] !== null);
