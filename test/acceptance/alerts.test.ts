@@ -63,7 +63,8 @@ test('acceptance check 5: a fox at 23:00 in quiet hours reaches the gallery with
   await page.getByRole('switch', { name: 'Quiet hours' }).click();
   await expectVisible(page.getByRole('button', { name: 'From 22:00' }));
   await expectVisible(page.getByRole('button', { name: 'Until 05:00' }));
-  await waitForSettings(server, owner, ({ email, prefs }) => email.enabled && prefs.hasQuietHours);
+  await waitForSettings(server, owner, ({ email }) => email.enabled);
+  await waitForSettings(server, owner, ({ prefs }) => prefs.hasQuietHours);
   // The badger at noon shows that both channels work.
   await mailPicture(server, camera, 'badger-night-01.jpg');
 

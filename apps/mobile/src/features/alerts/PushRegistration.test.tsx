@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPicture } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { createFakeServices } from '@trail-camera/test/app/fakeServices';
-import { renderApp } from '@trail-camera/test/app/renderApp';
+import { findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
 
 const PROMPT_TITLE = 'Know it as it happens';
 
@@ -24,6 +24,7 @@ test('gives up the token at sign-out', async () => {
   const { services } = await renderApp({ path: 'account' });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await userEvent.press((await findConfirmDialog()).getByRole('button', { name: 'Sign out' }));
 
   await waitFor(() => expect(services.push.unregister).toHaveBeenCalled());
 });

@@ -24,5 +24,5 @@ export type ClosablePushSender = PushSender & { close(): Promise<void> };
 /** A job slot waits for the provider, so the timeout is short. */
 export const PUSH_TIMEOUT_MS = 5000;
 
-/** A provider keeps a push for an offline phone this long. It equals the lifetime of an alert image's URL. */
+/** A provider keeps a push for an offline phone this long. */
 export const PUSH_LIFETIME_SECONDS = 24 * 60 * 60;

@@ -105,12 +105,21 @@ test("refuses one picture's signature for another picture", async () => {
   expect(response.statusCode).toBe(403);
 });
 
+test('serves no image to a user whose membership ended', async () => {
+  const { server, camera, pushes } = await createAlertFixture();
+  await receivePicture(server, camera, 'fox');
+
+  await server.database.deleteFrom('memberships').execute();
+
+  expect((await downloadFile(server, { url: pushes[0].imageUrl })).statusCode).toBe(404);
+});
+
 test('serves no image of a picture without an analysis', async () => {
-  const { server, camera } = await createAlertFixture();
+  const { server, owner, camera } = await createAlertFixture();
   const pictureId = await ingestSpeciesPicture(server, camera, 'human');
 
   const response = await downloadFile(server, {
-    url: createAlertImageUrl(server.settings, pictureId, server.clock.now()),
+    url: createAlertImageUrl(server, owner.id, pictureId),
   });
 
   expect(response.statusCode).toBe(404);

@@ -1,6 +1,7 @@
 import { getSpeciesName } from '@trail-camera/contract/species';
 import type { PushMessage } from '../../../adapters/push/pushSender';
 import type { MailContent } from '../../../mail/mailContent';
+import type { UrlDependencies } from '../../../security/signedUrls';
 import type { Settings } from '../../../settings';
 import { formatLocalTime } from '../formatLocalTime';
 import { createAlertImageUrl } from '../image/alertImageUrl';
@@ -24,7 +25,11 @@ function formatSubjects({ recipient, picture }: Alert): string {
     .join(', ');
 }
 
-export function createAlertPush(settings: Settings, alert: Alert, firstPictureId: string): PushMessage {
+export function createAlertPush(
+  dependencies: UrlDependencies,
+  alert: Alert,
+  firstPictureId: string,
+): PushMessage {
   const { recipient, picture, now } = alert;
   const bodyParts = [
     picture.detections.length > 1 && formatSubjects(alert),
@@ -36,7 +41,9 @@ export function createAlertPush(settings: Settings, alert: Alert, firstPictureId
     title: formatTitle(alert),
     body: bodyParts.filter(Boolean).join(' · '),
     deepLink: `picture/${picture.id}`,
-    imageUrl: picture.isAnalysed ? createAlertImageUrl(settings, picture.id, now) : undefined,
+    imageUrl: picture.isAnalysed
+      ? createAlertImageUrl(dependencies, recipient.userId, picture.id)
+      : undefined,
     collapseKey: firstPictureId,
   };
 }

@@ -1,4 +1,3 @@
-import { enqueueAlerts } from '@trail-camera/server/jobs/alertJobs';
 import {
   createAlertFixture,
   enableEmailAlerts,
@@ -15,6 +14,7 @@ import {
   createAnalyzedPicture,
   fetchPicture,
 } from '@trail-camera/test/server/pictureFactories';
+import { enqueueAlerts } from '../../../jobs/alertJobs';
 import { sendAlerts } from './sendAlerts';
 
 const FAILING_RECOGNIZER = { recognizeSpecies: () => Promise.reject(new Error('the model is unavailable')) };

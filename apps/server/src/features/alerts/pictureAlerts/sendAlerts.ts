@@ -14,7 +14,7 @@ type AlertDependencies = PushDependencies & Dependencies<'settings'>;
 async function sendPushAlert(dependencies: AlertDependencies, alert: Alert): Promise<void> {
   const firstPictureId = await claimAlert(dependencies.database, alert);
   if (firstPictureId) {
-    const message = createAlertPush(dependencies.settings, alert, firstPictureId);
+    const message = createAlertPush(dependencies, alert, firstPictureId);
     await sendPushToUser(dependencies, alert.recipient.userId, message);
   }
 }
