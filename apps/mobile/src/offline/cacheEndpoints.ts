@@ -9,7 +9,7 @@ import type { ApiRequest, ApiResult } from '../api/sendRequest';
 import type { StoreDependencies } from '../store/dependencies';
 import { userUpdated } from '../store/sessionSlice';
 import type { Cache } from './cache/Cache';
-import type { Cursor } from './cache/pictureConditions';
+import { toCursor, type Cursor } from './cache/cursor';
 import { reconcileCameras, reconcileLocations, reconcilePicturePage } from './cache/reconciliation';
 import { removePicture, updateCacheOnSuccess } from './cacheActions';
 
@@ -78,11 +78,7 @@ export const cacheApi = api.injectEndpoints({
           (cache, page: PicturePage, changedIds) => {
             reconcilePicturePage(cache, { filter, before, page }, changedIds);
             const lastPicture = page.hasMore ? page.pictures.at(-1) : undefined;
-            return {
-              nextCursor: lastPicture
-                ? { id: lastPicture.id, effectiveCapturedAt: lastPicture.effectiveCapturedAt }
-                : null,
-            };
+            return { nextCursor: lastPicture ? toCursor(lastPicture) : null };
           },
         );
       },

@@ -1,8 +1,9 @@
 import type { PictureFilter } from '@trail-camera/contract/gallery';
 import type { Picture } from '@trail-camera/contract/pictures';
 import { useCallback, useEffect, useMemo } from 'react';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector, useStoreDependencies } from '../store/hooks';
 import type { Cache } from './cache/Cache';
+import { isOlder, toCursor, type Cursor } from './cache/cursor';
 import { useCacheSelector } from './cache/useCacheSelector';
 import { cacheApi } from './cacheEndpoints';
 import { getFilterKey, parseFilterKey } from './filterKey';
@@ -21,7 +22,24 @@ export type PictureList = LoadState & {
   /** The last request failed, so the list may be out of date or incomplete. */
   hasLoadFailed: boolean;
   loadMore: () => void;
+  /** Keeps the current rows in the list when a reload pushes them below its last page. */
+  retainRows: () => void;
 };
+
+/** Returns the rows down to the lowest of `ends`, and at least a page of them. A null end means all rows. */
+function listRows(
+  cache: Cache,
+  filter: Partial<PictureFilter>,
+  ends: (Cursor | null | undefined)[],
+): Picture[] {
+  return ends
+    .filter((end) => end !== undefined)
+    .map((end) => cache.pictures.list(filter, { through: end }))
+    .reduce(
+      (longest, rows) => (rows.length > longest.length ? rows : longest),
+      cache.pictures.list(filter, {}, PAGE_SIZE),
+    );
+}
 
 /**
  * Returns the cached pictures down to the last page that the server sent. The cache may have gaps below
@@ -29,50 +47,57 @@ export type PictureList = LoadState & {
  */
 export function usePictureList(pictureFilter: Partial<PictureFilter>): PictureList {
   const dispatch = useAppDispatch();
+  const { cache } = useStoreDependencies();
   const isOnline = useIsOnline();
   const filterKey = getFilterKey(pictureFilter);
   const filter = useMemo(() => parseFilterKey(filterKey), [filterKey]);
-  const windowRowCount = useAppSelector((state) => state.listWindow[filterKey] ?? PAGE_SIZE);
+  const windowEnd = useAppSelector((state) => state.listWindow[filterKey]);
 
   const query = cacheApi.useLoadPicturesInfiniteQuery({ filter, pageSize: PAGE_SIZE });
   const { currentData, fetchNextPage, isFetching, isError } = query;
-  const lastPage = currentData?.pages.at(-1);
-  const hasMore = lastPage?.nextCursor !== null;
+  // Undefined before the first page, and null after the last.
+  const loadedEnd = currentData?.pages.at(-1)?.nextCursor;
+  const hasMore = loadedEnd !== null;
 
   const pictures = useCacheSelector(
     useCallback(
-      (cache: Cache) => {
-        const loadedPictures = lastPage ? cache.pictures.list(filter, { through: lastPage.nextCursor }) : [];
-        return loadedPictures.length >= windowRowCount
-          ? loadedPictures
-          : cache.pictures.list(filter, {}, windowRowCount);
-      },
-      [filter, lastPage, windowRowCount],
+      (currentCache: Cache) => listRows(currentCache, filter, [loadedEnd, windowEnd]),
+      [filter, loadedEnd, windowEnd],
     ),
   );
 
-  const canRequestPage = isOnline && lastPage !== undefined && hasMore && !isFetching;
-  const isWindowAhead = (currentData?.pages.length ?? 0) * PAGE_SIZE < windowRowCount;
+  const canRequestPage = isOnline && Boolean(loadedEnd) && !isFetching;
+  const isWindowAhead = Boolean(loadedEnd && windowEnd && isOlder(windowEnd, loadedEnd));
   // After scrolling offline, the server's pages catch up with the rows on screen.
   useEffect(() => {
     if (canRequestPage && isWindowAhead && !isError) {
       void fetchNextPage();
     }
-  }, [canRequestPage, isWindowAhead, isError, fetchNextPage]);
+  }, [canRequestPage, isWindowAhead, loadedEnd, isError, fetchNextPage]);
+
+  function extendWindow(lastPicture: Picture | undefined): void {
+    if (lastPicture) {
+      dispatch(listWindowExtended({ filterKey, end: toCursor(lastPicture) }));
+    }
+  }
 
   async function loadMore(): Promise<void> {
+    if (!hasMore || query.isFetchingNextPage) {
+      return;
+    }
     const hasLoadedPage = canRequestPage && (await fetchNextPage()).isSuccess;
-    if (!hasLoadedPage && hasMore && !query.isFetchingNextPage && pictures.length >= windowRowCount) {
-      dispatch(listWindowExtended({ filterKey, rowCount: pictures.length + PAGE_SIZE }));
+    if (!hasLoadedPage) {
+      extendWindow(cache.pictures.list(filter, {}, pictures.length + PAGE_SIZE).at(-1));
     }
   }
 
   return {
-    ...getLoadState(pictures.length > 0 || lastPage !== undefined, query),
+    ...getLoadState(pictures.length > 0 || loadedEnd !== undefined, query),
     pictures,
     hasMore,
     isLoadingMore: query.isFetchingNextPage,
     hasLoadFailed: isError,
     loadMore: () => void loadMore(),
+    retainRows: () => extendWindow(pictures.at(-1)),
   };
 }

@@ -14,8 +14,8 @@ import { SelectionMark } from './tile/SelectionMark';
 import { TileLabels } from './tile/TileLabels';
 
 /** Keeps white text readable on snow and on an overexposed infrared foreground. */
-const SHADE_COLORS = ['rgba(0, 0, 0, 0.25)', 'transparent', 'transparent', 'rgba(0, 0, 0, 0.72)'] as const;
-const SHADE_LOCATIONS = [0, 0.28, 0.62, 1] as const;
+const SHADE_COLORS = ['transparent', 'rgba(0, 0, 0, 0.55)', 'rgba(0, 0, 0, 0.72)'] as const;
+const SHADE_LOCATIONS = [0.62, 0.86, 1] as const;
 
 type Props = {
   picture: Picture;

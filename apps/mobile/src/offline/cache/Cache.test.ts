@@ -27,6 +27,14 @@ const buildQueuedMutation = (picture, fields) => ({
 });
 const buildQueuedStar = (picture) => buildQueuedMutation(picture, { type: 'favourite', isFavourite: true });
 
+const countFoxes = (pictures, filter) =>
+  pictures.filter(
+    (picture) =>
+      matchesFilter(picture, { ...filter, speciesCodes: [] }) &&
+      getPictureSpeciesCodes(picture).includes('fox'),
+  ).length;
+const getFoxCount = (cache, filter) => countPictures(cache, filter).countBySpeciesCode.fox ?? 0;
+
 test('lists and counts what a plain filter over the same pictures gives', async () => {
   const cache = await createCache();
   const timestampArbitrary = fc.integer({ min: 1, max: 5 }).map((day) => `2026-01-0${day}T00:00:00.000Z`);
@@ -52,13 +60,6 @@ test('lists and counts what a plain filter over the same pictures gives', async 
     },
     { requiredKeys: [] },
   );
-  const countFoxes = (pictures, filter) =>
-    pictures.filter(
-      (picture) =>
-        matchesFilter(picture, { ...filter, speciesCodes: [] }) &&
-        getPictureSpeciesCodes(picture).includes('fox'),
-    ).length;
-  const getFoxCount = (filter) => countPictures(cache, filter).countBySpeciesCode.fox ?? 0;
 
   fc.assert(
     fc.property(
@@ -71,7 +72,7 @@ test('lists and counts what a plain filter over the same pictures gives', async 
         expect(cache.pictures.list(filter)).toEqual(
           sortNewestFirst(pictures.filter((picture) => matchesFilter(picture, filter))),
         );
-        expect(getFoxCount(filter)).toBe(countFoxes(pictures, filter));
+        expect(getFoxCount(cache, filter)).toBe(countFoxes(pictures, filter));
       },
     ),
   );

@@ -1,8 +1,6 @@
 import type { PictureFilter } from '@trail-camera/contract/gallery';
-import type { Picture } from '@trail-camera/contract/pictures';
 import type { SqlValue } from '../../platform/database';
-
-export type Cursor = Pick<Picture, 'effectiveCapturedAt' | 'id'>;
+import type { Cursor } from './cursor';
 
 /** Pictures older than `before` (exclusive) and down to `through` (inclusive). A missing bound is open. */
 export type PictureRange = { before?: Cursor | null; through?: Cursor | null };

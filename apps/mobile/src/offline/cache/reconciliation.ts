@@ -2,7 +2,7 @@ import type { Camera } from '@trail-camera/contract/cameras';
 import type { PictureFilter, PicturePage } from '@trail-camera/contract/gallery';
 import type { Location } from '@trail-camera/contract/locations';
 import type { Cache } from './Cache';
-import type { Cursor } from './pictureConditions';
+import type { Cursor } from './cursor';
 
 // In each function, `changedIds` names the entities whose cached version is newer than the response.
 

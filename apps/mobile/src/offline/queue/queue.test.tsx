@@ -6,7 +6,8 @@ import { errorResponse } from '@trail-camera/test/app/responses';
 
 const FAVOURITE_ROUTE = '/pictures/:pictureId/favourite';
 
-const getWrites = (server) => server.requests.filter((request) => request.method !== 'GET');
+const getWrites = (server) =>
+  server.requests.filter(({ method, path }) => method !== 'GET' && path.startsWith('/pictures/'));
 
 async function starWhileOffline() {
   const app = await renderGallery({ pictures: [buildPicture()] });

@@ -52,7 +52,7 @@ export function GalleryGrid({
   const [expandedDayStartsMs, setExpandedDayStartsMs] = useState<number[]>([]);
   const { selectedIds, toggleSelection } = selection;
   const isSelecting = selectedIds.size > 0;
-  const { shownPictures, heldCount } = useHeldArrivals(list.pictures, !isAtTop || isSelecting);
+  const { shownPictures, heldCount } = useHeldArrivals(list, !isAtTop || isSelecting);
   useScrollToTop(listRef);
 
   const { hasMore } = list;

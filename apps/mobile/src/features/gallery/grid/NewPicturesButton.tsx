@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { Chip, spacing } from '../../../ui';
+import { Chip, darkTheme, spacing, ThemeOverride } from '../../../ui';
 
 export function NewPicturesButton({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
   const { t } = useTranslation('gallery');
   return (
     <Animated.View entering={FadeInUp} aria-live="polite" style={styles.container}>
-      <Chip isSelected icon={ArrowUp} label={t('newPictures', { count })} onPress={onPress} />
+      {/* It floats over pictures, most of which are dark. */}
+      <ThemeOverride value={darkTheme}>
+        <Chip isSelected icon={ArrowUp} label={t('newPictures', { count })} onPress={onPress} />
+      </ThemeOverride>
     </Animated.View>
   );
 }

@@ -17,6 +17,8 @@ const buildPictureAt = (localTime: string, overrides = {}) =>
 const buildPictureWithBox = (size: number, overrides = {}) =>
   buildPicture({ detections: [buildDetection({ box: { x: 0, y: 0, w: size, h: size } })], ...overrides });
 
+const getPictureCount = (item) => item.members?.length ?? item.emptyCount ?? 0;
+
 const acrossMidnight = [buildPictureAt('2026-01-02T00:02'), buildPictureAt('2026-01-01T23:58')];
 
 test('starts a new day at local midnight', () => {
@@ -71,7 +73,6 @@ test('every picture is in one tile or one count, and keys are unique', () => {
     .map(({ minute, ...overrides }) =>
       buildPicture({ ...overrides, capturedAt: new Date(2026, 0, 2, 0, minute).toISOString() }),
     );
-  const getPictureCount = (item) => item.members?.length ?? item.emptyCount ?? 0;
 
   fc.assert(
     fc.property(

@@ -1,5 +1,6 @@
 import type { Picture } from '@trail-camera/contract/pictures';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { PictureList } from '../../../offline/usePictureList';
 
 /** What the list held when the hold began. */
 type Snapshot = { newestReceivedAtMs: number; oldestCapturedAtMs: number };
@@ -29,13 +30,22 @@ function isArrival(picture: Picture, snapshot: Snapshot): boolean {
  * one insertion moves every later tile of its day to the other column.
  */
 export function useHeldArrivals(
-  pictures: Picture[],
+  { pictures, retainRows }: PictureList,
   isHolding: boolean,
 ): { shownPictures: Picture[]; heldCount: number } {
   const [snapshot, setSnapshot] = useState<Snapshot | null>(null);
   if (isHolding !== (snapshot !== null)) {
     setSnapshot(isHolding ? takeSnapshot(pictures) : null);
   }
+  // Many arrivals would otherwise push the rows on screen out of the loaded pages.
+  const retainCurrentRows = useEffectEvent(retainRows);
+  const lastPictureId = pictures.at(-1)?.id;
+  useEffect(() => {
+    if (isHolding) {
+      retainCurrentRows();
+    }
+  }, [isHolding, lastPictureId]);
+
   const shownPictures = useMemo(
     () => (snapshot ? pictures.filter((picture) => !isArrival(picture, snapshot)) : pictures),
     [pictures, snapshot],

@@ -2,9 +2,9 @@ import type { Picture } from '@trail-camera/contract/pictures';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePictureActions } from '../../../offline/usePictureActions';
-import { Icon, MIN_TOUCH_SIZE, spacing, Touchable, triggerHaptic } from '../../../ui';
+import { darkTheme, Icon, MIN_TOUCH_SIZE, radius, Touchable, triggerHaptic } from '../../../ui';
 
 export function FavouriteButton({ picture: { id, isFavourite } }: { picture: Picture }): ReactNode {
   const { t } = useTranslation('gallery');
@@ -21,7 +21,9 @@ export function FavouriteButton({ picture: { id, isFavourite } }: { picture: Pic
       onPress={toggleFavourite}
       style={styles.button}
     >
-      <Icon icon={Star} color={isFavourite ? 'favourite' : 'onPicture'} isFilled={isFavourite} />
+      <View style={styles.backdrop}>
+        <Icon icon={Star} size={16} color={isFavourite ? 'favourite' : 'onPicture'} isFilled={isFavourite} />
+      </View>
     </Touchable>
   );
 }
@@ -34,6 +36,7 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
-    padding: spacing.sm,
+    padding: 5,
   },
+  backdrop: { padding: 5, borderRadius: radius.pill, backgroundColor: darkTheme.colors.scrim },
 });
