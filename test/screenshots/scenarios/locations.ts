@@ -30,7 +30,7 @@ export const firstLocation: Scenario = async ({ server, openPhone, t, capture })
   await clickButton(t('common:close'));
 
   await clickButton(t('locations:edit.save'));
-  await expectVisible(page.getByText(t('locations:pictures.empty')));
+  await expectVisible(page.getByText(t('locations:detail.noPictures')));
   await waitForMap(page);
   await capture(page, 'detail-empty');
 };

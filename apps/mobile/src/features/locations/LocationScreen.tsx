@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { Header, Screen, spacing, Text } from '../../ui';
+import { RecentPictures } from '../cameras/detail/RecentPictures';
 import { OpenInvitesSection } from '../invites/OpenInvitesSection';
 import { LocationGate } from './LocationGate';
 import { CamerasSection } from './detail/CamerasSection';
 import { LocationMenu } from './detail/LocationMenu';
 import { MembersSection } from './detail/MembersSection';
 import { PositionCard } from './detail/PositionCard';
-import { RecentPicturesSection } from './detail/RecentPicturesSection';
 import { useRefreshLocation } from './detail/useRefreshLocation';
 
 export function LocationScreen({ route }: ScreenProps<'Location'>): ReactNode {
@@ -53,8 +53,8 @@ function LocationDetail({ location }: { location: Location }): ReactNode {
         )}
       </View>
       <PositionCard location={location} />
-      <RecentPicturesSection locationId={location.id} />
       <CamerasSection location={location} />
+      <RecentPictures filter={{ locationIds: [location.id] }} emptyMessage={t('detail.noPictures')} />
       <MembersSection location={location} />
       {hasPermission(location.role, 'member:manage') && <OpenInvitesSection locationId={location.id} />}
     </Screen>

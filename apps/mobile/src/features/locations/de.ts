@@ -46,17 +46,12 @@ export const de: typeof en = {
   },
   detail: {
     yourRole: { manager: 'Mit dir als Verwalter geteilt', viewer: 'Mit dir als Betrachter geteilt' },
+    noPictures: 'Sie erscheinen hier, sobald eine Kamera eines sendet.',
     openInMaps: 'In Karten-App öffnen',
     noMapsApp: 'Auf diesem Handy gibt es keine Karten-App.',
     edit: 'Standort bearbeiten',
     delete: 'Standort löschen',
     leave: 'Standort verlassen',
-  },
-  pictures: {
-    title: 'Neueste Bilder',
-    showAll: 'Alle zeigen',
-    empty: 'Noch keine Bilder',
-    emptyMessage: 'Sie erscheinen hier, sobald eine Kamera eines sendet.',
   },
   cameras: {
     title: 'Kameras',

@@ -43,17 +43,12 @@ export const en = {
   },
   detail: {
     yourRole: { manager: 'Shared with you as a manager', viewer: 'Shared with you as a viewer' },
+    noPictures: 'They appear here as soon as they arrive.',
     openInMaps: 'Open in maps app',
     noMapsApp: 'There is no maps app on this phone.',
     edit: 'Edit location',
     delete: 'Delete location',
     leave: 'Leave location',
-  },
-  pictures: {
-    title: 'Recent pictures',
-    showAll: 'Show all',
-    empty: 'No pictures yet',
-    emptyMessage: 'They appear here as soon as they arrive.',
   },
   cameras: {
     title: 'Cameras',

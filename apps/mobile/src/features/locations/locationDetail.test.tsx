@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCamera, buildLocation, buildPicture, getTimestamp } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { emitEvent, findTile, pressByRole } from '@trail-camera/test/app/gallery';
-import { expectToast, findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
+import { pressDialogButton } from '@trail-camera/test/app/interactions';
+import { expectToast, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
 const LOCATION_ID = buildLocation().id;
@@ -30,10 +31,6 @@ async function renderDetail({ role = 'owner', partnerRole = 'viewer' } = {}) {
   const app = await renderApp({ path: `location/${LOCATION_ID}`, server });
   await screen.findByText('Jonas');
   return app;
-}
-
-async function confirmWith(name: string) {
-  await userEvent.press((await findConfirmDialog()).getByRole('button', { name }));
 }
 
 test.each([
@@ -68,7 +65,7 @@ test('deletes the last location after a confirmation and returns to onboarding',
   await pressByRole('button', 'More');
   await pressByRole('button', 'Delete location');
 
-  await confirmWith('Delete');
+  await pressDialogButton('Delete');
 
   expect(await screen.findByText('Three steps to your first picture')).toBeOnTheScreen();
 });
@@ -78,7 +75,7 @@ test('deletes nothing when the confirmation is cancelled', async () => {
   await pressByRole('button', 'More');
   await pressByRole('button', 'Delete location');
 
-  await confirmWith('Cancel');
+  await pressDialogButton('Cancel');
 
   expect(server.findRequests('DELETE', LOCATION_PATH)).toEqual([]);
 });
@@ -89,7 +86,7 @@ test('says why leaving failed', async () => {
   await pressByRole('button', 'More');
   await pressByRole('button', 'Leave location');
 
-  await confirmWith('Leave');
+  await pressDialogButton('Leave');
 
   await expectToast('Something went wrong. Please try again.');
 });
@@ -106,7 +103,7 @@ test('revokes an open invite after a confirmation', async () => {
   const { server } = await renderDetail();
   await pressByRole('button', 'Revoke');
 
-  await confirmWith('Revoke');
+  await pressDialogButton('Revoke');
 
   await expectToast('Invite revoked');
   expect(server.findRequests('DELETE', `${LOCATION_PATH}/invites/invite`)).toHaveLength(1);
@@ -116,10 +113,10 @@ test("renews the cameras' addresses after a manager is revoked", async () => {
   const { server } = await renderDetail({ partnerRole: 'manager' });
   await pressByRole('button', /Jonas/);
   await pressByRole('button', 'Remove from location');
-  await confirmWith('Remove');
+  await pressDialogButton('Remove');
   await screen.findByText('Renew the camera addresses?');
 
-  await confirmWith('Renew');
+  await pressDialogButton('Renew');
 
   await expectToast('Renewed. Open each camera for its details.');
   expect(server.findRequests('POST', `/cameras/${buildCamera().id}/mailbox/regeneration`)).toMatchObject([

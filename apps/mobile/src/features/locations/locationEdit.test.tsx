@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLocation } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { pressByRole } from '@trail-camera/test/app/gallery';
+import { fillField } from '@trail-camera/test/app/interactions';
 import { findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 import { GERMANY_VIEWPORT } from '../map/viewport';
@@ -11,10 +12,6 @@ async function renderForm(locationId = '', locations = [buildLocation()]) {
   server.on('POST', '/locations', ({ body }) => buildLocation(body));
   server.on('PUT', '/locations/:locationId', ({ body }) => buildLocation(body));
   return renderApp({ path: `edit-location/${locationId}`, server });
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 test('saves a new location and opens it', async () => {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import { radius, spacing, Text, useTheme } from '../../ui';
-import { useCurrentTime } from '../cameras/useCurrentTime';
 import { LocationThumbnail } from './LocationThumbnail';
 import type { Cluster } from './clusterLocations';
 import { getMainSpeciesName } from './getMainSpeciesName';
@@ -15,8 +14,6 @@ export function PhotoPin({ cluster }: { cluster: Cluster }): ReactNode {
   const { colors } = useTheme();
   const { formatAge } = useFormat();
   const language = useLanguage();
-  // Renders again each minute, so that the age stays true.
-  useCurrentTime();
   const [{ name, latestPicture }] = cluster;
   const textProps = { numberOfLines: 1, allowFontScaling: false, weight: 'semibold' } as const;
 
