@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen, spacing, Text } from '../../../ui';
-import { useCurrentTime } from '../../cameras/useCurrentTime';
 import { CountdownRing } from './CountdownRing';
+import { useCurrentTime } from './useCurrentTime';
 import type { PairingProgress } from './usePairing';
 
 const TICK_MS = 100;

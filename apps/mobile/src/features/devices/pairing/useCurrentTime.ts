@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-/** Returns epoch milliseconds and renders again every `intervalMs`, so that "9 min ago" stays true. */
-export function useCurrentTime(intervalMs = 60_000): number {
+/** Returns epoch milliseconds and renders again every `intervalMs`. */
+export function useCurrentTime(intervalMs: number): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
