@@ -32,6 +32,19 @@ function createGate() {
   return { open, opened };
 }
 
+/** A table lock makes the completion wait, so that the cut hits exactly that statement. */
+async function cutConnectionDuringCompletion({ pool }, finishJob) {
+  const blockingClient = await pool.connect();
+  await blockingClient.query('begin; lock graphile_worker.jobs in share mode');
+  finishJob();
+  await waitUntil(async () => {
+    const { rowCount } = await pool.query(`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock' and query like 'delete from%jobs%'`);
+    return rowCount;
+  }).finally(() => blockingClient.release(true));
+}
+
 test('keeps the lock of a job that runs longer than the lock timeout', async () => {
   const server = await createTestServer();
   await startWorkerWithHandler(server, () => gate.opened);
@@ -59,24 +72,15 @@ test('lets a running job finish before it stops', async () => {
 
 test('runs further jobs after its connection was cut while it completed one', async () => {
   const server = await createTestServer();
-  const blockingClient = await server.pool.connect();
-  registerCleanup(() => blockingClient.release(true));
-  // The lock makes the completion wait, so that the cut hits exactly that statement.
-  const runJob = jest
-    .fn()
-    .mockImplementationOnce(() => blockingClient.query('begin; lock graphile_worker.jobs in share mode'));
+  const runJob = jest.fn((payload) => gateByPayload[payload]?.opened);
   await startWorkerWithHandler(server, runJob);
-  await enqueueJob(server.database, testJob, 'first');
-  await waitUntil(async () => {
-    const { rowCount } = await server.pool.query(`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock' and query like 'delete from%jobs%'`);
-    return rowCount;
-  });
-  await blockingClient.query('rollback');
+  const gateByPayload = { long: createGate(), short: createGate() };
+  await enqueueJob(server.database, testJob, 'long');
+  await enqueueJob(server.database, testJob, 'short');
+  await waitUntil(() => runJob.mock.calls.length === 2);
+  await cutConnectionDuringCompletion(server, gateByPayload.short.open);
 
-  await enqueueJob(server.database, testJob, 'second');
+  await enqueueJob(server.database, testJob, 'next');
 
-  await waitUntil(async () => !(await findJob(server)));
-  expect(runJob).toHaveBeenCalledWith('second', expect.anything());
+  expect(await waitUntil(() => runJob.mock.calls.some(([payload]) => payload === 'next'))).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
@@ -19,15 +20,14 @@ function startRunner({ pool, logger }: RunnerDependencies, options: RunnerOption
   });
 }
 
-/** Resolves when `runner` has ended, on its own or because `signal` aborted. */
+/** Resolves when `runner` gives up, or once it has finished its jobs after `signal` aborted. */
 async function waitForRunnerEnd(runner: Runner, signal: AbortSignal): Promise<void> {
-  // `stop` rejects if the runner is already ending; `promise` covers both cases.
-  const stopRunner = (): void => void runner.stop().catch(() => {});
-  if (signal.aborted) {
-    stopRunner();
+  try {
+    // Not `runner.promise`: after a failed completion, version 0.17.3 can leave that pending forever.
+    await once(runner.events, 'pool:gracefulShutdown', { signal });
+  } catch {
+    await runner.stop();
   }
-  signal.addEventListener('abort', stopRunner);
-  await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
 }
 
 /** A graphile-worker runner ends if a lost connection keeps it from completing a job. This one starts again. */
