@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: IconComponent;
   onPress: () => unknown;

@@ -1,4 +1,4 @@
-export { ActionMenu, type MenuAction } from './ActionMenu';
+export { ActionMenu } from './ActionMenu';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
@@ -36,7 +36,6 @@ export {
   radius,
   spacing,
   ThemeOverride,
-  typography,
   useTheme,
 } from './theme';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { registrationSchema } from '@trail-camera/contract/accounts';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +8,11 @@ import { getPhoneTimezone } from '../../i18n/phoneTimezone';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/useSession';
-import { Button, FormTextField } from '../../ui';
+import { Button } from '../../ui';
 import { AuthErrorNotice } from './AuthErrorNotice';
 import { AuthLayout } from './AuthLayout';
-import { EmailField } from './EmailField';
+import { CredentialFields } from './CredentialFields';
 import { useRegisterMutation } from './authApi';
-import { usePasswordProps } from './usePasswordProps';
 
 const formSchema = registrationSchema.pick({ email: true, password: true });
 
@@ -27,18 +25,17 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
   const language = useLanguage();
   const { startSession } = useSession();
   const [register, { isLoading, error }] = useRegisterMutation();
-  const passwordProps = usePasswordProps('new');
-  const { control, handleSubmit, setFocus, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', password: '' },
   });
 
-  const submit = handleSubmit(async (credentials) => {
+  const submit = form.handleSubmit(async (credentials) => {
     const result = await register({ ...credentials, language, timezone: getPhoneTimezone() });
     if (result.data) {
       startSession(result.data);
     } else if (isEmailTaken(result.error)) {
-      setError('email', { type: 'email_taken' });
+      form.setError('email', { type: 'email_taken' });
     }
   });
 
@@ -52,17 +49,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
         onPress: () => navigation.popTo('SignIn'),
       }}
     >
-      <EmailField control={control} onNext={() => setFocus('password')} />
-      <FormTextField
-        {...passwordProps}
-        control={control}
-        name="password"
-        label={t('password')}
-        isLabelHidden
-        icon={Lock}
-        enterKeyHint="go"
-        onSubmitEditing={() => void submit()}
-      />
+      <CredentialFields form={form} passwordKind="new" onSubmit={submit} />
       {!isEmailTaken(error) && <AuthErrorNotice error={error} />}
       <Button label={t('register.submit')} isBusy={isLoading} onPress={submit} />
       <Button label={t('register.privacy')} variant="plain" onPress={() => navigation.navigate('Privacy')} />

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema, emailSchema } from '@trail-camera/contract/accounts';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +7,13 @@ import { toApiError } from '../../api/apiError';
 import { useSetPendingLink } from '../../navigation/pendingLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/useSession';
-import { Button, FormTextField, Notice } from '../../ui';
+import { Button, Notice } from '../../ui';
 import { AuthErrorNotice } from './AuthErrorNotice';
 import { AuthLayout } from './AuthLayout';
-import { EmailField } from './EmailField';
+import { CredentialFields } from './CredentialFields';
 import { LinkSentNotice } from './LinkSentNotice';
 import { useSignInMutation } from './authApi';
 import { useMagicLinkRequest } from './useMagicLinkRequest';
-import { usePasswordProps } from './usePasswordProps';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['auth', 'errors']);
@@ -23,13 +21,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [signIn, signInState] = useSignInMutation();
   const magicLink = useMagicLinkRequest();
   const setPendingLink = useSetPendingLink();
-  const passwordProps = usePasswordProps('current');
-  const { control, handleSubmit, setFocus, trigger, getValues, clearErrors } = useForm({
+  const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
 
-  const submit = handleSubmit(async (credentials) => {
+  const submit = form.handleSubmit(async (credentials) => {
     magicLink.reset();
     const { data: session } = await signIn(credentials);
     if (session) {
@@ -38,10 +35,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   });
 
   async function sendLink(): Promise<void> {
-    clearErrors('password');
-    if (await trigger('email', { shouldFocus: true })) {
+    form.clearErrors('password');
+    if (await form.trigger('email', { shouldFocus: true })) {
       signInState.reset();
-      await magicLink.sendLink(emailSchema.parse(getValues('email')));
+      await magicLink.sendLink(emailSchema.parse(form.getValues('email')));
     }
   }
 
@@ -66,17 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       {hasExpired && !error && !magicLink.recipient && (
         <Notice title={t('errors:unauthenticated')} message={t('signIn.changesKept')} />
       )}
-      <EmailField control={control} onNext={() => setFocus('password')} />
-      <FormTextField
-        {...passwordProps}
-        control={control}
-        name="password"
-        label={t('password')}
-        isLabelHidden
-        icon={Lock}
-        enterKeyHint="go"
-        onSubmitEditing={() => void submit()}
-      />
+      <CredentialFields form={form} passwordKind="current" onSubmit={submit} />
       <AuthErrorNotice
         error={error}
         action={isPasswordWrong ? { label: t('signIn.forgotPassword'), onPress: recoverPassword } : undefined}
