@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_ALERT_SETTINGS } from '@trail-camera/contract/alerts';
 import { buildUser } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { createFakeServices } from '@trail-camera/test/app/fakeServices';
-import { goOffline } from '@trail-camera/test/app/gallery';
+import { goOffline, pressByRole } from '@trail-camera/test/app/gallery';
 import { expectToast, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
@@ -27,14 +27,10 @@ async function renderAlerts({ overrides = {}, permission = 'granted', user = bui
   return { server, services, settings };
 }
 
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('saves a channel switch', async () => {
   const { settings } = await renderAlerts();
 
-  await press('switch', 'E-mail');
+  await pressByRole('switch', 'E-mail');
 
   await waitFor(() => expect(settings.email.enabled).toBe(true));
 });
@@ -42,9 +38,9 @@ test('saves a channel switch', async () => {
 test('saves a picked species together with its group', async () => {
   const { settings } = await renderAlerts();
 
-  await press('button', /^Species/);
-  await press('checkbox', 'Hare');
-  await press('button', 'Done');
+  await pressByRole('button', /^Species/);
+  await pressByRole('checkbox', 'Hare');
+  await pressByRole('button', 'Done');
 
   await waitFor(() => expect(settings.push.speciesCodes).toEqual(['hare', 'lagomorph']));
 });
@@ -52,9 +48,9 @@ test('saves a picked species together with its group', async () => {
 test('saves the picked locations', async () => {
   const { server, settings } = await renderAlerts();
 
-  await press('button', /^Locations/);
-  await press('checkbox', 'Forest edge');
-  await press('button', 'Done');
+  await pressByRole('button', /^Locations/);
+  await pressByRole('checkbox', 'Forest edge');
+  await pressByRole('button', 'Done');
 
   await waitFor(() => expect(settings.push.locationIds).toEqual([server.locations[0].id]));
 });
@@ -68,7 +64,7 @@ test('shows "None" for a rule whose only location is gone', async () => {
 test('saves the start of quiet hours', async () => {
   const { services, settings } = await renderAlerts({ overrides: { prefs: QUIET_PREFS } });
 
-  await press('button', 'From 22:00');
+  await pressByRole('button', 'From 22:00');
   act(() => services.dateTimePicker.pickValue(new Date(2026, 0, 15, 21, 30)));
 
   await waitFor(() => expect(settings.prefs.quietStart).toBe('21:30'));
@@ -77,7 +73,7 @@ test('saves the start of quiet hours', async () => {
 test('refuses quiet hours that start when they end', async () => {
   const { services } = await renderAlerts({ overrides: { prefs: QUIET_PREFS } });
 
-  await press('button', 'From 22:00');
+  await pressByRole('button', 'From 22:00');
   act(() => services.dateTimePicker.pickValue(new Date(2026, 0, 15, 5, 0)));
 
   await expectToast('Start and end must differ');
@@ -86,7 +82,7 @@ test('refuses quiet hours that start when they end', async () => {
 test('saves the battery threshold', async () => {
   const { settings } = await renderAlerts();
 
-  await press('radio', /30/);
+  await pressByRole('radio', /30/);
 
   await waitFor(() => expect(settings.prefs.lowBatteryPct).toBe(30));
 });
@@ -95,7 +91,7 @@ test('undoes a change that the server refuses', async () => {
   const { server } = await renderAlerts();
   server.on('PUT', '/alert-settings/rules/push', () => errorResponse('internal_error'));
 
-  await press('switch', 'Push');
+  await pressByRole('switch', 'Push');
 
   await expectToast(expect.any(String));
   expect(await screen.findByRole('switch', { name: 'Push', checked: true })).toBeOnTheScreen();
@@ -104,7 +100,7 @@ test('undoes a change that the server refuses', async () => {
 test('links to the system settings if the permission was denied', async () => {
   const { services } = await renderAlerts({ permission: 'denied' });
 
-  await press('button', 'Open settings');
+  await pressByRole('button', 'Open settings');
 
   expect(services.systemSettings.openAppSettings).toHaveBeenCalled();
 });
@@ -112,7 +108,7 @@ test('links to the system settings if the permission was denied', async () => {
 test('removes the notice once the permission is granted', async () => {
   await renderAlerts({ permission: 'requestable' });
 
-  await press('button', 'Allow notifications');
+  await pressByRole('button', 'Allow notifications');
 
   await waitFor(() => expect(screen.queryByText('Notifications are not allowed yet')).not.toBeOnTheScreen());
 });
@@ -121,7 +117,7 @@ test('resends the link to an unverified address', async () => {
   const user = buildUser({ isEmailVerified: false });
   const { server } = await renderAlerts({ user, overrides: { email: ENABLED_RULE } });
 
-  await press('button', 'Send the link again');
+  await pressByRole('button', 'Send the link again');
 
   await waitFor(() => expect(server.findRequests('POST', '/account/email-verification')).toHaveLength(1));
 });
@@ -129,7 +125,7 @@ test('resends the link to an unverified address', async () => {
 test('turns e-mail on again from the bounce notice', async () => {
   const { settings } = await renderAlerts({ overrides: { hasEmailBounced: true } });
 
-  await press('button', 'Turn on again');
+  await pressByRole('button', 'Turn on again');
 
   await waitFor(() => expect(settings.email.enabled).toBe(true));
 });
@@ -141,7 +137,7 @@ test('loads the settings on retry after a failure', async () => {
   await screen.findByText('That did not load');
   server.on('GET', '/alert-settings', () => DEFAULT_ALERT_SETTINGS);
 
-  await press('button', 'Try again');
+  await pressByRole('button', 'Try again');
 
   expect(await screen.findByRole('switch', { name: 'Push' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../../dependencies';
 import type { Api } from '../../../http/api';
+import { chooseLanguage } from '../../../pages/chooseLanguage';
 import { renderPage } from '../../../pages/renderPage';
 import { isSameSecret } from '../../../security/signatures';
 import { disableEmailRule } from '../settings/queries';
@@ -24,7 +25,7 @@ async function findSignedRecipient(
 }
 
 function renderInvalidLinkPage(reply: FastifyReply): FastifyReply {
-  const language = reply.request.headers['accept-language']?.startsWith('de') ? 'de' : 'en';
+  const language = chooseLanguage(reply.request.headers['accept-language']);
   const texts = ALERT_TEXTS[language];
   return renderPage(reply.code(404), {
     language,
