@@ -19,7 +19,7 @@ export const setup: Scenario = async ({ server, openPhone, t, capture }) => {
   await createLocation(server, user);
   const page = await openPhone({ user, path: '/add-camera' });
   await page.getByRole('radio').nth(1).click();
-  await page.getByRole('button', { name: t('cameras:add.submit.foreign') }).click();
+  await page.getByRole('button', { name: t('cameras:form.submit.foreign') }).click();
   await expectVisible(page.getByText(t('mailbox:address')));
   await capture(page, 'setup-waiting');
 

@@ -5,7 +5,6 @@ import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import type { JobAttempt } from '../../jobs/job';
-import { getUser } from '../accounts';
 import { sendPushToUser } from '../notifications';
 import {
   type ExportIdentity,
@@ -37,7 +36,11 @@ async function updateExport(
 
 async function writeAndAnnounce(dependencies: BuildDependencies, identity: ExportIdentity): Promise<void> {
   const { database, fileStore, clock } = dependencies;
-  const user = await getUser(database, identity.userId);
+  const user = await database
+    .selectFrom('users')
+    .select(['id', 'language'])
+    .where('id', '=', identity.userId)
+    .executeTakeFirstOrThrow();
   const key = getExportKey(identity);
   const pictureCount = await writeArchive(dependencies, user, key);
   const sizeBytes = (await fileStore.getFileSize(key)) ?? 0;

@@ -17,9 +17,12 @@ export const buildExportJob: Job<ExportIdentity> = {
   maxAttempts: 4,
 };
 
-/** Deleting an account deletes `exports/{userId}`. */
+export function getUserExportDirectory(userId: string): string {
+  return `exports/${userId}`;
+}
+
 export function getExportDirectory({ id, userId }: ExportIdentity): string {
-  return `exports/${userId}/${id}`;
+  return `${getUserExportDirectory(userId)}/${id}`;
 }
 
 export function getExportKey(identity: ExportIdentity): string {

@@ -29,21 +29,23 @@ export type MessageContents = {
 const MAX_HEADER_LENGTH = 255;
 // Counted across attached messages, so that the work per message is bounded.
 const MAX_PART_COUNT = 200;
-const MAX_BODY_COUNT = 8;
+const MAX_TOTAL_TEXT_LENGTH = 256 * 1024;
 const HTML_PATTERN = /<(?:html|body|table|br|div|img)\b/i;
 
-type Reader = { contents: MessageContents; partCount: number };
+type Reader = { contents: MessageContents; partCount: number; textLength: number };
 
 function decodeHeader(value: string): string {
   return toStorableText(libmime.decodeWords(value.slice(0, 4 * MAX_HEADER_LENGTH)), MAX_HEADER_LENGTH);
 }
 
-function addBody(contents: MessageContents, part: MimePart, origin: MessageText): void {
+function addBody(reader: Reader, part: MimePart, origin: MessageText): void {
+  const { contents } = reader;
   // SMIL is the slide layout of an MMS.
-  if (origin.bodies.length >= MAX_BODY_COUNT || part.contentType.includes('smil')) {
+  if (reader.textLength >= MAX_TOTAL_TEXT_LENGTH || part.contentType.includes('smil')) {
     return;
   }
   const text = decodeText(part.bytes, part.charset) ?? '';
+  reader.textLength += text.length;
   if (part.contentType.startsWith('text/html') || HTML_PATTERN.test(text)) {
     const html = readHtml(text);
     origin.bodies.push(html.text);
@@ -59,7 +61,8 @@ function getVideoFileName(declaredName: string, format: VideoFile['format']): st
   return `${path.parse(declaredName).name || 'video'}.${format}`;
 }
 
-function addPart(contents: MessageContents, part: MimePart, origin: MessageText): void {
+function addPart(reader: Reader, part: MimePart, origin: MessageText): void {
+  const { contents } = reader;
   const { bytes } = part;
   const fileType = detectFileType(bytes);
   const fileName = decodeHeader(part.fileName ?? '');
@@ -70,7 +73,7 @@ function addPart(contents: MessageContents, part: MimePart, origin: MessageText)
   } else if (/\.(?:jpe?g|png|hei[cf])$/i.test(fileName) || /^image\/(?:p?jpe?g|png)/.test(part.contentType)) {
     contents.problems.push({ code: 'image_unreadable', detail: fileName });
   } else {
-    addBody(contents, part, origin);
+    addBody(reader, part, origin);
   }
 }
 
@@ -111,7 +114,7 @@ async function readParts(
     }
     const repairedMultipart = repairMultipart(part);
     if (!repairedMultipart && !isAttachedMessage(part)) {
-      addPart(contents, part, origin);
+      addPart(reader, part, origin);
     } else if (depth >= MAX_FORWARDING_DEPTH) {
       contents.problems.push({ code: 'forwarded_too_deeply', detail: decodeHeader(part.fileName ?? '') });
     } else {
@@ -137,7 +140,7 @@ export async function readMessageContents(source: Readable): Promise<MessageCont
     problems: [],
   };
   try {
-    await readParts({ contents, partCount: 0 }, source, 0);
+    await readParts({ contents, partCount: 0, textLength: 0 }, source, 0);
   } catch (error) {
     if (!isStructureLimitError(error)) {
       throw error;

@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/apiError';
 import { type ImageInfo, inspectImage } from '../../pictures';
 import { formatMegabytes } from './formatMegabytes';
 import { type ImageMetadata, readImageMetadata } from './imageMetadata';
-import type { ImageFile } from './messageContents';
+import type { ImageFile, MessageText } from './messageContents';
 import { parseCaptureTime, type TimeContext } from './parseCaptureTime';
 import { parseTemperature } from './parseStatus';
 import { MIN_PICTURE_SIDE_PX } from './pictureLinks';
@@ -14,6 +14,7 @@ export type MailPicture = ImageMetadata & { fileName: string; bytes: Buffer };
 export type PictureSelection = { pictures: MailPicture[]; problems: MessageProblem[] };
 
 type InspectedImage = ImageFile & ImageInfo;
+type StatedValues = Omit<ImageMetadata, 'comment'>;
 
 /** Beside a larger picture, anything below this is a logo. */
 const MIN_SIDE_BESIDE_PICTURE_PX = 240;
@@ -38,17 +39,32 @@ function removeLogos(images: InspectedImage[]): InspectedImage[] {
   return images.filter((image) => getShorterSide(image) >= minSide);
 }
 
-function createPicture(image: InspectedImage, context: TimeContext): MailPicture {
-  const { fileName, bytes, origin } = image;
-  const { capturedAt, temperatureC, comment } = readImageMetadata(image.exif, context);
-  const texts = [...origin.bodies, origin.subject];
-  return {
-    fileName: fileName || `picture.${image.format === 'png' ? 'png' : 'jpg'}`,
-    bytes,
-    comment,
-    capturedAt: capturedAt ?? parseCaptureTime([...texts, fileName], context),
-    temperatureC: parseTemperature([...texts, comment]) ?? temperatureC,
-  };
+/** Parses each message's words once, however many pictures it holds. */
+function readStatedValues(images: InspectedImage[], context: TimeContext): Map<MessageText, StatedValues> {
+  return new Map(
+    [...new Set(images.map(({ origin }) => origin))].map((origin) => {
+      const texts = [...origin.bodies, origin.subject];
+      return [
+        origin,
+        { capturedAt: parseCaptureTime(texts, context), temperatureC: parseTemperature(texts) },
+      ];
+    }),
+  );
+}
+
+function createPictures(images: InspectedImage[], context: TimeContext): MailPicture[] {
+  const statedValuesByOrigin = readStatedValues(images, context);
+  return images.map(({ fileName, bytes, origin, format, exif }) => {
+    const stated = statedValuesByOrigin.get(origin);
+    const { capturedAt, temperatureC, comment } = readImageMetadata(exif, context);
+    return {
+      fileName: fileName || `picture.${format === 'png' ? 'png' : 'jpg'}`,
+      bytes,
+      comment,
+      capturedAt: capturedAt ?? stated?.capturedAt ?? parseCaptureTime([fileName], context),
+      temperatureC: stated?.temperatureC ?? parseTemperature([comment]) ?? temperatureC,
+    };
+  });
 }
 
 /** Separates a message's pictures from its logos and bad files, and reads each picture's time and temperature. */
@@ -78,9 +94,7 @@ export async function selectPictures(images: ImageFile[], context: TimeContext):
     });
   }
   return {
-    pictures: selectedImages
-      .slice(0, MAX_PICTURE_COUNT_PER_MESSAGE)
-      .map((image) => createPicture(image, context)),
+    pictures: createPictures(selectedImages.slice(0, MAX_PICTURE_COUNT_PER_MESSAGE), context),
     problems,
   };
 }

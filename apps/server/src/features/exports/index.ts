@@ -1,0 +1,1 @@
+export { getUserExportDirectory } from './exportRecords';
