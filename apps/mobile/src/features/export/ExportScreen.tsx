@@ -85,7 +85,7 @@ export function ExportScreen(): ReactNode {
       header={
         <>
           <Header title={t('title')} />
-          <OfflineBanner />
+          {!hasFailed && <OfflineBanner />}
         </>
       }
       footer={!hasFailed && <ExportActions status={status} />}

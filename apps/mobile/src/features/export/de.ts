@@ -10,7 +10,7 @@ export const de: typeof en = {
     videos: 'Videos',
     videosDetail: 'Jedes neben seinem Bild.',
     table: 'Tabelle für Excel',
-    tableDetail: 'Zeit, Standort und Wildart zu jedem Bild.',
+    tableDetail: 'Zeit, Standort und Wildart je Bild.',
   },
   footnote: 'Standorte, die andere mit dir teilen, sind nicht enthalten.',
   create: 'Export erstellen',

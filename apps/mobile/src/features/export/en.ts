@@ -1,6 +1,6 @@
 export const en = {
   title: 'Export',
-  heading: 'Your pictures belong to you',
+  heading: 'Your pictures are yours',
   message: 'Take everything from your own locations with you, in one ZIP file.',
   contents: {
     pictures: 'Original pictures',

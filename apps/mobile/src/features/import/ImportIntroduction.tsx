@@ -15,7 +15,7 @@ export function ImportIntroduction({ cameraName }: { cameraName: string }): Reac
   const { t } = useTranslation('import');
   return (
     <>
-      <Introduction title={t('start.title', { name: cameraName })} message={t('start.message')} />
+      <Introduction title={t('start.title')} message={t('start.message', { name: cameraName })} />
       <List>
         {FACTS.map(({ key, icon }) => (
           <ListRow

@@ -4,7 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { OfflineBanner } from '../../offline/OfflineBanner';
 import { Button, Header, Notice, Screen } from '../../ui';
 import { CameraGuard } from '../cameras/detail/CameraGuard';
 import { useHasPermission } from '../cameras/usePermissions';
@@ -42,12 +41,7 @@ function CameraImport({ camera }: { camera: Camera }): ReactNode {
 
   return (
     <Screen
-      header={
-        <>
-          <Header title={t('title')} />
-          <OfflineBanner />
-        </>
-      }
+      header={<Header title={t('title')} />}
       footer={canImport ? footerByPhase[phase] : <Notice title={t('start.forbidden')} />}
     >
       {phase === 'idle' || phase === 'picking' ? (

@@ -3,8 +3,8 @@ import type { en } from './en';
 export const de: typeof en = {
   title: 'Bilder importieren',
   start: {
-    title: 'Hol die Bilder von {{name}} herein',
-    message: 'Wähl beliebig viele aus, direkt von der SD-Karte oder von deinem Handy.',
+    title: 'Hol deine Bilder herein',
+    message: 'Füg „{{name}}“ beliebig viele hinzu, von der SD-Karte oder von deinem Handy.',
     recognition: 'Das Wild wird erkannt',
     recognitionDetail: 'Die Bilder werden nach Aufnahmezeit einsortiert.',
     duplicates: 'Nichts kommt doppelt',

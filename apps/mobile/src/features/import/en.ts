@@ -1,10 +1,10 @@
 export const en = {
   title: 'Import pictures',
   start: {
-    title: 'Bring in pictures from {{name}}',
-    message: 'Pick as many as you like, straight from the SD card or from your phone.',
-    recognition: 'Every animal is recognised',
-    recognitionDetail: 'Pictures are sorted in by the time they were taken.',
+    title: 'Bring in your pictures',
+    message: 'Add as many as you like to “{{name}}”, from the SD card or from your phone.',
+    recognition: 'Animals are recognised',
+    recognitionDetail: 'Pictures are filed by when they were taken.',
     duplicates: 'Nothing is added twice',
     duplicatesDetail: 'Pictures you already have are skipped.',
     alerts: 'No alerts',

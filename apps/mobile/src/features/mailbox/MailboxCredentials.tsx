@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ErrorState, radius, Section, Skeleton } from '../../ui';
+import { useLastResponse } from '../cameras/useLastResponse';
 import { AddressCard } from './AddressCard';
 import { LoginList } from './LoginList';
 import { useGetMailboxQuery } from './mailboxApi';
@@ -18,7 +19,9 @@ export function MailboxCredentials({
   buttonVariant,
 }: MailboxCredentialsProps): ReactNode {
   const { t } = useTranslation('mailbox');
-  const { currentData: mailbox, error, refetch } = useGetMailboxQuery(cameraId);
+  const { currentData, error, refetch } = useGetMailboxQuery(cameraId);
+  // Hunters need these values at the camera, where there is often no signal.
+  const mailbox = useLastResponse(`mailbox:${cameraId}`, currentData);
   if (!mailbox && error) {
     return (
       <Card>

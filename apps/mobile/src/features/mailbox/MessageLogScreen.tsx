@@ -65,7 +65,7 @@ export function MessageLogScreen({ route, navigation }: ScreenProps<'MessageLog'
       header={
         <>
           <Header title={t('log.title')} />
-          <OfflineBanner />
+          {entries && <OfflineBanner />}
         </>
       }
       onRefresh={refetch}

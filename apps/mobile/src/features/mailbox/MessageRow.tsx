@@ -5,9 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { Icon, IconBadge, spacing, Text, Touchable } from '../../ui';
+import { PictureImage } from '../../offline/media/PictureImage';
+import { useCachedPicture } from '../../offline/usePicture';
+import { Icon, IconBadge, radius, spacing, Text, Touchable } from '../../ui';
 import { MessageDetails } from './MessageDetails';
 import { getMessageOutcome } from './messageOutcome';
+
+const BADGE_SIZE = 40;
 
 interface MessageRowProps {
   cameraId: string;
@@ -20,10 +24,21 @@ export function MessageRow({ cameraId, entry, isExpandedByDefault }: MessageRowP
   const { formatDateTime } = useFormat();
   const [isExpanded, setIsExpanded] = useState(isExpandedByDefault);
   const { title, icon } = getMessageOutcome(t, entry);
+  const picture = useCachedPicture(entry.pictureIds[0] ?? '');
+  const hasProblem = entry.problems.length > 0;
   return (
     <View>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.summary}>
-        <IconBadge icon={icon} size={40} tone={entry.problems.length > 0 ? 'warning' : 'accent'} />
+        {picture && !hasProblem ? (
+          <PictureImage
+            picture={picture}
+            variant="thumbnail"
+            hasRetryButton={false}
+            style={styles.thumbnail}
+          />
+        ) : (
+          <IconBadge icon={icon} size={BADGE_SIZE} tone={hasProblem ? 'warning' : 'accent'} />
+        )}
         <View style={styles.texts}>
           <Text weight="medium">{title}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -45,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  thumbnail: { width: BADGE_SIZE, height: BADGE_SIZE, borderRadius: radius.tile },
   texts: { flex: 1, gap: 2 },
 });

@@ -34,8 +34,7 @@ async function renderCamera(subpath: string, messageLog) {
   const server = installFakeServer();
   server.on('GET', '/cameras/:cameraId/mailbox', () => MAILBOX);
   server.on('GET', '/cameras/:cameraId/messages', () => messageLog);
-  await renderApp({ server, path: `camera/${server.cameras[0].id}${subpath}` });
-  return server;
+  return renderApp({ server, path: `camera/${server.cameras[0].id}${subpath}` });
 }
 
 describe('message log', () => {
@@ -88,8 +87,19 @@ describe('camera detail', () => {
     expect(await screen.findByText('h4tw9pz2r6nc')).toBeOnTheScreen();
   });
 
+  test('shows the address after a start without a connection', async () => {
+    const app = await renderCamera('', []);
+    await screen.findByText(MAILBOX.address);
+    app.unmount();
+    app.server.isReachable = false;
+
+    await renderApp({ ...app, path: `camera/${app.server.cameras[0].id}` });
+
+    expect(await screen.findByText(MAILBOX.address)).toBeOnTheScreen();
+  });
+
   test('shows the new password after a confirmed regeneration', async () => {
-    const server = await renderCamera('', []);
+    const { server } = await renderCamera('', []);
     await pressByRole('button', 'New password');
     const newMailbox = { ...MAILBOX, smtp: { ...MAILBOX.smtp, password: 'newpassword2' } };
     server.on('POST', '/cameras/:cameraId/mailbox/regeneration', () => newMailbox);
