@@ -1,9 +1,9 @@
+import { readDemoFile } from '@trail-camera/dev/demoPictures';
 import { expectVisible } from '../browser/expectations';
 import { openPhone } from '../browser/phone';
 import { createPreviewServer } from '../browser/previewServer';
 import { createLocation, createUser } from '../server/factories';
 import { sendMail } from '../server/mailFactories';
-import { readDemoFile } from '@trail-camera/dev/demoPictures';
 
 /** Adds a camera of another brand in the app, and reads its address from the screen. */
 async function addForeignCamera() {

@@ -20,8 +20,9 @@ import {
   Section,
   Skeleton,
 } from '../../ui';
-import { useGetExportQuery, useRequestExportMutation } from './exportApi';
+import { PhotoCollage } from '../onboarding/PhotoCollage';
 import { ExportStatusCard } from './ExportStatusCard';
+import { useGetExportQuery, useRequestExportMutation } from './exportApi';
 import { useExportDownload } from './useExportDownload';
 
 const CONTENTS = [
@@ -34,6 +35,7 @@ function ExportDescription({ status }: { status: ExportStatus | undefined }): Re
   const { t } = useTranslation('export');
   return (
     <>
+      <PhotoCollage />
       <Introduction title={t('heading')} message={t('message')} />
       {status && <ExportStatusCard status={status} />}
       <Section footnote={t('footnote')}>

@@ -4,6 +4,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, Introduction, List, ListRow } from '../../ui';
+import { PhotoCollage } from '../onboarding/PhotoCollage';
 
 const FACTS = [
   { key: 'recognition', icon: ScanSearch },
@@ -15,6 +16,7 @@ export function ImportIntroduction({ cameraName }: { cameraName: string }): Reac
   const { t } = useTranslation('import');
   return (
     <>
+      <PhotoCollage />
       <Introduction title={t('start.title')} message={t('start.message', { name: cameraName })} />
       <List>
         {FACTS.map(({ key, icon }) => (

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_IMAGE_BYTES } from '@trail-camera/contract/limits';
 import { buildLocation } from '@trail-camera/test/app/factories';
-import { buildPickedFile } from '@trail-camera/test/app/fakes/filePicker';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
+import { buildPickedFile } from '@trail-camera/test/app/fakes/filePicker';
 import { pressByRole } from '@trail-camera/test/app/gallery';
 import { findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse, neverRespond } from '@trail-camera/test/app/responses';

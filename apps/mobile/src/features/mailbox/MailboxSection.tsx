@@ -8,8 +8,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { List, ListRow, Section } from '../../ui';
-import { useGetMessageLogQuery } from './mailboxApi';
 import { MailboxCredentials } from './MailboxCredentials';
+import { useGetMessageLogQuery } from './mailboxApi';
 import { getMessageOutcome } from './messageOutcome';
 import { useMailboxRegeneration } from './useMailboxRegeneration';
 

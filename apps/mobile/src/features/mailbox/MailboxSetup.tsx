@@ -9,8 +9,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useCachedPicture } from '../../offline/usePicture';
 import { Introduction, Notice, spacing } from '../../ui';
 import { PictureTile } from '../gallery/PictureTile';
-import { useGetMessageLogQuery } from './mailboxApi';
 import { MailboxCredentials } from './MailboxCredentials';
+import { useGetMessageLogQuery } from './mailboxApi';
 import { getMessageOutcome } from './messageOutcome';
 
 function WaitingNotice({ cameraId }: { cameraId: string }): ReactNode {

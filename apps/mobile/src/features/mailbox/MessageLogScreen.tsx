@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { EmptyState, ErrorState, Header, List, radius, Screen, Section, Skeleton, spacing } from '../../ui';
-import { useGetMessageLogQuery } from './mailboxApi';
 import { MessageRow } from './MessageRow';
+import { useGetMessageLogQuery } from './mailboxApi';
 
 const SKELETON_ROW_COUNT = 5;
 

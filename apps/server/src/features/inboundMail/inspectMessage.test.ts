@@ -12,10 +12,6 @@ test.each(MAIL_FIXTURES)(
       timezone: 'Europe/Berlin',
     });
 
-    expect(inspection).toEqual({
-      ...expected,
-      effectiveCapturedAt:
-        expected.effectiveCapturedAt && new Date(expected.effectiveCapturedAt).toISOString(),
-    });
+    expect(inspection).toEqual(expected);
   },
 );

@@ -130,10 +130,13 @@ test('stores a subject and text that hold NUL characters', async () => {
 test('logs one new picture when the job fails after storing it and runs again', async () => {
   const { server, camera, fetchLog } = await createFixture();
   const { writeFile } = server.fileStore;
-  server.fileStore.writeFile = (key, content) =>
-    key.endsWith('.mp4') ? Promise.reject(new Error('ENOSPC')) : writeFile(key, content);
+  // The writes are: raw message, picture, video.
+  jest
+    .spyOn(server.fileStore, 'writeFile')
+    .mockImplementationOnce(writeFile)
+    .mockImplementationOnce(writeFile)
+    .mockRejectedValueOnce(new Error('ENOSPC'));
   await deliverMailFixture(server, camera, 'picture-and-video.eml');
-  server.fileStore.writeFile = writeFile;
 
   await runDelayedJobs(server);
 

@@ -90,9 +90,9 @@ test('reads back any time in the common formats', () => {
   const anyTime = fc.date({ min: new Date('2020-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
 
   fc.assert(
-    fc.property(anyTime, fc.constantFrom(...formats), (date, format) => {
+    fc.property(anyTime, fc.constantFrom(...formats), fc.constantFrom('de', 'en'), (date, format, locale) => {
       const time = DateTime.fromJSDate(date, { zone: TIMEZONE }).startOf('second');
-      const text = time.toFormat(format, { locale: format.includes('MMMM') ? 'de' : 'en' });
+      const text = time.toFormat(format, { locale });
       expect(parseCaptureTime([text], { receivedAt: date, timezone: TIMEZONE })).toEqual(time.toJSDate());
     }),
     { numRuns: 500 },

@@ -130,7 +130,7 @@ describe('for any text', () => {
 
   test('the temperature is in range', () => {
     fc.assert(
-      fc.property(anyText, (text) => Math.abs(parseTemperature([text]) ?? 0) <= 80),
+      fc.property(anyText, (text) => Math.abs(Number(parseTemperature([text]))) <= 80),
       { numRuns: 2000 },
     );
   });

@@ -5,7 +5,7 @@ import type { SMTPServerDataStream, SMTPServerSession } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
 import { enqueueJob } from '../../../jobs/job';
 import { findBounceUserId, handleBounceMessage } from '../../alerts';
-import { getRawMessageKey, type MessageIdentity } from '../fileKeys';
+import { getMessageDirectory, getRawMessageKey, type MessageIdentity } from '../fileKeys';
 import { processMessageJob, processSlowMessageJob } from '../jobs';
 import { formatMegabytes } from '../parser/formatMegabytes';
 import { countBacklog, createProblemSummary, insertMessage, updateMessage } from '../queries';
@@ -64,14 +64,17 @@ async function logOversizedMessages(
 }
 
 function queueMessages(
-  { database, clock }: ReceiveDependencies,
+  { database, fileStore, clock }: ReceiveDependencies,
   messages: NewMessage[],
   byteCount: number,
 ): Promise<void> {
   const job = byteCount > MAX_FAST_MESSAGE_BYTES ? processSlowMessageJob : processMessageJob;
   return database.transaction().execute(async (transaction) => {
     for (const message of messages) {
-      await updateMessage(transaction, message, { state: 'queued', receivedAt: clock.now() });
+      if (!(await updateMessage(transaction, message, { state: 'queued', receivedAt: clock.now() }))) {
+        await fileStore.deleteDirectory(getMessageDirectory(message));
+        throw new SmtpError(451, 'a recipient was deleted during the delivery');
+      }
       await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.priority });
     }
   });

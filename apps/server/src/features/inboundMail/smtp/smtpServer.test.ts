@@ -251,6 +251,18 @@ describe('limits and failures', () => {
     expect(await countMessages()).toBe(0);
   });
 
+  test('answers 451 and keeps no file if the location is deleted during DATA', async () => {
+    const { server, camera } = await createFixture();
+    const { writeFile } = server.fileStore;
+    server.fileStore.writeFile = async (key, content) => {
+      await server.database.deleteFrom('locations').execute();
+      return writeFile(key, content);
+    };
+
+    await expect(sendCameraMail(server, camera)).rejects.toMatchObject({ responseCode: 451 });
+    expect(await listMessageFiles(server)).toEqual([]);
+  });
+
   test.each(['mailboxes', 'inbound_messages'])('answers 451 if the database fails on %s', async (table) => {
     const { server, address } = await createFixture();
     await server.pool.query(`alter table ${table} rename to unavailable`);
