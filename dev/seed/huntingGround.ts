@@ -1,4 +1,5 @@
 import type { CameraKind } from '@trail-camera/contract/cameras';
+import type { SettingsValues } from '@trail-camera/contract/devices';
 import type { DEMO_SITES } from '../mapStyle/demoSites';
 
 export type Site = keyof typeof DEMO_SITES;
@@ -100,3 +101,10 @@ export const DEMO_CAMERAS = {
 } satisfies Record<string, DemoCamera>;
 
 export type DemoCameraKey = keyof typeof DEMO_CAMERAS;
+
+export const DEMO_CAMERA_SETTINGS: SettingsValues = {
+  mode: 'both',
+  sensitivity: 'medium',
+  imageSizeMp: 8,
+  intervalSec: 60,
+};

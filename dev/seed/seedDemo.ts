@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import type { Session } from '@trail-camera/contract/accounts';
 import { createApp } from '@trail-camera/server/app';
@@ -9,6 +10,7 @@ import { DEMO_SITES } from '../mapStyle/demoSites';
 import { runPendingJobs } from '../runPendingJobs';
 import { createFakeRecognizer } from '../standIns/fakeRecognizer';
 import {
+  DEMO_CAMERA_SETTINGS,
   DEMO_CAMERAS,
   DEMO_LOCATIONS,
   DEMO_OWNER_EMAIL,
@@ -96,6 +98,18 @@ function seedCameras(dependencies: Dependencies, locationIds: Demo['locationIds'
         simType,
         locationId: locationIds[site],
       });
+      if (camera.kind === 'own') {
+        await database
+          .insertInto('cameraSettings')
+          .values({
+            ...DEMO_CAMERA_SETTINGS,
+            cameraId,
+            commandId: randomUUID(),
+            state: 'applied',
+            requestedAt: clock.now(),
+          })
+          .execute();
+      }
       if (health) {
         await seedStatusHistory(database, cameraId, health, clock.now());
       }

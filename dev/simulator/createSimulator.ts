@@ -37,13 +37,11 @@ async function sendTemplate(
 
 function listDeviceLabels({ deviceBackend }: SimulatorDependencies): Promise<object[]> {
   return Promise.all(
-    deviceBackend
-      .listDevices()
-      .map(async (device) => ({
-        ...device,
-        label: formatDeviceId(device.deviceId),
-        qrCodeUrl: await toDataURL(device.deviceId, { width: 240 }),
-      })),
+    deviceBackend.listDevices().map(async (device) => ({
+      ...device,
+      label: formatDeviceId(device.deviceId),
+      qrCodeUrl: await toDataURL(device.deviceId, { width: 240 }),
+    })),
   );
 }
 
