@@ -24,7 +24,7 @@ function getCurrentBoxes(page) {
 }
 
 async function openPicture(pictureId, user = owner) {
-  const page = await openPhone(server, { user, path: `/picture/${pictureId}` });
+  const page = await openPhone(server, { user, hasTouch: true, path: `/picture/${pictureId}` });
   await expectVisible(getCurrentBoxes(page));
   return page;
 }
@@ -34,6 +34,25 @@ async function swipeLeft(page) {
   await page.mouse.down();
   await page.mouse.move(20, STAGE_CENTRE.y, { steps: 10 });
   await page.mouse.up();
+}
+
+/** Moves two fingers from 40 to 120 points apart. */
+async function pinchOpen(page) {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (offset) =>
+    [-offset, offset].map((x, id) => ({ id, x: STAGE_CENTRE.x + x, y: STAGE_CENTRE.y }));
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(20) });
+  for (let offset = 22; offset <= 60; offset += 2) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(offset),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function getBoxWidth(page) {
+  return (await getCurrentBoxes(page).boundingBox()).width;
 }
 
 function expectTitle(page, title) {
@@ -84,13 +103,22 @@ test("a swipe shows the gallery's next picture", async () => {
 
 test('a box follows a double-tap zoom, which outlasts the arrival of the HD image', async () => {
   const page = await openPicture(await addPicture('fox-night-01.jpg'));
-  const getBoxWidth = async () => (await getCurrentBoxes(page).boundingBox()).width;
-  const initialWidth = await getBoxWidth();
+  const initialWidth = await getBoxWidth(page);
 
   await page.mouse.dblclick(STAGE_CENTRE.x, STAGE_CENTRE.y);
 
   await expectVisible(page.getByText('HD', { exact: true }));
-  await waitUntil(async () => Math.round((await getBoxWidth()) / initialWidth) === 5);
+  await waitUntil(async () => Math.round((await getBoxWidth(page)) / initialWidth) === 4);
+});
+
+test('a pinch enlarges the picture with its box', async () => {
+  const page = await openPicture(await addPicture('fox-night-01.jpg'));
+  const initialWidth = await getBoxWidth(page);
+
+  await pinchOpen(page);
+
+  await expectVisible(page.getByRole('button', { name: 'Exit full screen' }));
+  expect(await getBoxWidth(page)).toBeGreaterThan(1.5 * initialWidth);
 });
 
 test('a partner receives a shared picture with its note', async () => {

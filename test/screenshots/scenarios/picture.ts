@@ -19,7 +19,7 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).filter({ visible: true }).last().click();
 }
 
-export const viewing: Scenario = async ({ server, seedDemo, openPhone, capture, t }) => {
+export const viewing: Scenario = async ({ seedDemo, openPhone, capture, t }) => {
   const { owner, pictures } = await seedDemo();
   const boars = pictures.find((picture) => picture.fileName === BOARS);
   const page = await openPhone({ user: owner, path: `/picture/${boars.id}` });

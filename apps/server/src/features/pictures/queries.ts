@@ -1,5 +1,5 @@
-import { type Selectable, sql, type Updateable } from 'kysely';
 import type { Permission } from '@trail-camera/contract/permissions';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';

@@ -7,8 +7,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePictureActions } from '../../../offline/usePictureActions';
 import { Button, Chip, triggerHaptic } from '../../../ui';
-import { getVisibleDetections } from '../../species/pictureTitle';
 import { SpeciesPickerSheet } from '../../species/SpeciesPickerSheet';
+import { getVisibleDetections } from '../../species/pictureTitle';
 import { BoxChooser } from './BoxChooser';
 import { createCorrections } from './createCorrections';
 

@@ -50,6 +50,7 @@ export function DetectionOverlay({ picture, size, zoomScale }: DetectionOverlayP
               width: toPercent(box.w),
               height: toPercent(box.h),
               borderColor: colors.accent,
+              outlineColor: colors.scrim,
             },
           ]}
         />
@@ -88,6 +89,7 @@ export function DetectionOverlay({ picture, size, zoomScale }: DetectionOverlayP
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', pointerEvents: 'none' },
-  box: { position: 'absolute', borderWidth: 1.5, borderRadius: 6 },
+  // The dark outline keeps the line visible on snow and sunlit grass.
+  box: { position: 'absolute', outlineStyle: 'solid', outlineWidth: 1, borderWidth: 1.5, borderRadius: 6 },
   label: { position: 'absolute', justifyContent: 'center', borderRadius: 6 },
 });

@@ -2,10 +2,10 @@ import type { Picture } from '@trail-camera/contract/pictures';
 import { type ReactNode, type RefObject, useLayoutEffect, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import type { GalleryRefType, SwipeDirection } from 'react-native-zoom-toolkit';
-import type { Size } from './labelLayout';
 import { PicturePage } from './PicturePage';
-import type { ViewerImage } from './useViewerImage';
 import { ZoomGallery } from './ZoomGallery';
+import type { Size } from './labelLayout';
+import type { ViewerImage } from './useViewerImage';
 
 interface PicturePagerProps {
   galleryRef: RefObject<GalleryRefType | null>;

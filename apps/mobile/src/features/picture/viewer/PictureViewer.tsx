@@ -4,9 +4,9 @@ import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { GalleryRefType } from 'react-native-zoom-toolkit';
+import { fitContainer, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton, spacing, useTheme } from '../../../ui';
 import { BoxToggle, useBoxVisibility } from './BoxToggle';
 import { ImageStatus } from './ImageStatus';
@@ -15,7 +15,9 @@ import { PicturePager } from './PicturePager';
 import { useViewerImage } from './useViewerImage';
 
 const STAGE_ASPECT_RATIO = 4 / 3;
+const MIN_STAGE_HEIGHT_FRACTION = 0.4;
 const MAX_STAGE_HEIGHT_FRACTION = 0.45;
+const ESTIMATED_HEADER_HEIGHT = 52;
 const TRANSITION = { duration: 220 };
 
 interface PictureViewerProps {
@@ -45,14 +47,22 @@ export function PictureViewer({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const galleryRef = useRef<GalleryRefType>(null);
-  const [headerHeight, setHeaderHeight] = useState(insets.top + 52);
+  const [headerHeight, setHeaderHeight] = useState(insets.top + ESTIMATED_HEADER_HEIGHT);
   const [isZoomed, setIsZoomed] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const [hasBoxes] = useBoxVisibility();
   const isFullScreen = isZoomed || isExpanded;
   const image = useViewerImage(picture, isFullScreen);
 
-  const stageHeight = Math.min(frame.width / STAGE_ASPECT_RATIO, frame.height * MAX_STAGE_HEIGHT_FRACTION);
+  const stageHeight = clamp(
+    frame.width / STAGE_ASPECT_RATIO,
+    frame.height * MIN_STAGE_HEIGHT_FRACTION,
+    frame.height * MAX_STAGE_HEIGHT_FRACTION,
+  );
+  const pictureSize = fitContainer(picture.width / picture.height, {
+    width: frame.width,
+    height: stageHeight,
+  });
   const stageOffset = headerHeight + (stageHeight - frame.height) / 2;
   const pagerStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isFullScreen ? 0 : stageOffset, TRANSITION) }],
@@ -92,9 +102,11 @@ export function PictureViewer({
         >
           {header}
         </View>
-        <View style={[styles.stage, !image.isHd && styles.centredStage, { height: stageHeight }]}>
+        <View style={[styles.centred, { height: stageHeight }]}>
           <PictureAccessibilityTarget picture={picture} pictures={pictures} onSelect={onSelect} />
-          {!isFullScreen && <ImageStatus picture={picture} image={image} />}
+          <View style={[image.isHd ? styles.cornered : styles.centred, pictureSize]}>
+            {!isFullScreen && <ImageStatus picture={picture} image={image} />}
+          </View>
         </View>
         <View style={[styles.fill, { paddingBottom: insets.bottom, backgroundColor: colors.background }]}>
           {children}
@@ -120,8 +132,8 @@ export function PictureViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  stage: { alignItems: 'flex-end', padding: spacing.sm, pointerEvents: 'box-none' },
-  centredStage: { alignItems: 'center', justifyContent: 'center' },
+  cornered: { alignItems: 'flex-end', padding: spacing.sm, pointerEvents: 'box-none' },
+  centred: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   fullScreenBar: {
     position: 'absolute',
     left: spacing.sm,

@@ -4,7 +4,7 @@ import { Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-
 import { shallowEqual } from 'react-redux';
 import { spacing } from '../../../ui';
 
-const MAX_ZOOM_SCALE = 5;
+const MAX_ZOOM_SCALE = 4;
 const MOUNTED_PAGE_COUNT = 3;
 
 interface GalleryHandlers {

@@ -16,6 +16,10 @@ function buildLabel(box = {}) {
   return { id: 'a', text: 'Fox 90 %', box: { x: 0.25, y: 0.5, w: 0.25, h: 0.25, ...box } };
 }
 
+function isOutside({ x, y, width, height }) {
+  return x < 0 || y < 0 || x + width > FRAME.width || y + height > FRAME.height;
+}
+
 function getRectangles(labels) {
   return layOutLabels(labels, FRAME).map((label) => label.rectangle);
 }
@@ -35,9 +39,6 @@ test('finds room for ten labels on the same box', () => {
 });
 
 test('keeps every label inside the picture', () => {
-  const isOutside = ({ x, y, width, height }) =>
-    x < 0 || y < 0 || x + width > FRAME.width || y + height > FRAME.height;
-
   fc.assert(
     fc.property(labelLists, (labels) => void expect(getRectangles(labels).filter(isOutside)).toEqual([])),
   );

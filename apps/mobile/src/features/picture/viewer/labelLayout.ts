@@ -1,4 +1,5 @@
 import type { Box } from '@trail-camera/contract/detections';
+import { clamp } from 'react-native-reanimated';
 
 export type Size = { width: number; height: number };
 export type Rectangle = Size & { x: number; y: number };
@@ -17,10 +18,6 @@ const LABEL_PADDING = 18;
 const CHARACTER_WIDTH = 6.7;
 const GAP = 2;
 const ROW_HEIGHT = LABEL_HEIGHT + GAP;
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function isOverlapping(first: Rectangle, second: Rectangle): boolean {
   return (

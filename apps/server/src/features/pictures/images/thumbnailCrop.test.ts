@@ -40,6 +40,17 @@ test('spans boxes in opposite corners', () => {
   expect(getThumbnailCrop(FRAME, boxes)).toMatchObject(FRAME);
 });
 
+test('follows the largest box if a wide frame has no crop that spans all', () => {
+  const boxes = [
+    { x: 0, y: 0.4, w: 0.05, h: 0.1 },
+    { x: 0.9, y: 0.4, w: 0.1, h: 0.1 },
+  ];
+
+  const { left, width } = getThumbnailCrop({ width: 1280, height: 720 }, boxes);
+
+  expect(left + width).toBe(1280);
+});
+
 test('is a non-empty region inside any frame', () => {
   const fraction = fc.double({ min: 0, max: 1, noNaN: true });
   const boxes = fc.array(fc.record({ x: fraction, y: fraction, w: fraction, h: fraction }));

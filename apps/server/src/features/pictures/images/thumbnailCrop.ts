@@ -20,9 +20,21 @@ function getOffset(center: number, length: number, frameLength: number): number 
   return Math.min(Math.max(Math.round(center - length / 2), 0), frameLength - length);
 }
 
+/** In a wide frame, a crop centred between two distant animals would show neither, so the largest is chosen. */
+function chooseSubjects(boxes: Box[], maxWidthFraction: number): Box[] {
+  if (boxes.length === 0) {
+    return [{ x: 0, y: 0, w: 1, h: 1 }];
+  }
+  const spanFraction =
+    Math.max(...boxes.map((box) => box.x + box.w)) - Math.min(...boxes.map((box) => box.x));
+  const largestFirst = boxes.toSorted((first, second) => second.w * second.h - first.w * first.h);
+  return spanFraction > maxWidthFraction ? largestFirst.slice(0, 1) : boxes;
+}
+
 /** Returns a 4:3 region of `frame`, in pixels, around `boxes`. Without a box it is the largest such region. */
 export function getThumbnailCrop(frame: { width: number; height: number }, boxes: Box[]): Region {
-  const subjects = boxes.length > 0 ? boxes : [{ x: 0, y: 0, w: 1, h: 1 }];
+  const maxWidth = Math.min(frame.width, frame.height * THUMBNAIL_ASPECT_RATIO);
+  const subjects = chooseSubjects(boxes, maxWidth / frame.width);
   const horizontal = getSpan(
     subjects.map((box) => box.x),
     subjects.map((box) => box.x + box.w),
@@ -34,7 +46,6 @@ export function getThumbnailCrop(frame: { width: number; height: number }, boxes
     frame.height,
   );
   const paddedWidth = Math.max(horizontal.length, vertical.length * THUMBNAIL_ASPECT_RATIO) * PADDING_FACTOR;
-  const maxWidth = Math.min(frame.width, frame.height * THUMBNAIL_ASPECT_RATIO);
   const width = Math.ceil(Math.min(Math.max(paddedWidth, frame.width * MIN_WIDTH_FRACTION), maxWidth));
   const height = Math.min(Math.ceil(width / THUMBNAIL_ASPECT_RATIO), frame.height);
   return {
