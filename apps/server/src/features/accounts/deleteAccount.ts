@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { deleteDirectoryJob } from '../../jobs/sharedJobs';
+import { getUserExportDirectory } from '../exports';
 import { deleteLocation, removeMember } from '../locations';
 import { revokeSessions } from './sessions';
 import { getUser } from './users';
@@ -76,6 +77,6 @@ export function purgeAccount(database: Database, userId: string): Promise<void> 
     // A request that was in flight during `deleteAccount` may have created another location.
     await endMemberships(transaction, userId);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
-    await enqueueJob(transaction, deleteDirectoryJob, { directory: `exports/${userId}` });
+    await enqueueJob(transaction, deleteDirectoryJob, { directory: getUserExportDirectory(userId) });
   });
 }
