@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { type Logger, pino } from 'pino';
+import sharp from 'sharp';
 import { ConfigError } from './config/environmentReader';
 import { type Config, loadConfig } from './config/loadConfig';
 import { connectDatabase } from './database/connection';
@@ -52,6 +53,9 @@ async function runServer(logger: Logger): Promise<void> {
   await stopAdapters();
   logger.info({ hasUnfinishedWork: !hasStopped }, 'server stopped');
 }
+
+// No image is decoded twice at the same size, so the cache would only hold memory.
+sharp.cache(false);
 
 const logger = pino();
 

@@ -3,14 +3,17 @@ import type { ModelDescription } from './modelManifest';
 
 export type ModelOutput = { values: Float32Array; dimensions: readonly number[] };
 
-/** Takes `inputSize` × `inputSize` interleaved RGB pixels. Blocks the event loop while it runs. */
+/** Takes `inputSize` × `inputSize` interleaved RGB pixels. Calls share one input tensor, so they must not overlap. */
 export type RunModel = (pixels: Buffer) => Promise<ModelOutput>;
 
-export const CHANNEL_COUNT = 3;
+const CHANNEL_COUNT = 3;
 
-function createInputTensor(pixels: Buffer, { inputSize, normalization }: ModelDescription): Tensor {
+function fillInputValues(
+  values: Float32Array,
+  pixels: Buffer,
+  { inputSize, normalization }: ModelDescription,
+): void {
   const pixelCount = inputSize * inputSize;
-  const values = new Float32Array(CHANNEL_COUNT * pixelCount);
   normalization.mean.forEach((mean, channel) => {
     const standardDeviation = normalization.standardDeviation[channel] ?? 1;
     for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex++) {
@@ -18,7 +21,6 @@ function createInputTensor(pixels: Buffer, { inputSize, normalization }: ModelDe
       values[channel * pixelCount + pixelIndex] = (intensity - mean) / standardDeviation;
     }
   });
-  return new Tensor('float32', values, [1, CHANNEL_COUNT, inputSize, inputSize]);
 }
 
 export async function loadOnnxModel(description: ModelDescription, threadCount: number): Promise<RunModel> {
@@ -29,8 +31,12 @@ export async function loadOnnxModel(description: ModelDescription, threadCount: 
   });
   const [inputName = ''] = session.inputNames;
   const [outputName = ''] = session.outputNames;
+  const { inputSize } = description;
+  const inputValues = new Float32Array(CHANNEL_COUNT * inputSize * inputSize);
+  const input = new Tensor('float32', inputValues, [1, CHANNEL_COUNT, inputSize, inputSize]);
   return async (pixels) => {
-    const outputs = await session.run({ [inputName]: createInputTensor(pixels, description) });
+    fillInputValues(inputValues, pixels, description);
+    const outputs = await session.run({ [inputName]: input });
     const output = outputs[outputName];
     if (!(output?.data instanceof Float32Array)) {
       throw new Error(
