@@ -3,7 +3,7 @@ import { MAX_IMAGE_BYTES } from '@trail-camera/contract/limits';
 import { toApiError } from '../../api/apiError';
 import type { PickedFile } from '../../platform/filePicker';
 
-export type SkipReason = 'tooLarge' | 'unreadable';
+type SkipReason = 'tooLarge' | 'unreadable';
 export type FileOutcome = 'imported' | 'duplicate' | SkipReason;
 
 interface ImportRun {

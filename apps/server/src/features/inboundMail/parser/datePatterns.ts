@@ -44,6 +44,8 @@ const FULL_COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?<seconds>\d\d)`;
 const SOURCES = [
   ...DATES.map((date) => `${date}${GAP}${TIME}`),
   ...DATES.map((date) => `${TIME}${GAP}${date}`),
+  // Other values can stand between a labelled date and a labelled time.
+  ...DATES.map((date) => raw`dat(?:e|um)[ :=]{1,3}${date}(?!\d)[\s\S]{1,200}?(?:time|zeit)[ :=]{1,3}${TIME}`),
   // "3/5" can be anything, so it counts only directly before a time, or after a label.
   `${YEARLESS_DATE}[ ,_-]{1,3}(?:um |at )?${TIME}`,
   `dat(?:e|um)[ :=]{1,3}${YEARLESS_DATE}${GAP}${TIME}`,

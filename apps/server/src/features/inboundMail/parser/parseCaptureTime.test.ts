@@ -20,6 +20,7 @@ test.each([
   '2026-12-06 16:29:46 +02:00',
   '06.12.2026 14:29:46 UTC',
   'Date:06.12.2026\nTime:15:29:46',
+  'Date:06.12.2026\nBattery:50%\nTime Lapse:Off\nTime:15:29:46',
   'Uhrzeit: 15:29:46\nDatum: 6.12.2026',
   'Aufgenommen am 6. Dezember 2026 um 15:29:46 Uhr',
   'Sunday, Dec 6th, 2026 at 3:29:46 p.m.',
