@@ -1,8 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use, useState } from 'react';
-import { RefreshControl, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { RefreshControl, StatusBar, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from './theme';
@@ -56,7 +55,7 @@ export function Screen({
         style,
       ]}
     >
-      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
+      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
