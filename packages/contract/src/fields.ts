@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** Lower-cased, because ids also become file keys, which unlike PostgreSQL's UUIDs are case-sensitive. */
+export const idSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
