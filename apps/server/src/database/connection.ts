@@ -10,7 +10,7 @@ export type DatabaseConnection = { database: Database; pool: Pool };
 
 const MAX_CONNECTION_COUNT = 20;
 // A new connection is slow for its first queries, and pictures usually arrive minutes apart.
-const MIN_CONNECTION_COUNT = 8;
+const MIN_CONNECTION_COUNT = 11;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Connects lazily. `pool.end()` closes the connection. */

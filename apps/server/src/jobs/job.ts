@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 
 /** Each pool has its own job slots, so that slow work in one never delays another. */
-export type JobPool = 'default' | 'recognition' | 'image' | 'download' | 'background';
+export type JobPool = 'default' | 'recognition' | 'image' | 'alert' | 'mail' | 'download' | 'background';
 
 export type Job<Payload> = {
   name: string;

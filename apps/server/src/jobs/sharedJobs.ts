@@ -11,11 +11,11 @@ export const analyzePictureJob: Job<PicturePayload> = {
   maxAttempts: 4,
 };
 
-export const sendAlertsJob: Job<PicturePayload> = { name: 'sendAlerts', pool: 'default', maxAttempts: 10 };
+export const sendAlertsJob: Job<PicturePayload> = { name: 'sendAlerts', pool: 'alert', maxAttempts: 10 };
 
 export const sendBatteryWarningsJob: Job<{ cameraId: string }> = {
   name: 'sendBatteryWarnings',
-  pool: 'default',
+  pool: 'alert',
   maxAttempts: 10,
 };
 

@@ -16,6 +16,9 @@ type RunnerPlan = { concurrency: number; taskList: TaskList; parsedCronItems?: P
 
 const DEFAULT_LOCK_TIMEOUT_MS = 30_000;
 const DEFAULT_POOL_CONCURRENCY = 6;
+/** With every push running into its timeout, these slots still clear 4 pictures a second. */
+const ALERT_POOL_CONCURRENCY = 20;
+const MAIL_POOL_CONCURRENCY = 4;
 const DOWNLOAD_POOL_CONCURRENCY = 3;
 const BACKGROUND_POOL_CONCURRENCY = 3;
 const SWEEP_CONCURRENCY = 2;
@@ -25,6 +28,8 @@ function planJobRunners(jobHandlers: JobHandler[], recognitionConcurrency: numbe
     default: DEFAULT_POOL_CONCURRENCY,
     recognition: recognitionConcurrency,
     image: recognitionConcurrency,
+    alert: ALERT_POOL_CONCURRENCY,
+    mail: MAIL_POOL_CONCURRENCY,
     download: DOWNLOAD_POOL_CONCURRENCY,
     background: BACKGROUND_POOL_CONCURRENCY,
   };

@@ -61,6 +61,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       location_id uuid not null,
       picture_id uuid references pictures on delete cascade,
       first_picture_id uuid,
+      species_codes text[],
       content jsonb not null,
       foreign key (location_id, user_id) references memberships (location_id, user_id) on delete cascade
     );

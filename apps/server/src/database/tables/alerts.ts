@@ -22,9 +22,10 @@ export type AlertsTables = {
     id: Generated<string>;
     userId: string;
     locationId: string;
-    /** Both are null for a camera warning. */
+    /** These three are null for a camera warning. */
     pictureId: string | null;
     firstPictureId: string | null;
+    speciesCodes: string[] | null;
     content: MailContent;
   };
   cameraWarnings: {

@@ -9,7 +9,7 @@ import { updateUser } from './users';
 
 export const sendVerificationMailJob: Job<{ userId: string }> = {
   name: 'sendVerificationMail',
-  pool: 'default',
+  pool: 'mail',
   maxAttempts: 10,
 };
 

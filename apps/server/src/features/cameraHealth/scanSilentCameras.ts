@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import { listMembers } from '../access';
-import { deliverWarnings, type WarningDependencies } from './deliverWarnings';
+import { enqueuePendingWarnings } from './deliverWarnings';
 import { raiseWarnings } from './warnings';
 
 const SILENCE_HOURS_BY_KIND = { own: 26, foreign: 72 };
@@ -25,10 +25,10 @@ async function markSilentCameras(transaction: Database, kind: 'own' | 'foreign',
   }
 }
 
-export async function scanSilentCameras(dependencies: WarningDependencies, now: Date): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
+export async function scanSilentCameras(database: Database, now: Date): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
     await markSilentCameras(transaction, 'own', now);
     await markSilentCameras(transaction, 'foreign', now);
   });
-  await deliverWarnings(dependencies, now);
+  await enqueuePendingWarnings(database);
 }

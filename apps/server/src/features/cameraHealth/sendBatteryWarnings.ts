@@ -22,8 +22,7 @@ export async function sendBatteryWarnings(
   if (userIds.length === 0) {
     return;
   }
-  const now = clock.now();
-  const sentBefore = DateTime.fromJSDate(now).minus(MIN_WARNING_INTERVAL).toJSDate();
+  const sentBefore = DateTime.fromJSDate(clock.now()).minus(MIN_WARNING_INTERVAL).toJSDate();
   await raiseWarnings(database, { cameraId, kind: 'lowBattery', userIds, sentBefore });
-  await deliverWarnings(dependencies, now, cameraId);
+  await deliverWarnings(dependencies, cameraId);
 }

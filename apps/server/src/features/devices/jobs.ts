@@ -18,7 +18,7 @@ export type VideoDownload = { commandId: string; videoUrl: string };
 
 export const sendNextCommandJob: Job<CommandQueue> = {
   name: 'sendNextDeviceCommand',
-  pool: 'default',
+  pool: 'download',
   maxAttempts: 10,
 };
 

@@ -1,1 +1,2 @@
-export { type PushDependencies, sendPushToUser } from './sendPushToUser';
+export { listPushDevices } from './pushDevices';
+export { type PushDependencies, sendPushToDevices, sendPushToUser } from './sendPushToUser';

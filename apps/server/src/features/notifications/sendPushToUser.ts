@@ -23,12 +23,21 @@ async function sendPushToDevice(
   }
 }
 
-/** Makes one attempt per signed-in phone. A provider's failure is logged and does not reject. */
+/** Makes one attempt per device. A provider's failure is logged and does not reject. */
+export async function sendPushToDevices(
+  dependencies: PushDependencies,
+  devices: PushDevice[],
+  message: PushMessage,
+): Promise<void> {
+  await Promise.all(devices.map((device) => sendPushToDevice(dependencies, device, message)));
+}
+
+/** Like `sendPushToDevices`, to every phone on which the user is signed in. */
 export async function sendPushToUser(
   dependencies: PushDependencies,
   userId: string,
   message: PushMessage,
 ): Promise<void> {
   const devices = await listPushDevices(dependencies.database, userId, dependencies.clock.now());
-  await Promise.all(devices.map((device) => sendPushToDevice(dependencies, device, message)));
+  await sendPushToDevices(dependencies, devices, message);
 }

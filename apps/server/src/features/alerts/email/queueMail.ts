@@ -6,7 +6,7 @@ import { enqueueJob, type Job } from '../../../jobs/job';
 /** The attempts span about half an hour. An alert is of little use after that. */
 export const sendPendingMailJob: Job<{ mailId: string }> = {
   name: 'sendPendingMail',
-  pool: 'background',
+  pool: 'mail',
   maxAttempts: 8,
 };
 

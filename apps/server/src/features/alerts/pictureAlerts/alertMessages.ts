@@ -41,7 +41,7 @@ export function createAlertPush(
     title: formatTitle(alert),
     body: bodyParts.filter(Boolean).join(' · '),
     deepLink: `picture/${picture.id}`,
-    imageUrl: picture.isAnalysed
+    imageUrl: picture.isAnalyzed
       ? createAlertImageUrl(dependencies, recipient.userId, picture.id)
       : undefined,
     collapseKey: firstPictureId,
@@ -66,8 +66,8 @@ export function createAlertMail(settings: Settings, alert: Alert): MailContent {
     language,
     subject: formatTitle(alert),
     heading,
-    paragraphs: picture.isAnalysed ? [] : [texts.notAnalysed],
-    image: picture.isAnalysed
+    paragraphs: picture.isAnalyzed ? [] : [texts.notAnalyzed],
+    image: picture.isAnalyzed
       ? { contentId: `${picture.id}@${settings.inboundDomain}`, description: heading }
       : undefined,
     facts: facts.filter(({ value }) => value !== ''),

@@ -12,7 +12,7 @@ export type AlertPicture = {
   cameraName: string | null;
   effectiveCapturedAt: Date;
   temperatureC: number | null;
-  isAnalysed: boolean;
+  isAnalyzed: boolean;
   speciesCodes: string[];
   detections: { speciesCode: string }[];
 };
@@ -39,10 +39,10 @@ export async function findAlertPicture(
   if (!row) {
     return undefined;
   }
-  const isAnalysed = row.analysisState === 'done';
+  const isAnalyzed = row.analysisState === 'done';
   return {
     ...row,
-    isAnalysed,
-    speciesCodes: isAnalysed ? getPictureSpeciesCodes(row) : [UNKNOWN_SPECIES_CODE],
+    isAnalyzed,
+    speciesCodes: isAnalyzed ? getPictureSpeciesCodes(row) : [UNKNOWN_SPECIES_CODE],
   };
 }

@@ -7,13 +7,17 @@ import {
   registerPushDevice,
   setAlertRule,
 } from '@trail-camera/test/server/alertFactories';
-import { createMember, createPicture } from '@trail-camera/test/server/factories';
+import { registerCleanup } from '@trail-camera/test/server/cleanup';
+import { createCameraFixture, createMember, createPicture } from '@trail-camera/test/server/factories';
 import { runDelayedJobs, runPendingJobs } from '@trail-camera/test/server/jobs';
+import { sendPictureMail } from '@trail-camera/test/server/mailFactories';
 import {
   analyzePictureAs,
   createAnalyzedPicture,
   fetchPicture,
 } from '@trail-camera/test/server/pictureFactories';
+import { startTestWorker } from '@trail-camera/test/server/testServer';
+import { waitUntil } from '@trail-camera/test/server/waitUntil';
 import { enqueueAlerts } from '../../../jobs/alertJobs';
 import { sendAlerts } from './sendAlerts';
 
@@ -120,6 +124,33 @@ test('an unreachable push provider costs neither the picture nor the mail', asyn
 
   expect(await fetchPicture(server, owner, pictureId)).toMatchObject({ analysisState: 'done' });
   expect(listAlertMails(server)).toHaveLength(1);
+});
+
+test("a hanging push provider does not hold up another user's camera mail and alert", async () => {
+  const { server, camera } = await createAlertFixture();
+  const other = await createCameraFixture(server);
+  await enableEmailAlerts(server, other.owner);
+  await startTestWorker(server);
+  const timeout = new Promise((resolve) => registerCleanup(() => resolve('sent')));
+  const sendPush = jest.spyOn(server.pushSender, 'sendPush').mockReturnValue(timeout);
+  await Promise.all(Array.from({ length: 10 }, () => ingestSpeciesPicture(server, camera, 'fox')));
+  await waitUntil(() => sendPush.mock.calls.length === 10, 30_000);
+
+  await sendPictureMail(server, other.camera);
+  await waitUntil(() => listAlertMails(server).length > 0, 30_000);
+
+  expect(listAlertMails(server)).toMatchObject([{ to: other.owner.email }]);
+});
+
+test('a database failure before the push loses no alert', async () => {
+  const { server, camera, pushes } = await createAlertFixture();
+  await server.pool.query('alter table push_devices rename to unavailable');
+  await receivePicture(server, camera, 'fox');
+
+  await server.pool.query('alter table unavailable rename to push_devices');
+  await runDelayedJobs(server);
+
+  expect(pushes).toHaveLength(1);
 });
 
 test('a failed push is not repeated', async () => {

@@ -1,6 +1,6 @@
 import { ALERT_CHANNELS } from '@trail-camera/contract/alerts';
 import type { Dependencies } from '../../../dependencies';
-import { type PushDependencies, sendPushToUser } from '../../notifications';
+import { listPushDevices, type PushDependencies, sendPushToDevices } from '../../notifications';
 import { queueMail } from '../email/queueMail';
 import { getMatchingSpeciesCodes } from '../rules';
 import { listRecipients } from '../settings/recipients';
@@ -10,12 +10,12 @@ import { type Alert, claimAlert } from './claimAlert';
 
 type AlertDependencies = PushDependencies & Dependencies<'settings'>;
 
-/** The claim commits before the push, so a crash between the two loses the push instead of repeating it. */
+/** A claimed alert is never retried, so no query may stand between the claim and the push. */
 async function sendPushAlert(dependencies: AlertDependencies, alert: Alert): Promise<void> {
+  const devices = await listPushDevices(dependencies.database, alert.recipient.userId, alert.now);
   const firstPictureId = await claimAlert(dependencies.database, alert);
   if (firstPictureId) {
-    const message = createAlertPush(dependencies, alert, firstPictureId);
-    await sendPushToUser(dependencies, alert.recipient.userId, message);
+    await sendPushToDevices(dependencies, devices, createAlertPush(dependencies, alert, firstPictureId));
   }
 }
 
@@ -28,6 +28,7 @@ async function queueMailAlert({ database, settings }: AlertDependencies, alert: 
         locationId: alert.picture.locationId,
         pictureId: alert.picture.id,
         firstPictureId,
+        speciesCodes: alert.speciesCodes,
         content: createAlertMail(settings, alert),
       });
     }
