@@ -25,9 +25,13 @@ async function updateThumbnail({ database, fileStore }: ImageDependencies, pictu
   const boxes = detections.flatMap(({ speciesCode, box }) =>
     box && speciesCode !== EMPTY_SPECIES_CODE ? [box] : [],
   );
-  const thumbnail = await renderThumbnail(await fileStore.readFile(picture.previewKey), boxes);
-  const thumbnailVersion = createHash('sha256').update(thumbnail).digest('hex').slice(0, VERSION_LENGTH);
+  // The preview never changes, so the same boxes would give the same bytes.
+  const thumbnailVersion = createHash('sha256')
+    .update(JSON.stringify(boxes))
+    .digest('hex')
+    .slice(0, VERSION_LENGTH);
   if (thumbnailVersion !== picture.thumbnailVersion) {
+    const thumbnail = await renderThumbnail(await fileStore.readFile(picture.previewKey), boxes);
     const thumbnailKey = getPictureFileKey(picture, 'thumbnail.jpg');
     await fileStore.writeFile(thumbnailKey, thumbnail);
     await updatePicture(database, pictureId, { thumbnailKey, thumbnailVersion });

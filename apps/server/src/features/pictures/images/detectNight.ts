@@ -18,8 +18,10 @@ export async function detectNight(bytes: Buffer): Promise<boolean> {
     .toBuffer();
   let chromaSum = 0;
   for (let offset = 0; offset < samples.length; offset += CHANNEL_COUNT) {
-    const pixel = samples.subarray(offset, offset + CHANNEL_COUNT);
-    chromaSum += Math.max(...pixel) - Math.min(...pixel);
+    const red = samples.readUInt8(offset);
+    const green = samples.readUInt8(offset + 1);
+    const blue = samples.readUInt8(offset + 2);
+    chromaSum += Math.max(red, green, blue) - Math.min(red, green, blue);
   }
   return chromaSum / (SAMPLE_WIDTH * height) < NIGHT_CHROMA_THRESHOLD;
 }

@@ -4,7 +4,8 @@ import { getThumbnailCrop, THUMBNAIL_ASPECT_RATIO } from './thumbnailCrop';
 
 const PREVIEW_MAX_WIDTH = 1280;
 const PREVIEW_MAX_HEIGHT = 2560;
-const PREVIEW_QUALITY = 80;
+// Optimised Huffman tables would save 2 % of the bytes, for a fifth of the rendering time.
+const PREVIEW_JPEG_OPTIONS = { quality: 80, optimiseCoding: false };
 const THUMBNAIL_WIDTH = 512;
 const THUMBNAIL_QUALITY = 72;
 
@@ -12,7 +13,7 @@ const THUMBNAIL_QUALITY = 72;
 export function renderPreview(original: Buffer): Promise<Buffer> {
   return openImage(original)
     .resize(PREVIEW_MAX_WIDTH, PREVIEW_MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: PREVIEW_QUALITY })
+    .jpeg(PREVIEW_JPEG_OPTIONS)
     .toBuffer();
 }
 
