@@ -1,6 +1,6 @@
 import { SERVER_URL } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
-import { errorResponse, neverRespond } from '@trail-camera/test/app/responses';
+import { errorResponse, jsonResponse, neverRespond } from '@trail-camera/test/app/responses';
 import { sendRequest } from './sendRequest';
 
 const CONTEXT = { serverUrl: SERVER_URL, token: 'token' };
@@ -43,4 +43,14 @@ test.each([
 
   expect(await result).toMatchObject({ error: { code: 'timeout' } });
   expect(Date.now()).toBe(expectedMs);
+});
+
+test('times out when the body never ends and ignores the abort', async () => {
+  jest.useFakeTimers({ now: 0 });
+  installFakeServer().on('GET', '/account', () => Object.assign(jsonResponse({}), { text: neverRespond }));
+
+  const result = sendRequest({ url: '/account' }, CONTEXT);
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(await result).toMatchObject({ error: { code: 'timeout' } });
 });

@@ -14,6 +14,13 @@ export type ApiResult<Data> = { data: Data; error?: undefined } | { data?: undef
 
 type RequestContext = { serverUrl: string; token: string | undefined; signal?: AbortSignal };
 
+/** On Android, Expo's `fetch` never settles the read of a body that is aborted or cut off. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted'))),
+  );
+}
+
 /** Never rejects. `data` is null for a response without a body. */
 export async function sendRequest(
   { url, timeoutMs = DEFAULT_TIMEOUT_MS, headers, ...options }: ApiRequest,
@@ -28,13 +35,14 @@ export async function sendRequest(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   signal?.addEventListener('abort', () => controller.abort());
   try {
-    const response = await ofetch.raw<unknown>(`${serverUrl}/api${url}`, {
+    const pendingResponse = ofetch.raw<unknown>(`${serverUrl}/api${url}`, {
       ...options,
       headers: requestHeaders,
       signal: controller.signal,
       retry: false,
       ignoreResponseError: true,
     });
+    const response = await Promise.race([pendingResponse, rejectOnAbort(controller.signal)]);
     // A captive portal answers 200 with its HTML page.
     const isApiResponse = response.ok && !response.headers.get('content-type')?.includes('text/html');
     return isApiResponse
