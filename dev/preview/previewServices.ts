@@ -16,7 +16,8 @@ import { previewSystemShare } from './standIns/systemShare';
 export async function openPreviewServices(): Promise<PlatformServices> {
   return {
     connectivity: browserConnectivity,
-    database: await openBrowserDatabase(),
+    cacheDatabase: await openBrowserDatabase('cache.db'),
+    queueDatabase: await openBrowserDatabase('queue.db'),
     dateTimePicker: previewDateTimePicker,
     filePicker: previewFilePicker,
     geolocation: previewGeolocation,

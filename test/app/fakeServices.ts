@@ -1,5 +1,5 @@
 import { createFakeConnectivity } from './fakes/connectivity';
-import { createFakeDatabase } from './fakes/database';
+import { createFakeDatabases } from './fakes/database';
 import { createFakeDateTimePicker } from './fakes/dateTimePicker';
 import { createFakeFilePicker } from './fakes/filePicker';
 import { createFakeGeolocation } from './fakes/geolocation';
@@ -14,8 +14,8 @@ import { createFakeSystemShare } from './fakes/systemShare';
 
 export async function createFakeServices() {
   return {
+    ...(await createFakeDatabases()),
     connectivity: createFakeConnectivity(),
-    database: await createFakeDatabase(),
     dateTimePicker: createFakeDateTimePicker(),
     filePicker: createFakeFilePicker(),
     geolocation: createFakeGeolocation(),

@@ -19,7 +19,7 @@ export async function renderGallery(data: Partial<FakeServerData>): Promise<Runn
 /** Returns services whose cache holds the server's data, as after an earlier use of the app. */
 export async function createServicesWithCache(server: FakeServer): Promise<FakeServices> {
   const services = await createFakeServices();
-  const cache = new Cache(services.database);
+  const cache = new Cache(services);
   cache.open(server.user.id);
   cache.write(() => {
     server.locations.forEach((location) => cache.locations.upsert(location.id, location));

@@ -1,11 +1,15 @@
 import type { Database, SqlValue } from '@trail-camera/mobile/src/platform/database';
 import type { Database as SqlJsDatabase } from 'sql.js';
 
-/** Gives sql.js the interface of expo-sqlite. `onCommit` follows each transaction. */
-export function adaptSqlJsDatabase(database: SqlJsDatabase, onCommit?: () => void): Database {
+/** Gives sql.js the interface of expo-sqlite. `onWrite` follows each `runSync`. */
+export function adaptSqlJsDatabase(database: SqlJsDatabase, onWrite?: () => void): Database {
   return {
     execSync: (sql) => database.exec(sql),
-    runSync: (sql, parameters) => database.run(sql, parameters),
+
+    runSync(sql, parameters) {
+      database.run(sql, parameters);
+      onWrite?.();
+    },
 
     getAllSync<Row>(sql: string, parameters: SqlValue[]): Row[] {
       const statement = database.prepare(sql, parameters);
@@ -26,7 +30,6 @@ export function adaptSqlJsDatabase(database: SqlJsDatabase, onCommit?: () => voi
         database.run('ROLLBACK');
         throw error;
       }
-      onCommit?.();
     },
   };
 }

@@ -1,9 +1,12 @@
-import type { Database } from '@trail-camera/mobile/src/platform/database';
+import type { Databases } from '@trail-camera/mobile/src/platform/database';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import { adaptSqlJsDatabase } from '../../../dev/preview/standIns/sqlJsDatabase';
 
 /** Real SQLite, in memory. */
-export async function createFakeDatabase(): Promise<Database> {
+export async function createFakeDatabases(): Promise<Databases> {
   const sqlJs = await initSqlJs();
-  return adaptSqlJsDatabase(new sqlJs.Database());
+  return {
+    cacheDatabase: adaptSqlJsDatabase(new sqlJs.Database()),
+    queueDatabase: adaptSqlJsDatabase(new sqlJs.Database()),
+  };
 }

@@ -1,4 +1,6 @@
+import { Paths } from 'expo-file-system';
 import { openDatabaseSync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 export type SqlValue = string | number | null;
 
@@ -10,9 +12,22 @@ export type Database = {
   withTransactionSync(task: () => void): void;
 };
 
-export function openNativeDatabase(): Database {
-  const database = openDatabaseSync('cache.db');
+export type Databases = {
+  /** What the server can restore. It holds the coordinates of locations, so no backup includes it. */
+  cacheDatabase: Database;
+  /** The unsent changes, which the system must never purge. */
+  queueDatabase: Database;
+};
+
+function openDatabase(fileName: string, directory?: string): Database {
+  const database = openDatabaseSync(fileName, {}, directory);
   // WAL with NORMAL avoids an fsync per commit on the JavaScript thread.
   database.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA secure_delete = ON');
   return database;
+}
+
+export function openNativeDatabases(): Databases {
+  // iOS backs up the default directory. Android backs up nothing, and purges its cache directory even in use.
+  const cacheDirectory = Platform.OS === 'ios' ? Paths.cache.uri : undefined;
+  return { cacheDatabase: openDatabase('cache.db', cacheDirectory), queueDatabase: openDatabase('queue.db') };
 }

@@ -1,5 +1,5 @@
 import { nativeConnectivity } from './connectivity';
-import { openNativeDatabase } from './database';
+import { openNativeDatabases } from './database';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeFilePicker } from './filePicker';
 import { nativeGeolocation } from './geolocation';
@@ -14,8 +14,8 @@ import { nativeSystemSettings } from './systemSettings';
 import { nativeSystemShare } from './systemShare';
 
 export const nativeServices: PlatformServices = {
+  ...openNativeDatabases(),
   connectivity: nativeConnectivity,
-  database: openNativeDatabase(),
   dateTimePicker: nativeDateTimePicker,
   filePicker: nativeFilePicker,
   geolocation: nativeGeolocation,

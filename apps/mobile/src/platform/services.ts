@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import type { Connectivity } from './connectivity';
-import type { Database } from './database';
+import type { Databases } from './database';
 import type { DateTimePicker } from './dateTimePicker';
 import type { FilePicker } from './filePicker';
 import type { Geolocation } from './geolocation';
@@ -14,9 +14,8 @@ import type { SystemSettings } from './systemSettings';
 import type { SystemShare } from './systemShare';
 
 /** What cannot run off a phone. The entry point chooses the implementations. */
-export interface PlatformServices {
+export interface PlatformServices extends Databases {
   connectivity: Connectivity;
-  database: Database;
   dateTimePicker: DateTimePicker;
   filePicker: FilePicker;
   geolocation: Geolocation;

@@ -4,10 +4,7 @@ import { registerRefusalToast } from '../features/pendingChanges/refusalToast';
 import { Cache } from '../offline/cache/Cache';
 import { MediaStore } from '../offline/media/MediaStore';
 import { Synchronizer } from '../offline/sync/Synchronizer';
-import type { Connectivity } from '../platform/connectivity';
-import type { Database } from '../platform/database';
-import type { MediaCache } from '../platform/mediaCache';
-import type { SecureStorage } from '../platform/secureStorage';
+import type { PlatformServices } from '../platform/services';
 import { networkStateChanged } from './connectionSlice';
 import type { StoreDependencies } from './dependencies';
 import { StoreDependenciesContext } from './hooks';
@@ -17,12 +14,7 @@ import { loadSession } from './sessionStorage';
 import { createStore } from './store';
 
 type Props = {
-  services: {
-    secureStorage: SecureStorage;
-    database: Database;
-    mediaCache: MediaCache;
-    connectivity: Connectivity;
-  };
+  services: PlatformServices;
   /** The server's origin, without `/api`. */
   serverUrl: string;
   children: ReactNode;
@@ -30,11 +22,11 @@ type Props = {
 
 /** Renders `children` once the stored session is read. It never waits for the network. */
 export function DataProvider({ services, serverUrl, children }: Props): ReactNode {
-  const { secureStorage, database, mediaCache, connectivity } = services;
+  const { secureStorage, mediaCache, connectivity } = services;
   const [dependencies] = useState((): StoreDependencies => ({
     serverUrl,
     secureStorage,
-    cache: new Cache(database),
+    cache: new Cache(services),
     mediaStore: new MediaStore(mediaCache),
   }));
   const [store] = useState(() =>

@@ -29,11 +29,10 @@ export function registerPersistenceListeners(startListening: StartListening): vo
 
   startListening({
     matcher: isSessionEnd,
-    effect(action, { dispatch, extra: { cache, mediaStore }, getOriginalState }) {
-      const userId = getOriginalState().session.current?.user.id;
+    effect(action, { dispatch, extra: { cache, mediaStore } }) {
       // The queue of an expired session is kept, and is sent after that user's next sign-in.
-      if (userId && signedOut.match(action)) {
-        cache.storeQueue(userId, []);
+      if (signedOut.match(action)) {
+        cache.storeQueue(action.payload.userId, []);
       }
       cache.erase();
       mediaStore.erase();

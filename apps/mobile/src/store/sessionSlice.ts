@@ -23,7 +23,7 @@ export const sessionSlice = createSlice({
       }
     },
     sessionExpired: (state) => ({ current: null, hasExpired: state.hasExpired || state.current !== null }),
-    signedOut: () => initialState,
+    signedOut: (_state, _action: PayloadAction<{ userId: string }>) => initialState,
   },
 });
 

@@ -1,7 +1,7 @@
 import { getPictureSpeciesCodes } from '@trail-camera/contract/detections';
 import { buildPicture, buildPictures } from '@trail-camera/test/app/factories';
 import { matchesFilter, sortNewestFirst } from '@trail-camera/test/app/fakePictureRoutes';
-import { createFakeDatabase } from '@trail-camera/test/app/fakes/database';
+import { createFakeDatabases } from '@trail-camera/test/app/fakes/database';
 import fc from 'fast-check';
 import { Cache, MAX_CACHED_PICTURE_COUNT } from './Cache';
 import { countPictures } from './countPictures';
@@ -14,7 +14,7 @@ function storePictures(cache, pictures) {
 }
 
 async function createCache(pictures = []) {
-  const cache = new Cache(await createFakeDatabase());
+  const cache = new Cache(await createFakeDatabases());
   storePictures(cache, pictures);
   return cache;
 }
@@ -102,11 +102,13 @@ test('opening evicts the oldest picture that is not a favourite', async () => {
 
 test('another schema version drops the rows and keeps the queue', async () => {
   const picture = buildPicture();
-  const oldCache = await createCache([picture]);
+  const databases = await createFakeDatabases();
+  const oldCache = new Cache(databases);
+  storePictures(oldCache, [picture]);
   oldCache.storeQueue('user', [buildQueuedStar(picture)]);
   oldCache.database.execSync('PRAGMA user_version = 0');
 
-  const cache = new Cache(oldCache.database);
+  const cache = new Cache(databases);
 
   expect(cache.pictures.listIds({})).toEqual([]);
   expect(cache.loadQueue('user')).toEqual([buildQueuedStar(picture)]);

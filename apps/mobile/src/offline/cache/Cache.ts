@@ -1,10 +1,10 @@
 import type { Camera } from '@trail-camera/contract/cameras';
 import type { Location } from '@trail-camera/contract/locations';
-import type { Database } from '../../platform/database';
+import type { Database, Databases } from '../../platform/database';
 import type { QueuedMutation } from '../queue/queuedMutation';
 import { JsonTable } from './JsonTable';
 import { PictureTable } from './PictureTable';
-import { migrateSchema } from './schema';
+import { createQueueSchema, migrateCacheSchema } from './schema';
 
 export const MAX_CACHED_PICTURE_COUNT = 3000;
 
@@ -12,6 +12,7 @@ const OWNER_ID_KEY = 'cache.ownerId';
 
 /** The signed-in account's data in SQLite. Change the tables inside `write`, which notifies the screens. */
 export class Cache {
+  readonly database: Database;
   readonly pictures: PictureTable;
   readonly locations: JsonTable<Location>;
   readonly cameras: JsonTable<Camera>;
@@ -21,13 +22,15 @@ export class Cache {
   private readonly changeTrackers = new Set<Set<string>>();
   private revision = 0;
 
-  constructor(readonly database: Database) {
-    migrateSchema(database);
-    this.pictures = new PictureTable(database);
-    this.locations = new JsonTable(database, 'locations');
-    this.cameras = new JsonTable(database, 'cameras');
-    this.storedValues = new JsonTable(database, 'stored_values');
-    this.queueByUserId = new JsonTable(database, 'mutation_queues');
+  constructor({ cacheDatabase, queueDatabase }: Databases) {
+    migrateCacheSchema(cacheDatabase);
+    createQueueSchema(queueDatabase);
+    this.database = cacheDatabase;
+    this.pictures = new PictureTable(cacheDatabase);
+    this.locations = new JsonTable(cacheDatabase, 'locations');
+    this.cameras = new JsonTable(cacheDatabase, 'cameras');
+    this.storedValues = new JsonTable(cacheDatabase, 'stored_values');
+    this.queueByUserId = new JsonTable(queueDatabase, 'mutation_queues');
   }
 
   subscribe = (listener: () => void): (() => void) => {

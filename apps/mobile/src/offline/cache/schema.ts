@@ -7,7 +7,7 @@ const CACHE_TABLES = ['pictures', 'locations', 'cameras', 'stored_values'];
 
 // In `pictures`, `json` is the server's version; the filter columns include the queued mutations.
 const CREATE_TABLES = `
-  CREATE TABLE IF NOT EXISTS pictures (
+  CREATE TABLE pictures (
     id TEXT PRIMARY KEY,
     location_id TEXT NOT NULL,
     camera_id TEXT NOT NULL,
@@ -17,15 +17,13 @@ const CREATE_TABLES = `
     species_codes TEXT NOT NULL,
     json TEXT NOT NULL
   );
-  CREATE INDEX IF NOT EXISTS pictures_order ON pictures (captured_at_ms, id);
-  CREATE TABLE IF NOT EXISTS locations (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE IF NOT EXISTS cameras (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE IF NOT EXISTS stored_values (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE IF NOT EXISTS mutation_queues (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE INDEX pictures_order ON pictures (captured_at_ms, id);
+  CREATE TABLE locations (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE cameras (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE stored_values (id TEXT PRIMARY KEY, json TEXT NOT NULL);
 `;
 
-/** `mutation_queues` is never dropped: it holds the only data that the server cannot restore. */
-export function migrateSchema(database: Database): void {
+export function migrateCacheSchema(database: Database): void {
   const [row] = database.getAllSync<{ user_version: number }>('PRAGMA user_version', []);
   if (row?.user_version !== SCHEMA_VERSION) {
     database.withTransactionSync(() => {
@@ -33,4 +31,9 @@ export function migrateSchema(database: Database): void {
       database.execSync(`${CREATE_TABLES} PRAGMA user_version = ${SCHEMA_VERSION}`);
     });
   }
+}
+
+/** It has no version, because its rows are the only data that the server cannot restore. */
+export function createQueueSchema(database: Database): void {
+  database.execSync('CREATE TABLE IF NOT EXISTS mutation_queues (id TEXT PRIMARY KEY, json TEXT NOT NULL)');
 }

@@ -1,6 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPicture, buildPictures } from '@trail-camera/test/app/factories';
-import { goOffline, goOnline, pressByRole, renderGallery, restartApp } from '@trail-camera/test/app/gallery';
+import { createFakeDatabases } from '@trail-camera/test/app/fakes/database';
+import {
+  emitEvent,
+  findTile,
+  goOffline,
+  goOnline,
+  pressByRole,
+  renderGallery,
+  restartApp,
+} from '@trail-camera/test/app/gallery';
 import { expectToast, findConfirmDialog } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
@@ -33,6 +42,15 @@ test('a queued star is sent once after a restart', async () => {
   expect(getWrites(app.server)).toHaveLength(1);
 });
 
+test('a queued star is sent after the system has purged the cache', async () => {
+  const app = await starWhileOffline();
+  app.services.cacheDatabase = (await createFakeDatabases()).cacheDatabase;
+
+  await goOnline(await restartApp(app));
+
+  await waitFor(() => expect(app.server.pictures[0].isFavourite).toBe(true));
+});
+
 test('only the last of several queued stars on one picture is sent', async () => {
   const app = await starWhileOffline();
   await pressByRole('button', 'Remove from favourites');
@@ -63,6 +81,21 @@ test('a star on a picture that was deleted meanwhile is listed as refused', asyn
   await pressByRole('button', '1 change was not saved.');
 
   expect(await screen.findByText('Picture not available')).toBeOnTheScreen();
+});
+
+test('the response to a correction does not undo a later live event', async () => {
+  const picture = buildPicture();
+  const { server } = await renderGallery({ pictures: [picture] });
+  let respond;
+  server.on('PUT', '/pictures/:pictureId/correction', () => new Promise((resolve) => (respond = resolve)));
+  await userEvent.longPress(await findTile('.+'));
+  await pressByRole('button', 'Correct');
+  await pressByRole('radio', 'Badger');
+
+  await emitEvent(server, { type: 'picture.upserted', picture: { ...picture, isFavourite: true } });
+  await act(async () => respond(picture));
+
+  expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
 });
 
 describe('a refused write', () => {

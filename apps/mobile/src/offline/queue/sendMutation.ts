@@ -17,10 +17,10 @@ function buildRequest(mutation: QueuedMutation): ApiRequest {
 /** Resolves to false if the failure is temporary and `mutation` is still waiting. */
 export function sendMutation(mutation: QueuedMutation): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, extra) => {
-    const { data, error } = await requestApi<Picture | null>(buildRequest(mutation), {
-      dispatch,
-      getState,
-      extra,
+    const { data, error, isOutdated } = await extra.cache.trackChanges(async (changedIds) => {
+      const result = await requestApi<Picture | null>(buildRequest(mutation), { dispatch, getState, extra });
+      // A live event, such as the new thumbnail of a correction, can overtake the response.
+      return { ...result, isOutdated: changedIds.has(mutation.pictureId) };
     });
     if (error?.isRetryable || error?.code === 'unauthenticated') {
       return false;
@@ -35,7 +35,7 @@ export function sendMutation(mutation: QueuedMutation): AppThunk<Promise<boolean
     }
     const serverPicture = extra.cache.pictures.findServerVersion(mutation.pictureId);
     if (serverPicture) {
-      dispatch(storePicture(data ?? applyMutation(serverPicture, mutation)));
+      dispatch(storePicture(data && !isOutdated ? data : applyMutation(serverPicture, mutation)));
     }
     dispatch(mutationRemoved(mutation.id));
     dispatch(

@@ -70,6 +70,6 @@ test('clears the pictures and files of a location when its membership ends', asy
 
   await emitEvent(server, { type: 'location.deleted', locationId: location.id });
 
-  expect(services.database.getAllSync('SELECT id FROM pictures', [])).toEqual([]);
+  expect(services.cacheDatabase.getAllSync('SELECT id FROM pictures', [])).toEqual([]);
   expect(services.mediaCache.listFiles()).toEqual([]);
 });
