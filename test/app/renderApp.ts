@@ -2,7 +2,7 @@ import { act, render, screen, waitFor, within } from '@testing-library/react-nat
 import { APP_LINK_SCHEME } from '@trail-camera/contract/links';
 import { App } from '@trail-camera/mobile/src/App';
 import { storeSession } from '@trail-camera/mobile/src/store/sessionStorage';
-import { toast } from 'burnt';
+import { alert, toast } from 'burnt';
 import { createElement } from 'react';
 import { Linking } from 'react-native';
 import { SERVER_URL } from './factories';
@@ -48,5 +48,7 @@ export async function findConfirmDialog() {
 }
 
 export function expectToast(title: string) {
-  return waitFor(() => expect(toast).toHaveBeenCalledWith(expect.objectContaining({ title })));
+  const listTitles = () =>
+    [...jest.mocked(toast).mock.calls, ...jest.mocked(alert).mock.calls].map(([options]) => options.title);
+  return waitFor(() => expect(listTitles()).toContain(title));
 }

@@ -11,7 +11,7 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('expo-localization', () => jest.requireActual('./localizationMock'));
-jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('burnt', () => ({ toast: jest.fn(), alert: jest.fn() }));
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
