@@ -1,13 +1,14 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -59,8 +60,10 @@ export function Sheet({
       accessibilityLabel={null}
       enableContentPanningGesture={false}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: theme.colors.surface }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: theme.colors.textMuted }]}
+      backgroundComponent={Background}
+      backgroundStyle={{ backgroundColor: theme.colors.surface }}
+      handleComponent={Handle}
+      handleIndicatorStyle={{ backgroundColor: theme.colors.textMuted }}
     >
       <BottomSheetView>
         {/* The sheet renders in a portal, outside its owner's theme. */}
@@ -69,6 +72,7 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={onClose}
             style={[
               isFullHeight ? { height: maxHeight } : { maxHeight },
               { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
@@ -96,6 +100,16 @@ export function Sheet({
   );
 }
 
+// The library's own backdrop, background and handle announce themselves to screen readers, in English.
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[styles.background, style]} />;
+}
+
+function Handle({ indicatorStyle }: { indicatorStyle?: StyleProp<ViewStyle> }): ReactNode {
+  return <View style={[styles.handle, indicatorStyle]} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
@@ -109,8 +123,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.sheet },
-  handle: { width: 36, opacity: 0.4 },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { width: 36, height: 4, margin: 10, alignSelf: 'center', borderRadius: radius.pill, opacity: 0.4 },
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -71,7 +71,7 @@ describe('details', () => {
     await renderPicture(pictures[0], { pictures });
     await screen.findByRole('tab', { name: /^Picture 2 of 2/ });
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -23,7 +23,8 @@ export function PictureAccessibilityTarget({
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give iOS the trait that enables the gesture.
+      accessibilityRole="adjustable"
       aria-label={t('viewer.label', { title })}
       aria-valuetext={t('viewer.position', { number: index + 1, total: pictures.length })}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
