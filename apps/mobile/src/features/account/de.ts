@@ -7,7 +7,7 @@ export const de: typeof en = {
   scanInvite: 'Einladung scannen',
   alerts: 'Benachrichtigungen',
   export: 'Meine Bilder exportieren',
-  pendingChanges: 'Nicht gesendete Änderungen',
+  pendingChanges: 'Offene Änderungen',
   version: 'Trail Camera Photo {{version}}',
   verification: {
     title: 'Bestätige deine E-Mail-Adresse',
@@ -28,13 +28,13 @@ export const de: typeof en = {
   profile: {
     title: 'Profil',
     name: 'Name',
-    nameHint: 'Deine Jagdpartner sehen diesen Namen.',
+    nameHint: 'Deine Mitjäger sehen diesen Namen.',
     nameInvalid: 'Gib einen Namen mit 1 bis 60 Zeichen ein.',
     email: 'E-Mail',
     verified: 'Bestätigt',
     unverified: 'Nicht bestätigt',
     timezone: 'Zeitzone',
-    timezoneNote: 'Die Ruhezeit folgt der Zeitzone deines Handys.',
+    timezoneNote: 'Die Ruhezeit richtet sich nach der Zeitzone deines Handys.',
   },
   password: {
     title: 'Passwort',
@@ -50,7 +50,7 @@ export const de: typeof en = {
   },
   language: {
     title: 'Sprache',
-    system: 'Wie das Handy',
+    system: 'Wie auf dem Handy',
     en: 'English',
     de: 'Deutsch',
     note: 'Auch Push-Nachrichten und E-Mails kommen in dieser Sprache.',
@@ -66,10 +66,10 @@ export const de: typeof en = {
     },
     phone: {
       title: 'Auf diesem Handy',
-      text: 'Deine neuesten Bilder, Kameras und Standorte, damit die App ohne Empfang funktioniert. Beim Abmelden werden sie entfernt. Deine Position liest die App nur, wenn du es verlangst.',
+      text: 'Deine neuesten Bilder, Kameras und Standorte, damit die App ohne Empfang funktioniert. Beim Abmelden werden sie entfernt. Deine Position fragt die App nur ab, wenn du sie übernehmen möchtest.',
     },
     partners: {
-      title: 'Was Partner sehen',
+      title: 'Was Mitjäger sehen',
       text: 'Wen du einlädst, sieht diesen Standort mit seinen Kameras und Bildern und deinen Namen. Deine anderen Standorte sieht niemand.',
     },
     alerts: {
@@ -95,11 +95,11 @@ export const de: typeof en = {
     title: 'Meine Daten löschen',
     heading: 'Das ist endgültig',
     introduction:
-      'Dein Konto endet sofort. Deine Standorte werden mit ihren Kameras, Bildern und Videos gelöscht, und du verlässt die Standorte deiner Partner.',
+      'Dein Konto endet sofort. Deine Standorte werden mit ihren Kameras, Bildern und Videos gelöscht, und du verlässt die Standorte deiner Mitjäger.',
     locations: 'Diese Standorte werden gelöscht',
     noPartners: 'Nicht geteilt',
-    partners_one: '{{count}} Partner verliert den Zugriff',
-    partners_other: '{{count}} Partner verlieren den Zugriff',
+    partners_one: '{{count}} Mitjäger verliert den Zugriff',
+    partners_other: '{{count}} Mitjäger verlieren den Zugriff',
     exportFirst: 'Vorher Bilder exportieren',
     confirmTitle: 'Alles löschen?',
     confirmMessage: 'Das Konto {{email}} und alle seine Bilder werden endgültig gelöscht.',

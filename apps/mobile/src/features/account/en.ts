@@ -5,7 +5,7 @@ export const en = {
   scanInvite: 'Scan an invite',
   alerts: 'Alerts',
   export: 'Export my pictures',
-  pendingChanges: 'Unsent changes',
+  pendingChanges: 'Pending changes',
   version: 'Trail Camera Photo {{version}}',
   verification: {
     title: 'Confirm your e-mail address',

@@ -8,7 +8,7 @@ export const de: typeof en = {
   passwordHint: 'Mindestens {{count}} Zeichen.',
   passwordTooShort: 'Verwende mindestens {{count}} Zeichen.',
   passwordTooLong: 'Verwende höchstens {{count}} Zeichen.',
-  unavailable: 'Anmeldung nicht verfügbar, versuche es erneut',
+  unavailable: 'Anmeldung nicht verfügbar, versuch es erneut',
   signIn: {
     title: 'Jede Kamera.\nEine Galerie.',
     subtitle: 'Sieh, was sich in deinem Revier tut.',
@@ -21,14 +21,14 @@ export const de: typeof en = {
   },
   register: {
     title: 'Erstelle dein Konto',
-    subtitle: 'Deine Bilder bleiben deine, auf Servern in Deutschland.',
+    subtitle: 'Deine Bilder gehören dir und liegen auf Servern in Deutschland.',
     submit: 'Registrieren',
     question: 'Schon ein Konto?',
     signIn: 'Anmelden',
     privacy: 'So gehen wir mit deinen Daten um',
   },
   linkSent: {
-    title: 'Sieh in dein Postfach',
+    title: 'Schau in dein Postfach',
     message:
       'Wir haben einen Anmeldelink an {{email}} geschickt. Öffne ihn innerhalb von {{count}} Minuten auf diesem Handy.',
   },

@@ -20,9 +20,9 @@ export const de: typeof en = {
   series: { label: 'Serie', item: 'Bild {{number}} von {{total}} der Serie, {{time}}' },
   infrared: 'Infrarot',
   imported: 'Importiert',
-  corrected: 'Von Hand bestimmt',
-  correctedFrom: 'Von Hand bestimmt · erkannt als {{names}}',
-  sharedBy: '{{name}} hat das mit dir geteilt',
+  corrected: 'Von Hand korrigiert',
+  correctedFrom: 'Von Hand korrigiert · erkannt als {{names}}',
+  sharedBy: '{{name}} hat das Bild mit dir geteilt',
   analysisFailed: {
     title: 'Die Erkennung hat bei diesem Bild nicht geklappt',
     message: 'Du kannst die Wildart selbst bestimmen.',
@@ -30,7 +30,7 @@ export const de: typeof en = {
   wrongClock: {
     title: 'Die Uhr der Kamera geht wohl falsch',
     message:
-      'Kamerazeit: {{capturedAt}}\nEmpfangen: {{receivedAt}}\nDas Bild ist nach dem Empfang einsortiert.',
+      'Kamerazeit: {{capturedAt}}\nEmpfangen: {{receivedAt}}\nDas Bild ist nach der Empfangszeit einsortiert.',
   },
   facts: {
     temperature: 'Temperatur',
@@ -65,7 +65,7 @@ export const de: typeof en = {
     save: 'Auf dem Handy speichern',
     noLocationData: 'Ohne GPS-Daten',
     saved: 'In deinen Fotos gespeichert',
-    failed: 'Das Bild ließ sich nicht vorbereiten. Prüf deine Verbindung und versuch es noch einmal.',
+    failed: 'Das Bild ließ sich nicht laden. Prüf deine Verbindung.',
     permission: {
       title: 'Speichern erlauben',
       message: 'Erlaube der App in den Einstellungen des Handys, Fotos hinzuzufügen.',

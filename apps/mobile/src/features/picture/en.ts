@@ -58,7 +58,7 @@ export const en = {
     save: 'Save to phone',
     noLocationData: 'Without GPS data',
     saved: 'Saved to your photos',
-    failed: 'The picture could not be prepared. Check your connection and try again.',
+    failed: 'The picture could not be loaded. Check your connection.',
     permission: {
       title: 'Allow saving photos',
       message: 'To save pictures, allow this app to add photos in the phone’s settings.',

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const de: typeof en = {
-  invalid_request: 'Eine Eingabe ist ungültig. Bitte prüfe sie.',
+  invalid_request: 'Eine Eingabe ist ungültig. Bitte prüf sie.',
   unauthenticated: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
   wrong_credentials: 'E-Mail oder Passwort ist falsch.',
   forbidden: 'Deine Rolle an diesem Standort erlaubt das nicht.',
@@ -18,10 +18,10 @@ export const de: typeof en = {
   range_not_satisfiable: 'Die Datei konnte nicht geladen werden.',
   device_unknown: 'Es gibt keine Kamera mit dieser Geräte-ID.',
   image_invalid: 'Diese Datei ist kein lesbares JPEG- oder PNG-Bild.',
-  rate_limited: 'Zu viele Versuche. Probiere es in ein paar Minuten erneut.',
-  internal_error: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
-  device_backend_unavailable: 'Die Kameras sind gerade nicht erreichbar. Versuche es später erneut.',
-  mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuche es später erneut.',
-  unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung.',
-  timeout: 'Der Server hat zu lange gebraucht. Bitte versuche es erneut.',
+  rate_limited: 'Zu viele Versuche. Versuch es in ein paar Minuten erneut.',
+  internal_error: 'Etwas ist schiefgelaufen. Bitte versuch es erneut.',
+  device_backend_unavailable: 'Die Kameras sind gerade nicht erreichbar. Versuch es später erneut.',
+  mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuch es später erneut.',
+  unreachable: 'Der Server ist nicht erreichbar. Prüf deine Verbindung.',
+  timeout: 'Der Server hat zu lange gebraucht. Bitte versuch es erneut.',
 };
