@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { waitUntil } from '../server/waitUntil';
 
 export function getTiles(page: Page) {
@@ -22,4 +22,12 @@ export async function scrollGallery(page: Page, distance: number) {
   await waitUntil(() =>
     grid.evaluate((element) => [...element.querySelectorAll('div')].some((child) => child.scrollTop > 0)),
   );
+}
+
+/** Holds `tile` until selection mode starts. A fixed delay would be a tap on a busy machine. */
+export async function longPressTile(tile: Locator) {
+  await tile.hover();
+  await tile.page().mouse.down();
+  await tile.getByRole('checkbox').waitFor();
+  await tile.page().mouse.up();
 }

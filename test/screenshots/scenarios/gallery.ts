@@ -1,13 +1,12 @@
 import type { Page } from 'playwright-core';
 import { expectVisible } from '../../browser/expectations';
-import { getTiles, getTilesWithImage, scrollGallery } from '../../browser/gallery';
+import { getTiles, getTilesWithImage, longPressTile, scrollGallery } from '../../browser/gallery';
 import { disableAirplaneMode, enableAirplaneMode } from '../../browser/phone';
 import { createCameraFixture, ingestDemoPicture } from '../../server/factories';
 import { waitForIdleWorker } from '../../server/jobs';
 import type { Scenario } from '../scenario';
 
 const PICTURE_LIST_URL = /\/api\/pictures\?/;
-const LONG_PRESS_MS = 700;
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -53,14 +52,14 @@ export const viewOptions: Scenario = async ({ seedDemo, openPhone, capture, t, s
 export const selection: Scenario = async ({ seedDemo, openPhone, capture, t }) => {
   const { owner, partner } = await seedDemo();
   const page = await openPhone({ user: owner });
-  await getTiles(page).nth(0).click({ delay: LONG_PRESS_MS });
+  await longPressTile(getTilesWithImage(page).first());
   await getTiles(page).nth(3).click();
   await capture(page, 'selection');
   await pressButton(page, t('common:delete'));
   await capture(page, 'selection-delete');
 
   const viewerPage = await openPhone({ user: partner });
-  await getTiles(viewerPage).filter({ hasText: 'Meadow' }).first().click({ delay: LONG_PRESS_MS });
+  await longPressTile(getTiles(viewerPage).filter({ hasText: 'Meadow' }).first());
   await capture(viewerPage, 'selection-viewer');
 };
 
@@ -120,6 +119,7 @@ export const loading: Scenario = async ({ seedDemo, openPhone, capture, t, serve
   const pagingPage = await openPhone({ user, prepare: (page) => page.route(/beforeId/, () => undefined) });
   await expectVisible(getTiles(pagingPage));
   await scrollGallery(pagingPage, 100_000);
+  await expectVisible(getTilesWithImage(pagingPage).last());
   await capture(pagingPage, 'loading-more');
 };
 

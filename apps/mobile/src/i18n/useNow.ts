@@ -1,10 +1,16 @@
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 const MINUTE_MS = 60_000;
 
-function subscribe(onChange: () => void): () => void {
+/** Calls `onChange` each minute, and when the app returns from the background, where timers stand still. */
+export function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, MINUTE_MS);
-  return () => clearInterval(timer);
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
 }
 
 /** Returns the minute's last millisecond, so that "5 minutes ago" is never rounded down to 4. */
@@ -14,5 +20,5 @@ function getEndOfMinute(): number {
 
 /** Returns the time in epoch milliseconds, and renders again each minute so that relative times stay true. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, getEndOfMinute);
+  return useSyncExternalStore(subscribeToClock, getEndOfMinute);
 }

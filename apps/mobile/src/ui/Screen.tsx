@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, use, useState } from 'react';
-import { RefreshControl, StatusBar, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StatusBar, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from './theme';
+import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps {
   /** Stays above the scrolling content: a `Header` or `LargeHeader`, and perhaps a banner. */
@@ -16,7 +17,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** True for content that extends below the status bar and the home bar, and applies the insets itself. */
   isEdgeToEdge?: boolean;
-  /** Enables pull to refresh. The indicator shows until the promise settles. */
+  /** Enables pull to refresh. */
   onRefresh?: () => PromiseLike<unknown>;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
@@ -36,16 +37,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar covers the bottom inset. A tab with a footer (Onboarding) has no tab bar.
   const paddingBottom = isEdgeToEdge || (isTab && !footer) ? 0 : insets.bottom;
-
-  function refresh(): void {
-    const stopRefreshing = (): void => setIsRefreshing(false);
-    setIsRefreshing(true);
-    onRefresh?.().then(stopRefreshing, stopRefreshing);
-  }
 
   return (
     <View
@@ -61,11 +56,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
-          refreshControl={
-            onRefresh && (
-              <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.textMuted} />
-            )
-          }
+          refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[styles.content, contentStyle]}
         >

@@ -38,4 +38,6 @@ export {
   ThemeOverride,
   useTheme,
 } from './theme';
+export { toggleValue } from './toggleValue';
+export { useRefreshControl } from './useRefreshControl';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -107,6 +107,18 @@ describe('with "Hide empty pictures"', () => {
     expect(screen.queryByTestId('pictureTile')).toBeNull();
   });
 
+  test('Picture detail swipes past them', async () => {
+    await hideEmptyPictures([
+      buildPicture({ capturedAt: getTimestamp(10) }),
+      buildPicture({ speciesCodes: [], capturedAt: getTimestamp(20) }),
+      buildPicture({ speciesCodes: ['hare'], capturedAt: getTimestamp(30) }),
+    ]);
+
+    await pressByRole('button', /^Hare,/);
+
+    expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({ text: '2 of 2' });
+  });
+
   test('reveals the tiles when the count is pressed', async () => {
     await hideEmptyPictures([buildPicture({ speciesCodes: [] })]);
 

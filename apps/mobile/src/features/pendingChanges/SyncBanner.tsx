@@ -16,10 +16,15 @@ const WAITING_BANNER_DELAY_MS = 5000;
 function useIsOverdue(isWaiting: boolean): boolean {
   const [isOverdue, setIsOverdue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(isWaiting), isWaiting ? WAITING_BANNER_DELAY_MS : 0);
-    return () => clearTimeout(timer);
+    if (isWaiting) {
+      const timer = setTimeout(() => setIsOverdue(true), WAITING_BANNER_DELAY_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsOverdue(false);
+      };
+    }
   }, [isWaiting]);
-  return isWaiting && isOverdue;
+  return isOverdue;
 }
 
 /** The offline banner, extended by the state of the queue. It leads to the pending changes. */

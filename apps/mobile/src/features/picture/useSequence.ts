@@ -4,7 +4,7 @@ import { groupIntoSequences } from '@trail-camera/contract/sequences';
 import { addHours, startOfHour } from 'date-fns';
 import { useEffect, useEffectEvent } from 'react';
 import { PAGE_SIZE, usePictureList } from '../../offline/usePictureList';
-import { insertPicture } from './pictureOrder';
+import { insertPicture } from './insertPicture';
 
 const MARGIN_HOURS = 3;
 

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useLanguage } from '../../i18n/useLanguage';
-import { Button, EmptyState, Sheet, TextField } from '../../ui';
+import { Button, EmptyState, Sheet, TextField, toggleValue } from '../../ui';
 import { SpeciesOptions } from './SpeciesOptions';
 import { searchSpecies } from './searchSpecies';
 
@@ -44,10 +44,8 @@ export function SpeciesPickerSheet(props: SpeciesPickerSheetProps): ReactNode {
     if (props.mode === 'single') {
       props.onSelect(speciesCode);
       onClose();
-    } else if (selectedCodes.includes(speciesCode)) {
-      props.onChange(selectedCodes.filter((code) => code !== speciesCode));
     } else {
-      props.onChange([...selectedCodes, speciesCode]);
+      props.onChange(toggleValue(selectedCodes, speciesCode));
     }
   }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLocations } from '../../../offline/useLocations';
-import { Chip, ChipGroup } from '../../../ui';
-import { toggleValue } from '../toggleValue';
+import { Chip, ChipGroup, toggleValue } from '../../../ui';
 import { useGalleryFilter } from './useGalleryFilter';
 import { formatCount, usePictureCounts } from './usePictureCounts';
 

@@ -3,9 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { Chip, ChipGroup } from '../../../ui';
+import { Chip, ChipGroup, toggleValue } from '../../../ui';
 import { SpeciesPickerSheet } from '../../species/SpeciesPickerSheet';
-import { toggleValue } from '../toggleValue';
 import { useGalleryFilter } from './useGalleryFilter';
 import { formatCount, usePictureCounts } from './usePictureCounts';
 

@@ -3,13 +3,12 @@ import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useScrollToTop } from '@react-navigation/native';
 import type { Picture } from '@trail-camera/contract/pictures';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LinearTransition } from 'react-native-reanimated';
 import type { PictureList } from '../../../offline/usePictureList';
-import { useTheme } from '../../../ui';
+import { toggleValue, useRefreshControl } from '../../../ui';
 import { PictureTile } from '../PictureTile';
 import type { Selection } from '../selection/useSelection';
-import { toggleValue } from '../toggleValue';
 import { DayHeader } from './DayHeader';
 import { EmptyCountRow } from './EmptyCountRow';
 import { GridFooter } from './GridFooter';
@@ -44,11 +43,10 @@ export function GalleryGrid({
   todayStartMs,
   onOpenPicture,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const cellHeight = getCellHeight(useWindowDimensions().width);
   const listRef = useRef<LegendListRef>(null);
   const [isAtTop, setIsAtTop] = useState(true);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(list.refresh);
   const [expandedDayStartsMs, setExpandedDayStartsMs] = useState<number[]>([]);
   const { selectedIds, toggleSelection } = selection;
   const isSelecting = selectedIds.size > 0;
@@ -103,12 +101,6 @@ export function GalleryGrid({
     }
   }
 
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await list.refresh();
-    setIsRefreshing(false);
-  }
-
   return (
     <View testID="galleryGrid" style={styles.container}>
       <AnimatedLegendList
@@ -133,13 +125,7 @@ export function GalleryGrid({
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
         ListFooterComponent={<GridFooter list={list} />}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refreshList()}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={refreshControl}
         style={styles.list}
       />
       {heldCount > 0 && !isSelecting && (

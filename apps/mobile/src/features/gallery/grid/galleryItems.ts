@@ -38,7 +38,7 @@ type GalleryItemOptions = {
   hasMore: boolean;
 };
 
-function isEmptyPicture(picture: Picture): boolean {
+export function isEmptyPicture(picture: Picture): boolean {
   return getPictureSpeciesCodes(picture).includes(EMPTY_SPECIES_CODE);
 }
 
