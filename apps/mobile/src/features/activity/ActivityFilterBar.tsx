@@ -6,7 +6,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
-import { Button, Chip, ChipGroup, OptionRow, Sheet } from '../../ui';
+import { Chip, ChipGroup, OptionRow, Sheet } from '../../ui';
+import { LocationPickerSheet } from '../locations/LocationPickerSheet';
 import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { PERIOD_DAY_COUNTS, YEAR_DAY_COUNT } from './activityQuery';
 
@@ -17,7 +18,7 @@ interface ActivityFilterBarProps {
 }
 
 export function ActivityFilterBar({ query, locations, onChange }: ActivityFilterBarProps): ReactNode {
-  const { t } = useTranslation(['activity', 'common']);
+  const { t } = useTranslation('activity');
   const language = useLanguage();
   const [openSheet, setOpenSheet] = useState<'species' | 'locations' | 'period'>();
   const { speciesCode, locationIds, dayCount } = query;
@@ -36,14 +37,6 @@ export function ActivityFilterBar({ query, locations, onChange }: ActivityFilter
   function changeAndClose(change: Partial<ActivityQuery>): void {
     onChange({ ...query, ...change });
     closeSheet();
-  }
-
-  function toggleLocation(locationId: string): void {
-    const otherIds = locationIds.filter((id) => id !== locationId);
-    onChange({
-      ...query,
-      locationIds: locationIds.includes(locationId) ? otherIds : [...otherIds, locationId],
-    });
   }
 
   return (
@@ -79,30 +72,12 @@ export function ActivityFilterBar({ query, locations, onChange }: ActivityFilter
           />
         }
       />
-      <Sheet
+      <LocationPickerSheet
         isOpen={openSheet === 'locations'}
         onClose={closeSheet}
-        title={t('filter.locations')}
-        footer={<Button label={t('common:done')} onPress={closeSheet} />}
-      >
-        <View>
-          <OptionRow
-            role="checkbox"
-            title={t('filter.allLocations')}
-            isSelected={locationIds.length === 0}
-            onPress={() => onChange({ ...query, locationIds: [] })}
-          />
-          {locations.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              role="checkbox"
-              title={name}
-              isSelected={locationIds.includes(id)}
-              onPress={() => toggleLocation(id)}
-            />
-          ))}
-        </View>
-      </Sheet>
+        selectedIds={locationIds}
+        onChange={(selectedIds) => onChange({ ...query, locationIds: selectedIds })}
+      />
       <Sheet isOpen={openSheet === 'period'} onClose={closeSheet} title={t('filter.period')}>
         <View role="radiogroup">
           {PERIOD_DAY_COUNTS.map((count) => (

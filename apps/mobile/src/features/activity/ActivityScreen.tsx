@@ -3,14 +3,25 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useLocations } from '../../offline/useLocations';
 import { useStoredValue } from '../../offline/useStoredValue';
-import { EmptyState, ErrorState, LargeHeader, radius, Screen, Skeleton, Text } from '../../ui';
+import { EmptyState, LargeHeader, radius, Screen, Skeleton, Text } from '../../ui';
 import { ActivityFilterBar } from './ActivityFilterBar';
 import { ActivityReport } from './ActivityReport';
 import { DEFAULT_QUERY, WIDEST_QUERY, YEAR_DAY_COUNT } from './activityQuery';
 import { useActivity } from './useActivity';
+
+function ActivitySkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={288} borderRadius={radius.card} />
+      <Skeleton width={64} height={20} />
+      <Skeleton height={240} borderRadius={radius.card} />
+    </>
+  );
+}
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation('activity');
@@ -24,7 +35,7 @@ export function ActivityScreen(): ReactNode {
       locations.some(({ id }) => id === locationId),
     ),
   };
-  const { activity, error, refresh } = useActivity(query);
+  const { activity, isStale, ...loadState } = useActivity(query);
 
   function renderEmptyState(): ReactNode {
     const isFiltered = Boolean(query.speciesCode) || query.locationIds.length > 0;
@@ -43,26 +54,6 @@ export function ActivityScreen(): ReactNode {
     );
   }
 
-  function renderContent(): ReactNode {
-    if (activity) {
-      return activity.sequenceCount === 0 ? (
-        renderEmptyState()
-      ) : (
-        <ActivityReport activity={activity} query={query} locations={locations} />
-      );
-    }
-    if (error) {
-      return <ErrorState error={error} onRetry={refresh} />;
-    }
-    return (
-      <>
-        <Skeleton height={288} borderRadius={radius.card} />
-        <Skeleton width={64} height={20} />
-        <Skeleton height={240} borderRadius={radius.card} />
-      </>
-    );
-  }
-
   return (
     <Screen
       header={
@@ -72,14 +63,20 @@ export function ActivityScreen(): ReactNode {
           <OfflineBanner />
         </>
       }
-      onRefresh={refresh}
+      onRefresh={loadState.refresh}
     >
-      {activity && Boolean(error) && (
+      {activity && isStale && (
         <Text variant="caption" color="textMuted" align="center">
           {t('storedAt', { time: formatDateTime(activity.to) })}
         </Text>
       )}
-      {renderContent()}
+      <LoadBoundary state={loadState} skeleton={<ActivitySkeleton />}>
+        {activity && activity.sequenceCount > 0 ? (
+          <ActivityReport activity={activity} query={query} locations={locations} />
+        ) : (
+          renderEmptyState()
+        )}
+      </LoadBoundary>
     </Screen>
   );
 }

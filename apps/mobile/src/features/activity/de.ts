@@ -6,7 +6,6 @@ export const de: typeof en = {
     species: 'Wildart',
     allSpecies: 'Alle Arten',
     allSpeciesHint: 'Ohne Personen und Fahrzeuge',
-    locations: 'Standorte',
     allLocations: 'Alle Standorte',
     locationCount: '{{count}} Standorte',
     period: 'Zeitraum',

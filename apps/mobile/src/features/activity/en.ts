@@ -4,7 +4,6 @@ export const en = {
     species: 'Species',
     allSpecies: 'All species',
     allSpeciesHint: 'Without people and vehicles',
-    locations: 'Locations',
     allLocations: 'All locations',
     locationCount: '{{count}} locations',
     period: 'Period',

@@ -34,3 +34,9 @@ test.each([
 ])('formats hour %d as %s', (hour, expectedText) => {
   expect(formatHour(hour)).toBe(expectedText);
 });
+
+test('gives no night for a time zone that the phone does not know', () => {
+  expect(
+    getNight(new Date('2026-06-21T12:00:00Z'), { ...BERLIN, timezone: 'Europe/Unknown' }),
+  ).toBeUndefined();
+});

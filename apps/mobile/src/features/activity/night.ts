@@ -1,4 +1,5 @@
 import { HOURS_PER_DAY } from '@trail-camera/contract/activity';
+import { timezoneSchema } from '@trail-camera/contract/fields';
 import type { Location } from '@trail-camera/contract/locations';
 import { getSunTimes } from '@trail-camera/contract/sunAndMoon';
 
@@ -8,15 +9,20 @@ export type Night = { sunsetHour: number; sunriseHour: number };
 export type SunRelation = { key: `${'before' | 'at' | 'after'}${'Sunset' | 'Sunrise'}`; hourCount: number };
 
 function getLocalHour(time: Date, timeZone: string): number {
-  const clockTime = time.toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+  const clockTime = time.toLocaleTimeString('en-GB', {
+    timeZone,
+    hourCycle: 'h23',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
   const [hour = 0, minute = 0] = clockTime.split(':').map(Number);
   return hour + minute / 60;
 }
 
-/** Returns undefined during polar day and polar night. */
+/** Returns undefined during polar day and polar night, and for a time zone that this phone does not know. */
 export function getNight(time: Date, location: Location): Night | undefined {
   const { sunrise, sunset } = getSunTimes(time, location);
-  if (!sunrise || !sunset) {
+  if (!sunrise || !sunset || !timezoneSchema.safeParse(location.timezone).success) {
     return undefined;
   }
   return {

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Activity, ActivityQuery } from '@trail-camera/contract/activity';
 import { api } from '../../api/api';
-import { useLastResponse } from '../cameras/useLastResponse';
+import type { LoadState } from '../../offline/loadState';
+import { useLastResponse } from '../../offline/useLastResponse';
 
-interface ActivityState {
+interface ActivityState extends LoadState {
   /** The server's answer to the query, else its last answer to the same query. */
   activity: Activity | undefined;
-  error: unknown;
-  refresh: () => PromiseLike<unknown>;
+  /** The latest request failed, so `activity` may be out of date. */
+  isStale: boolean;
 }
 
 const { useGetActivityQuery } = api.injectEndpoints({
@@ -21,10 +22,10 @@ const { useGetActivityQuery } = api.injectEndpoints({
 
 export function useActivity(query: ActivityQuery): ActivityState {
   // The tab stays mounted, and would otherwise reload behind other screens for every new picture.
-  const { currentData, error, refetch } = useGetActivityQuery(query, {
+  const request = useGetActivityQuery(query, {
     skip: !useIsFocused(),
     refetchOnMountOrArgChange: true,
   });
-  const activity = useLastResponse(`activity.${JSON.stringify(query)}`, currentData);
-  return { activity, error, refresh: refetch };
+  const { data: activity, ...loadState } = useLastResponse(`activity:${JSON.stringify(query)}`, request);
+  return { activity, isStale: request.error !== undefined, ...loadState };
 }

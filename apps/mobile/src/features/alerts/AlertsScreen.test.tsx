@@ -22,9 +22,9 @@ async function renderAlerts({ overrides = {}, permission = 'granted', user = bui
   );
   const services = await createFakeServices();
   services.push.permission = permission;
-  await renderApp({ path: 'alerts', server, services });
+  const { unmount } = await renderApp({ path: 'alerts', server, services });
   await screen.findByRole('switch', { name: 'Push' });
-  return { server, services, settings };
+  return { server, services, settings, unmount };
 }
 
 test('saves a channel switch', async () => {
@@ -148,4 +148,14 @@ test('disables the controls while offline', async () => {
   await goOffline(app);
 
   expect(await screen.findByRole('switch', { name: 'Push', disabled: true })).toBeOnTheScreen();
+});
+
+test('shows the stored settings, disabled, after a restart without a connection', async () => {
+  const app = await renderAlerts({ overrides: { prefs: QUIET_PREFS } });
+  await goOffline(app);
+  app.unmount();
+
+  await renderApp({ ...app, path: 'alerts' });
+
+  expect(await screen.findByRole('button', { name: 'From 22:00', disabled: true })).toBeOnTheScreen();
 });

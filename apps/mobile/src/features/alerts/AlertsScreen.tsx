@@ -2,9 +2,11 @@ import type { AlertSettings } from '@trail-camera/contract/alerts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { StatusBanner } from '../../offline/StatusBanner';
 import { useIsOnline } from '../../offline/useIsOnline';
-import { ErrorState, Header, Screen } from '../../ui';
+import { useLastResponse } from '../../offline/useLastResponse';
+import { Header, Screen } from '../../ui';
 import { AlertsSkeleton } from './AlertsSkeleton';
 import { ChannelCard } from './ChannelCard';
 import { EmailNotice } from './EmailNotice';
@@ -15,9 +17,11 @@ import { alertsApi } from './alertsApi';
 
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation('alerts');
-  const { data: settings, error, isFetching, refetch } = alertsApi.useGetAlertSettingsQuery();
+  const query = alertsApi.useGetAlertSettingsQuery();
+  const { data: settings, ...loadState } = useLastResponse('alertSettings', query);
   const isOnline = useIsOnline();
-  const hasFailed = error !== undefined && !isFetching;
+  // A change to the stored settings could overwrite newer ones from another phone.
+  const isEditable = isOnline && query.data !== undefined;
 
   return (
     <Screen
@@ -27,10 +31,11 @@ export function AlertsScreen(): ReactNode {
           {settings && !isOnline && <StatusBanner icon={CloudOff} text={t('offline')} />}
         </>
       }
-      onRefresh={refetch}
+      onRefresh={loadState.refresh}
     >
-      {settings && <SettingsCards settings={settings} isDisabled={!isOnline} />}
-      {!settings && (hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <AlertsSkeleton />)}
+      <LoadBoundary state={loadState} skeleton={<AlertsSkeleton />}>
+        {settings && <SettingsCards settings={settings} isDisabled={!isEditable} />}
+      </LoadBoundary>
     </Screen>
   );
 }

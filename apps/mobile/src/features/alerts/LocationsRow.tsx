@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLocations } from '../../offline/useLocations';
-import { Button, Divider, ListRow, OptionRow, Sheet } from '../../ui';
+import { ListRow } from '../../ui';
+import { LocationPickerSheet } from '../locations/LocationPickerSheet';
 import { summarizeNames } from './summarizeNames';
 
 interface LocationsRowProps {
@@ -13,7 +13,7 @@ interface LocationsRowProps {
 }
 
 export function LocationsRow({ locationIds, isDisabled, onChange }: LocationsRowProps): ReactNode {
-  const { t } = useTranslation(['alerts', 'common']);
+  const { t } = useTranslation('alerts');
   const { locations } = useLocations();
   const [isOpen, setIsOpen] = useState(false);
   const [draftIds, setDraftIds] = useState<string[]>([]);
@@ -23,12 +23,6 @@ export function LocationsRow({ locationIds, isDisabled, onChange }: LocationsRow
   function openSheet(): void {
     setDraftIds(selectedLocations.map(({ id }) => id));
     setIsOpen(true);
-  }
-
-  function toggleLocation(locationId: string): void {
-    setDraftIds(
-      draftIds.includes(locationId) ? draftIds.filter((id) => id !== locationId) : [...draftIds, locationId],
-    );
   }
 
   function closeSheet(): void {
@@ -44,32 +38,12 @@ export function LocationsRow({ locationIds, isDisabled, onChange }: LocationsRow
         isDisabled={isDisabled}
         onPress={openSheet}
       />
-      <Sheet
+      <LocationPickerSheet
         isOpen={isOpen}
         onClose={closeSheet}
-        title={t('locations')}
-        footer={<Button label={t('common:done')} onPress={closeSheet} />}
-      >
-        <View>
-          <OptionRow
-            role="checkbox"
-            title={t('allLocations')}
-            isEmphasized
-            isSelected={draftIds.length === 0}
-            onPress={() => setDraftIds([])}
-          />
-          <Divider />
-          {locations.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              role="checkbox"
-              title={name}
-              isSelected={draftIds.includes(id)}
-              onPress={() => toggleLocation(id)}
-            />
-          ))}
-        </View>
-      </Sheet>
+        selectedIds={draftIds}
+        onChange={setDraftIds}
+      />
     </>
   );
 }

@@ -14,7 +14,6 @@ export const de: typeof en = {
     alwaysAlert: 'Diese Wildarten werden dir auch in der Ruhezeit gemeldet.',
     group: '„{{groups}}“ ist mit ausgewählt: Oft wird nur die Gruppe erkannt.',
   },
-  allLocations: 'Alle Standorte',
   firstOfSeriesOnly: 'Nur das erste Bild einer Serie',
   quietHours: {
     title: 'Ruhezeit',

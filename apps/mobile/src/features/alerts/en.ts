@@ -12,7 +12,6 @@ export const en = {
     alwaysAlert: 'These species alert you during quiet hours too.',
     group: '“{{groups}}” is ticked too: recognition often knows only the group.',
   },
-  allLocations: 'All locations',
   firstOfSeriesOnly: 'Only the first picture of a series',
   quietHours: {
     title: 'Quiet hours',

@@ -3,11 +3,9 @@ import type { Camera } from '@trail-camera/contract/cameras';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api/api';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
-import { useCameras } from '../../offline/useCameras';
-import { useAppDispatch } from '../../store/hooks';
+import { useRefreshTags } from '../../offline/useRefreshTags';
 import { Button, Header, Screen } from '../../ui';
 import { SettingsSection } from '../devices/settings/SettingsSection';
 import { MailboxSection } from '../mailbox/MailboxSection';
@@ -22,17 +20,16 @@ import { useHasPermission } from './usePermissions';
 function CameraDetail({ camera }: { camera: Camera }): ReactNode {
   const { t } = useTranslation('cameras');
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const { refresh: refreshCameras } = useCameras();
+  const refresh = useRefreshTags([
+    'cameras',
+    'statusHistory',
+    'cameraSettings',
+    'mailbox',
+    'messageLog',
+    'pictures',
+  ]);
   const canManage = useHasPermission(camera.locationId, 'camera:manage');
   const canImport = useHasPermission(camera.locationId, 'picture:import');
-
-  function refresh(): Promise<void> {
-    dispatch(
-      api.util.invalidateTags(['statusHistory', 'cameraSettings', 'mailbox', 'messageLog', 'pictures']),
-    );
-    return refreshCameras();
-  }
 
   return (
     <Screen

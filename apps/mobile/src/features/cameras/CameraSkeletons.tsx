@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, radius, Skeleton, spacing } from '../../ui';
 import { THUMBNAIL_SIZE } from './CameraThumbnail';
@@ -7,9 +6,8 @@ import { THUMBNAIL_SIZE } from './CameraThumbnail';
 const SKELETON_ROW_COUNT = 4;
 
 export function CameraListSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <View style={styles.list}>
       <Skeleton width={120} height={20} />
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
@@ -29,13 +27,12 @@ export function CameraListSkeleton(): ReactNode {
 }
 
 export function CameraDetailSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <>
       <Skeleton height={240} borderRadius={radius.card} />
       <Skeleton width={140} height={20} />
       <Skeleton height={120} borderRadius={radius.card} />
-    </View>
+    </>
   );
 }
 

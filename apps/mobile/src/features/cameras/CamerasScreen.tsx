@@ -3,10 +3,11 @@ import Cctv from 'lucide-react-native/icons/cctv';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useCameras } from '../../offline/useCameras';
 import { useLocations } from '../../offline/useLocations';
-import { EmptyState, ErrorState, IconButton, LargeHeader, Screen, Section } from '../../ui';
+import { EmptyState, IconButton, LargeHeader, Screen, Section } from '../../ui';
 import { useLowBatteryPct } from '../alerts/useLowBatteryPct';
 import { CameraRow } from './CameraRow';
 import { CameraListSkeleton } from './CameraSkeletons';
@@ -16,7 +17,7 @@ import { useLocationsWithPermission } from './usePermissions';
 export function CamerasScreen(): ReactNode {
   const { t } = useTranslation('cameras');
   const navigation = useNavigation();
-  const { cameras, isLoading, error, refresh } = useCameras();
+  const { cameras, ...loadState } = useCameras();
   const { locations } = useLocations();
   const managedLocations = useLocationsWithPermission('camera:manage');
   const groups = groupCameras(cameras, useLowBatteryPct());
@@ -27,7 +28,7 @@ export function CamerasScreen(): ReactNode {
 
   return (
     <Screen
-      onRefresh={refresh}
+      onRefresh={loadState.refresh}
       header={
         <>
           <LargeHeader
@@ -38,23 +39,23 @@ export function CamerasScreen(): ReactNode {
         </>
       }
     >
-      {isLoading && <CameraListSkeleton />}
-      {error && <ErrorState error={error} onRetry={refresh} />}
-      {!isLoading && !error && cameras.length === 0 && (
-        <EmptyState
-          icon={Cctv}
-          title={t('empty.title')}
-          message={t(isOnlyViewer ? 'empty.viewerMessage' : 'empty.message')}
-          action={addAction}
-        />
-      )}
-      {groups.map((group) => (
-        <Section key={group.name} title={t(`groups.${group.name}`)}>
-          {group.cameras.map((camera) => (
-            <CameraRow key={camera.id} camera={camera} />
-          ))}
-        </Section>
-      ))}
+      <LoadBoundary state={loadState} skeleton={<CameraListSkeleton />}>
+        {cameras.length === 0 && (
+          <EmptyState
+            icon={Cctv}
+            title={t('empty.title')}
+            message={t(isOnlyViewer ? 'empty.viewerMessage' : 'empty.message')}
+            action={addAction}
+          />
+        )}
+        {groups.map((group) => (
+          <Section key={group.name} title={t(`groups.${group.name}`)}>
+            {group.cameras.map((camera) => (
+              <CameraRow key={camera.id} camera={camera} />
+            ))}
+          </Section>
+        ))}
+      </LoadBoundary>
     </Screen>
   );
 }

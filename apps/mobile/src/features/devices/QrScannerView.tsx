@@ -53,7 +53,7 @@ export function QrScannerView({ onScan, aspectRatio = 1 }: QrScannerViewProps): 
     <View style={[styles.frame, { aspectRatio }]}>
       {/* Only one camera view may be active, and screens below the top one stay mounted. */}
       {isGranted && isFocused && <qrScanner.Viewfinder onScan={handleScan} />}
-      <View aria-hidden pointerEvents="none" style={styles.marks}>
+      <View aria-hidden style={styles.marks}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
             d={CORNER_MARKS_PATH}

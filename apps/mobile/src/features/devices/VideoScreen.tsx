@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { usePicture } from '../../offline/usePicture';
 import {
   darkTheme,
   EmptyState,
-  ErrorState,
   Header,
   radius,
   Screen,
@@ -23,7 +23,7 @@ import { VideoStatus } from './video/VideoStatus';
 export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
   const { t } = useTranslation('devices');
   const { formatDateTime } = useFormat();
-  const { picture, isLoading, error, refresh } = usePicture(route.params.pictureId);
+  const { picture, ...loadState } = usePicture(route.params.pictureId);
 
   return (
     <ThemeOverride value={darkTheme}>
@@ -31,29 +31,32 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
         header={<Header title={picture?.cameraName ?? t('video.title')} />}
         isScrollable={picture?.videoState !== 'available'}
       >
-        {isLoading && <Skeleton borderRadius={radius.card} style={styles.skeleton} />}
-        {error && <ErrorState error={error} onRetry={refresh} />}
-        {!picture && !isLoading && !error && (
-          <EmptyState
-            icon={VideoOff}
-            title={t('video.states.missing.title')}
-            message={t('video.states.missing.message')}
-          />
-        )}
-        {picture && picture.videoState !== 'available' && (
-          <VideoStatus picture={picture} videoState={picture.videoState} />
-        )}
-        {picture?.videoState === 'available' && (
-          <>
-            <VideoPlayback pictureId={picture.id} />
-            <View style={styles.caption}>
-              <Text variant="headline">{formatDateTime(picture.effectiveCapturedAt)}</Text>
-              <Text variant="caption" color="textMuted">
-                {t('video.retention')}
-              </Text>
-            </View>
-          </>
-        )}
+        <LoadBoundary
+          state={loadState}
+          skeleton={<Skeleton borderRadius={radius.card} style={styles.skeleton} />}
+        >
+          {!picture && (
+            <EmptyState
+              icon={VideoOff}
+              title={t('video.states.missing.title')}
+              message={t('video.states.missing.message')}
+            />
+          )}
+          {picture && picture.videoState !== 'available' && (
+            <VideoStatus picture={picture} videoState={picture.videoState} />
+          )}
+          {picture?.videoState === 'available' && (
+            <>
+              <VideoPlayback pictureId={picture.id} />
+              <View style={styles.caption}>
+                <Text variant="headline">{formatDateTime(picture.effectiveCapturedAt)}</Text>
+                <Text variant="caption" color="textMuted">
+                  {t('video.retention')}
+                </Text>
+              </View>
+            </>
+          )}
+        </LoadBoundary>
       </Screen>
     </ThemeOverride>
   );

@@ -1,34 +1,25 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { toApiError } from '../../api/apiError';
 import type { ScreenProps } from '../../navigation/routes';
+import { LoadBoundary } from '../../offline/LoadBoundary';
+import { getLoadState } from '../../offline/loadState';
 import { useSession } from '../../store/useSession';
-import {
-  Button,
-  EmptyState,
-  ErrorNotice,
-  ErrorState,
-  Header,
-  Notice,
-  radius,
-  Screen,
-  Skeleton,
-  Text,
-} from '../../ui';
-import { InviteOffer } from './InviteOffer';
+import { Button, EmptyState, ErrorNotice, Header, Notice, Screen, Text } from '../../ui';
+import { InviteOffer, InviteOfferSkeleton } from './InviteOffer';
 import { useAcceptInviteMutation, usePreviewInviteQuery } from './invitesApi';
 
 export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactNode {
   const { token } = route.params;
   const { t } = useTranslation(['invites', 'common']);
   const { user } = useSession();
-  const { currentData: preview, error: previewError, refetch } = usePreviewInviteQuery(token);
+  const previewQuery = usePreviewInviteQuery(token);
+  const preview = previewQuery.currentData;
   const [acceptInvite, acceptance] = useAcceptInviteMutation();
   // Opening another link replaces the token without mounting the screen again.
   const acceptError = acceptance.originalArgs === token ? acceptance.error : undefined;
-  const errorCode = toApiError(acceptError ?? previewError).code;
+  const errorCode = toApiError(acceptError ?? previewQuery.error).code;
   const header = <Header title={t('accept.title')} />;
 
   async function acceptAndOpenLocation(): Promise<void> {
@@ -86,29 +77,14 @@ export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInv
       </Screen>
     );
   }
-  if (preview) {
-    return (
-      <Screen header={header} footer={renderActions(preview.locationId, preview.locationName)}>
-        <InviteOffer preview={preview} />
-      </Screen>
-    );
-  }
   return (
-    <Screen header={header}>
-      {previewError ? (
-        <ErrorState error={previewError} onRetry={refetch} />
-      ) : (
-        <>
-          <Skeleton width={76} height={76} borderRadius={radius.pill} style={styles.badgeSkeleton} />
-          <Skeleton width="60%" height={56} style={styles.titleSkeleton} />
-          <Skeleton height={120} borderRadius={radius.card} />
-        </>
-      )}
+    <Screen header={header} footer={preview && renderActions(preview.locationId, preview.locationName)}>
+      <LoadBoundary
+        state={getLoadState(preview !== undefined, previewQuery)}
+        skeleton={<InviteOfferSkeleton />}
+      >
+        {preview && <InviteOffer preview={preview} />}
+      </LoadBoundary>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  badgeSkeleton: { alignSelf: 'center', marginTop: 72 },
-  titleSkeleton: { alignSelf: 'center', marginBottom: 96 },
-});

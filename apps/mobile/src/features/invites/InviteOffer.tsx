@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { IconBadge, List, ListRow, Section, spacing, Text } from '../../ui';
+import { IconBadge, List, ListRow, radius, Section, Skeleton, spacing, Text } from '../../ui';
 import { ROLE_ICONS } from '../locations/roleIcons';
 
 export function InviteOffer({ preview }: { preview: InvitePreview }): ReactNode {
@@ -33,6 +33,18 @@ export function InviteOffer({ preview }: { preview: InvitePreview }): ReactNode 
           {preview.role === 'manager' && <ListRow icon={ROLE_ICONS.manager} title={t('accept.manage')} />}
         </List>
       </Section>
+    </>
+  );
+}
+
+export function InviteOfferSkeleton(): ReactNode {
+  return (
+    <>
+      <View style={styles.heading}>
+        <Skeleton width={76} height={76} borderRadius={radius.pill} />
+        <Skeleton width="60%" height={56} style={styles.inviter} />
+      </View>
+      <Skeleton height={120} borderRadius={radius.card} />
     </>
   );
 }

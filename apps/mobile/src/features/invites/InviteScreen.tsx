@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/services';
 import { Button, copyText, ErrorNotice, Header, Screen, Text } from '../../ui';
-import { LocationGate } from '../locations/LocationGate';
+import { LocationGuard } from '../locations/LocationGuard';
 import { RolePicker } from '../locations/RolePicker';
 import { InviteQrCode } from './InviteQrCode';
 import { useRoleInvite } from './useRoleInvite';
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   return (
-    <LocationGate locationId={route.params.locationId} permission="member:manage">
+    <LocationGuard locationId={route.params.locationId} permission="member:manage">
       {(location) => <InviteCreation location={location} />}
-    </LocationGate>
+    </LocationGuard>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { LocationGate } from './LocationGate';
+import { LocationGuard } from './LocationGuard';
 import { LocationForm } from './edit/LocationForm';
 
 export function LocationEditScreen({ route, navigation }: ScreenProps<'LocationEdit'>): ReactNode {
@@ -10,10 +10,10 @@ export function LocationEditScreen({ route, navigation }: ScreenProps<'LocationE
     return <LocationForm onSaved={({ id }) => navigation.replace('Location', { locationId: id })} />;
   }
   return (
-    <LocationGate locationId={locationId} permission="location:edit">
+    <LocationGuard locationId={locationId} permission="location:edit">
       {(location) => (
         <LocationForm location={location} onSaved={() => navigation.popTo('Location', { locationId })} />
       )}
-    </LocationGate>
+    </LocationGuard>
   );
 }

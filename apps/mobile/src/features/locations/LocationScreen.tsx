@@ -5,27 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from '../../offline/OfflineBanner';
+import { useRefreshTags } from '../../offline/useRefreshTags';
 import { Header, Screen, spacing, Text } from '../../ui';
 import { RecentPictures } from '../cameras/detail/RecentPictures';
 import { OpenInvitesSection } from '../invites/OpenInvitesSection';
-import { LocationGate } from './LocationGate';
+import { LocationGuard } from './LocationGuard';
 import { CamerasSection } from './detail/CamerasSection';
 import { LocationMenu } from './detail/LocationMenu';
 import { MembersSection } from './detail/MembersSection';
 import { PositionCard } from './detail/PositionCard';
-import { useRefreshLocation } from './detail/useRefreshLocation';
 
 export function LocationScreen({ route }: ScreenProps<'Location'>): ReactNode {
   return (
-    <LocationGate locationId={route.params.locationId} permission="location:read">
+    <LocationGuard locationId={route.params.locationId} permission="location:read">
       {(location) => <LocationDetail key={location.id} location={location} />}
-    </LocationGate>
+    </LocationGuard>
   );
 }
 
 function LocationDetail({ location }: { location: Location }): ReactNode {
   const { t } = useTranslation('locations');
-  const refreshLocation = useRefreshLocation();
+  const refresh = useRefreshTags(['locations', 'cameras', 'pictures', 'members', 'invites']);
 
   return (
     <Screen
@@ -35,7 +35,7 @@ function LocationDetail({ location }: { location: Location }): ReactNode {
           <OfflineBanner />
         </>
       }
-      onRefresh={refreshLocation}
+      onRefresh={refresh}
     >
       <View style={styles.heading}>
         <Text role="heading" variant="largeTitle">

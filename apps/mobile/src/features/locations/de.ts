@@ -5,6 +5,7 @@ export const de: typeof en = {
   toGallery: 'Zur Galerie',
   gone: { title: 'Standort nicht gefunden', message: 'Er wurde gelöscht, oder du hast keinen Zugriff mehr.' },
   ownerOnly: { title: 'Nur für den Besitzer', message: 'Deine Rolle an diesem Standort erlaubt das nicht.' },
+  picker: { title: 'Standorte', all: 'Alle Standorte' },
   role: 'Rolle',
   roles: { owner: 'Besitzer', manager: 'Verwalter', viewer: 'Betrachter' },
   roleDescriptions: {

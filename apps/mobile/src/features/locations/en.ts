@@ -3,6 +3,7 @@ export const en = {
   toGallery: 'Go to the gallery',
   gone: { title: 'Location not found', message: 'It was deleted, or you no longer have access to it.' },
   ownerOnly: { title: 'Only for the owner', message: 'Your role at this location does not allow that.' },
+  picker: { title: 'Locations', all: 'All locations' },
   role: 'Role',
   roles: { owner: 'Owner', manager: 'Manager', viewer: 'Viewer' },
   roleDescriptions: {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ErrorState, radius, Section, Skeleton } from '../../ui';
-import { useLastResponse } from '../cameras/useLastResponse';
+import { LoadBoundary } from '../../offline/LoadBoundary';
+import { useLastResponse } from '../../offline/useLastResponse';
+import { radius, Section, Skeleton } from '../../ui';
 import { AddressCard } from './AddressCard';
 import { LoginList } from './LoginList';
 import { useGetMailboxQuery } from './mailboxApi';
@@ -19,28 +20,27 @@ export function MailboxCredentials({
   buttonVariant,
 }: MailboxCredentialsProps): ReactNode {
   const { t } = useTranslation('mailbox');
-  const { currentData, error, refetch } = useGetMailboxQuery(cameraId);
+
   // Hunters need these values at the camera, where there is often no signal.
-  const mailbox = useLastResponse(`mailbox:${cameraId}`, currentData);
-  if (!mailbox && error) {
-    return (
-      <Card>
-        <ErrorState isCompact error={error} onRetry={refetch} />
-      </Card>
-    );
-  }
-  return (
+  const { data: mailbox, ...loadState } = useLastResponse(
+    `mailbox:${cameraId}`,
+    useGetMailboxQuery(cameraId),
+  );
+  const skeleton = (
     <>
-      {mailbox ? (
-        <AddressCard address={mailbox.address} buttonVariant={buttonVariant} />
-      ) : (
-        <Skeleton height={140} borderRadius={radius.card} />
-      )}
-      {isLoginShown && (
+      <Skeleton height={140} borderRadius={radius.card} />
+      {isLoginShown && <Skeleton height={243} borderRadius={radius.card} />}
+    </>
+  );
+
+  return (
+    <LoadBoundary isCompact state={loadState} skeleton={skeleton}>
+      {mailbox && <AddressCard address={mailbox.address} buttonVariant={buttonVariant} />}
+      {mailbox && isLoginShown && (
         <Section title={t('loginTitle')}>
-          {mailbox ? <LoginList smtp={mailbox.smtp} /> : <Skeleton height={211} borderRadius={radius.card} />}
+          <LoginList smtp={mailbox.smtp} />
         </Section>
       )}
-    </>
+    </LoadBoundary>
   );
 }

@@ -10,13 +10,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useIsOnline } from '../../offline/useIsOnline';
 import { useLocations } from '../../offline/useLocations';
 import {
   ActionMenu,
   EmptyState,
-  ErrorState,
   IconButton,
   LargeHeader,
   List,
@@ -39,7 +39,7 @@ export function MapScreen(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const { locations, isLoading, error, refresh } = useLocations();
+  const { locations, ...loadState } = useLocations();
   const [selectedMode, setSelectedMode] = useState<ViewMode>();
   // Offline, a cached style loads without its tiles and reports no error. The user can still ask for the map.
   const mode = selectedMode ?? (isOnline ? 'map' : 'list');
@@ -84,12 +84,6 @@ export function MapScreen(): ReactNode {
   );
 
   function renderList(): ReactNode {
-    if (error) {
-      return <ErrorState error={error} onRetry={refresh} />;
-    }
-    if (isLoading) {
-      return <Skeleton borderRadius={radius.card} style={styles.skeleton} />;
-    }
     if (locations.length === 0) {
       return (
         <EmptyState
@@ -121,8 +115,13 @@ export function MapScreen(): ReactNode {
 
   if (!isMapShown) {
     return (
-      <Screen header={header} onRefresh={refresh}>
-        {renderList()}
+      <Screen header={header} onRefresh={loadState.refresh}>
+        <LoadBoundary
+          state={loadState}
+          skeleton={<Skeleton borderRadius={radius.card} style={styles.skeleton} />}
+        >
+          {renderList()}
+        </LoadBoundary>
       </Screen>
     );
   }

@@ -3,8 +3,9 @@ import type { Camera } from '@trail-camera/contract/cameras';
 import Cctv from 'lucide-react-native/icons/cctv';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadBoundary } from '../../../offline/LoadBoundary';
 import { useCamera } from '../../../offline/useCameras';
-import { EmptyState, ErrorState, Header, Screen } from '../../../ui';
+import { EmptyState, Header, Screen } from '../../../ui';
 import { CameraDetailSkeleton } from '../CameraSkeletons';
 
 interface CameraGuardProps {
@@ -16,16 +17,14 @@ interface CameraGuardProps {
 export function CameraGuard({ cameraId, children }: CameraGuardProps): ReactNode {
   const { t } = useTranslation('cameras');
   const navigation = useNavigation();
-  const { camera, isLoading, error, refresh } = useCamera(cameraId);
+  const { camera, ...loadState } = useCamera(cameraId);
   if (camera) {
     return children(camera);
   }
 
   return (
     <Screen header={<Header title="" />}>
-      {isLoading && <CameraDetailSkeleton />}
-      {error && <ErrorState error={error} onRetry={refresh} />}
-      {!isLoading && !error && (
+      <LoadBoundary state={loadState} skeleton={<CameraDetailSkeleton />}>
         <EmptyState
           icon={Cctv}
           title={t('detail.gone')}
@@ -35,7 +34,7 @@ export function CameraGuard({ cameraId, children }: CameraGuardProps): ReactNode
             onPress: () => navigation.navigate('Tabs', { screen: 'Cameras' }, { pop: true }),
           }}
         />
-      )}
+      </LoadBoundary>
     </Screen>
   );
 }

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
+import { LoadBoundary } from '../../../offline/LoadBoundary';
 import { usePictureList } from '../../../offline/usePictureList';
-import { Button, Card, EmptyState, ErrorState, Section, Skeleton, spacing, Text } from '../../../ui';
+import { Button, Card, EmptyState, Section, Skeleton, spacing, Text } from '../../../ui';
 import { PictureTile } from '../../gallery/PictureTile';
 import { useOpenGallery } from '../../gallery/useOpenGallery';
 
@@ -24,7 +25,7 @@ export function RecentPictures({ filter: partialFilter, emptyMessage }: RecentPi
   const { formatDay } = useFormat();
   const openGallery = useOpenGallery();
   const filter = pictureFilterSchema.parse(partialFilter);
-  const { pictures, isLoading, error, refresh } = usePictureList(filter);
+  const { pictures, ...loadState } = usePictureList(filter);
 
   return (
     <Section
@@ -40,33 +41,32 @@ export function RecentPictures({ filter: partialFilter, emptyMessage }: RecentPi
         )
       }
     >
-      {isLoading && <Skeleton height={(TILE_WIDTH * 3) / 4} />}
-      {error && <ErrorState isCompact error={error} onRetry={refresh} />}
-      {pictures.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.tiles}
-        >
-          {pictures.slice(0, MAX_PICTURE_COUNT).map((picture) => (
-            <View key={picture.id} style={styles.tile}>
-              <PictureTile
-                picture={picture}
-                onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })}
-              />
-              <Text aria-hidden variant="caption" color="textMuted" style={styles.day}>
-                {formatDay(picture.effectiveCapturedAt)}
-              </Text>
-            </View>
-          ))}
-        </ScrollView>
-      )}
-      {!isLoading && !error && pictures.length === 0 && (
-        <Card style={styles.emptyCard}>
-          <EmptyState isCompact icon={Images} title={t('detail.noPictures')} message={emptyMessage} />
-        </Card>
-      )}
+      <LoadBoundary isCompact state={loadState} skeleton={<Skeleton height={(TILE_WIDTH * 3) / 4} />}>
+        {pictures.length > 0 ? (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.strip}
+            contentContainerStyle={styles.tiles}
+          >
+            {pictures.slice(0, MAX_PICTURE_COUNT).map((picture) => (
+              <View key={picture.id} style={styles.tile}>
+                <PictureTile
+                  picture={picture}
+                  onPress={() => navigation.navigate('Picture', { pictureId: picture.id, filter })}
+                />
+                <Text aria-hidden variant="caption" color="textMuted" style={styles.day}>
+                  {formatDay(picture.effectiveCapturedAt)}
+                </Text>
+              </View>
+            ))}
+          </ScrollView>
+        ) : (
+          <Card style={styles.emptyCard}>
+            <EmptyState isCompact icon={Images} title={t('detail.noPictures')} message={emptyMessage} />
+          </Card>
+        )}
+      </LoadBoundary>
     </Section>
   );
 }

@@ -3,12 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
-import { Card, ErrorState, SegmentedControl, Skeleton, spacing, Text } from '../../../ui';
+import { LoadBoundary } from '../../../offline/LoadBoundary';
+import { useLastResponse } from '../../../offline/useLastResponse';
+import { Card, SegmentedControl, Skeleton, spacing, Text } from '../../../ui';
 import { useLowBatteryPct } from '../../alerts/useLowBatteryPct';
 import { getCameraWarnings } from '../cameraHealth';
 import { useGetStatusHistoryQuery } from '../camerasApi';
 import { FIELD_BY_METRIC, hasMetricWarning, type Metric, METRICS, useFormatMetric } from '../metrics';
-import { useLastResponse } from '../useLastResponse';
 import { CHART_HEIGHT } from './HistoryChart';
 import { MetricHistory } from './MetricHistory';
 
@@ -21,12 +22,14 @@ export function StatusHistoryCard({ camera }: { camera: Camera }): ReactNode {
   const [metric, setMetric] = useState<Metric>(
     METRICS.find((candidate) => hasMetricWarning(candidate, warnings)) ?? 'battery',
   );
-  const { currentData, error, refetch } = useGetStatusHistoryQuery(camera.id);
-  const history = useLastResponse(`statusHistory:${camera.id}`, currentData);
+  const { data: history = [], ...loadState } = useLastResponse(
+    `statusHistory:${camera.id}`,
+    useGetStatusHistoryQuery(camera.id),
+  );
 
   const field = FIELD_BY_METRIC[metric];
-  const reports = history?.filter((report) => report[field] !== null);
-  const lastReportedAt = reports?.at(-1)?.reportedAt;
+  const reports = history.filter((report) => report[field] !== null);
+  const lastReportedAt = reports.at(-1)?.reportedAt;
   const hasWarning = hasMetricWarning(metric, warnings);
   const normalColor = camera[field] === null ? 'textMuted' : 'text';
 
@@ -48,7 +51,7 @@ export function StatusHistoryCard({ camera }: { camera: Camera }): ReactNode {
           </Text>
         )}
       </View>
-      {reports && (
+      <LoadBoundary isCompact state={loadState} skeleton={<Skeleton height={CHART_HEIGHT} />}>
         <MetricHistory
           camera={camera}
           metric={metric}
@@ -56,13 +59,7 @@ export function StatusHistoryCard({ camera }: { camera: Camera }): ReactNode {
           lowBatteryPct={lowBatteryPct}
           hasWarning={hasWarning}
         />
-      )}
-      {!reports &&
-        (error ? (
-          <ErrorState isCompact error={error} onRetry={refetch} />
-        ) : (
-          <Skeleton height={CHART_HEIGHT} />
-        ))}
+      </LoadBoundary>
     </Card>
   );
 }

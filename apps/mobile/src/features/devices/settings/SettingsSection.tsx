@@ -6,9 +6,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
-import { ErrorState, Notice, radius, Section, Skeleton } from '../../../ui';
+import { LoadBoundary } from '../../../offline/LoadBoundary';
+import { useLastResponse } from '../../../offline/useLastResponse';
+import { Notice, radius, Section, Skeleton } from '../../../ui';
 import { StateLabel } from '../../cameras/StateLabel';
-import { useLastResponse } from '../../cameras/useLastResponse';
 import { useGetCameraSettingsQuery } from '../devicesApi';
 import { SettingsForm } from './SettingsForm';
 import { SettingsSummary } from './SettingsSummary';
@@ -34,34 +35,33 @@ function FailureNotice({ settings }: { settings: CameraSettings }): ReactNode {
 
 export function SettingsSection({ cameraId, isReadOnly }: SettingsSectionProps): ReactNode {
   const { t } = useTranslation('devices');
-  const { currentData, error, refetch } = useGetCameraSettingsQuery(cameraId);
-  const settings = useLastResponse(`cameraSettings:${cameraId}`, currentData);
-
-  if (settings === undefined) {
-    return (
-      <Section title={t('settings.title')}>
-        {error ? (
-          <ErrorState isCompact error={error} onRetry={refetch} />
-        ) : (
-          <Skeleton height={380} borderRadius={radius.card} />
-        )}
-      </Section>
-    );
-  }
-
+  const { data: settings, ...loadState } = useLastResponse(
+    `cameraSettings:${cameraId}`,
+    useGetCameraSettingsQuery(cameraId),
+  );
   const state = settings?.state ?? 'unset';
   return (
     <Section
       title={t('settings.title')}
-      accessory={<StateLabel {...APPEARANCE_BY_STATE[state]} text={t(`settings.states.${state}`)} />}
+      accessory={
+        settings !== undefined && (
+          <StateLabel {...APPEARANCE_BY_STATE[state]} text={t(`settings.states.${state}`)} />
+        )
+      }
       footnote={isReadOnly ? t('settings.readOnly') : undefined}
     >
-      {settings?.state === 'failed' && <FailureNotice settings={settings} />}
-      {isReadOnly ? (
-        <SettingsSummary settings={settings} />
-      ) : (
-        <SettingsForm cameraId={cameraId} settings={settings} />
-      )}
+      <LoadBoundary
+        isCompact
+        state={loadState}
+        skeleton={<Skeleton height={380} borderRadius={radius.card} />}
+      >
+        {settings?.state === 'failed' && <FailureNotice settings={settings} />}
+        {isReadOnly ? (
+          settings && <SettingsSummary settings={settings} />
+        ) : (
+          <SettingsForm cameraId={cameraId} settings={settings ?? null} />
+        )}
+      </LoadBoundary>
     </Section>
   );
 }

@@ -5,12 +5,9 @@ import { List, ListRow } from '../../../ui';
 import { useSettingsChoices } from './useSettingsChoices';
 
 /** The settings without controls, for viewers. */
-export function SettingsSummary({ settings }: { settings: CameraSettings | null }): ReactNode {
+export function SettingsSummary({ settings }: { settings: CameraSettings }): ReactNode {
   const { t } = useTranslation('devices');
   const choices = useSettingsChoices();
-  if (!settings) {
-    return null;
-  }
 
   return (
     <List>

@@ -4,38 +4,34 @@ import { hasPermission } from '@trail-camera/contract/permissions';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, List, radius, Section, Skeleton } from '../../../ui';
-import { useLastResponse } from '../../cameras/useLastResponse';
+import { LoadBoundary } from '../../../offline/LoadBoundary';
+import { useLastResponse } from '../../../offline/useLastResponse';
+import { Button, List, radius, Section, Skeleton } from '../../../ui';
 import { useListMembersQuery } from '../locationsApi';
 import { MemberRow } from './MemberRow';
 
 export function MembersSection({ location }: { location: Location }): ReactNode {
   const { t } = useTranslation('locations');
   const navigation = useNavigation();
-  const { data, error, refetch } = useListMembersQuery(location.id);
-  const members = useLastResponse(`members.${location.id}`, data);
+  const { data: members = [], ...loadState } = useLastResponse(
+    `members:${location.id}`,
+    useListMembersQuery(location.id),
+  );
   const canManage = hasPermission(location.role, 'member:manage');
 
-  function renderMembers(): ReactNode {
-    if (members) {
-      return (
+  return (
+    <Section title={t('members.title')}>
+      <LoadBoundary
+        isCompact
+        state={loadState}
+        skeleton={<Skeleton height={60} borderRadius={radius.card} />}
+      >
         <List>
           {members.map((member) => (
             <MemberRow key={member.userId} locationId={location.id} member={member} canManage={canManage} />
           ))}
         </List>
-      );
-    }
-    return error ? (
-      <ErrorState isCompact error={error} onRetry={refetch} />
-    ) : (
-      <Skeleton height={60} borderRadius={radius.card} />
-    );
-  }
-
-  return (
-    <Section title={t('members.title')}>
-      {renderMembers()}
+      </LoadBoundary>
       {canManage && (
         <Button
           label={t('members.invite')}
