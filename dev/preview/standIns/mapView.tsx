@@ -13,12 +13,13 @@ setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 
 function BrowserMarker({ map, marker }: { map: MapLibreMap; marker: MapMarker }): ReactNode {
   const [element] = useState(() => document.createElement('div'));
+  const { anchor } = marker;
   const { lat, lng } = marker.coordinates;
 
   useEffect(() => {
-    const mapMarker = new Marker({ element }).setLngLat([lng, lat]).addTo(map);
+    const mapMarker = new Marker({ element, anchor }).setLngLat([lng, lat]).addTo(map);
     return () => void mapMarker.remove();
-  }, [map, element, lat, lng]);
+  }, [map, element, anchor, lat, lng]);
 
   return createPortal(
     <div role={marker.onPress ? 'button' : 'img'} aria-label={marker.label} onClick={marker.onPress}>

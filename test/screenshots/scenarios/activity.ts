@@ -1,6 +1,7 @@
 import { getSpeciesName } from '@trail-camera/contract/species';
 import { expectHidden, expectVisible } from '../../browser/expectations';
 import { enableAirplaneMode } from '../../browser/phone';
+import { createLocation, createUser } from '../../server/factories';
 import type { Scenario } from '../scenario';
 
 /** Enough for one species to show a pattern. */
@@ -45,4 +46,22 @@ export const report: Scenario = async ({ seedDemo, openPhone, t, language, captu
   await page.reload();
   await expectVisible(page.getByText(t('activity:peak.label')));
   await capture(page, 'offline');
+};
+
+export const withoutData: Scenario = async ({ server, openPhone, t, capture }) => {
+  const user = await createUser(server);
+  await createLocation(server, user);
+  const page = await openPhone({
+    user,
+    path: '/activity',
+    prepare: (newPage) => newPage.route('**/api/activity*', () => undefined),
+  });
+  await expectVisible(page.getByRole('progressbar'));
+  await capture(page, 'loading');
+
+  const json = { code: 'internal_error', message: 'scenario' };
+  await page.route('**/api/activity*', (route) => route.fulfill({ status: 500, json }));
+  await page.reload();
+  await expectVisible(page.getByText(t('common:errorState.failed')));
+  await capture(page, 'error');
 };

@@ -41,6 +41,10 @@ export const pairing: Scenario = async ({ server: previewServer, openPhone, t, c
   await page.reload();
   await press('devices:pairing.scan');
   await captureText('devices:scanner.refusedTitle', 'permission-refused');
+  await page.getByLabel(t('devices:pairing.deviceId')).fill('AAAA');
+  await press('cameras:form.submit.own');
+  await captureText('devices:pairing.errors.invalid', 'invalid-id');
+
   await page.getByLabel(t('devices:pairing.deviceId')).fill('AAAA-BBBB-CCCC');
   await page.getByRole('radio', { name: t('devices:sim.other') }).click();
   await press('cameras:form.submit.own');
@@ -55,6 +59,11 @@ export const pairing: Scenario = async ({ server: previewServer, openPhone, t, c
   await captureText('cameras:added.own.message', 'done');
   await press('cameras:openCamera');
   await captureText('cameras:history.none', 'new-camera');
+
+  await page.goto('/add-camera');
+  await page.getByLabel(t('devices:pairing.deviceId')).fill(DEVICE_ID);
+  await press('cameras:form.submit.own');
+  await captureText('devices:pairing.errors.device_taken', 'taken-id');
 };
 
 export const settings: Scenario = async ({ server: previewServer, openPhone, t, capture }) => {

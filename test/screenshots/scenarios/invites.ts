@@ -34,4 +34,9 @@ export const invitation: Scenario = async ({ server, openPhone, t, capture }) =>
   await page.goto('/invite/unknown');
   await expectVisible(page.getByText(t('invites:accept.invalid')));
   await capture(page, 'invalid');
+
+  await page.route('**/api/invites/preview', () => undefined);
+  await page.reload();
+  await expectVisible(page.getByRole('progressbar'));
+  await capture(page, 'loading');
 };

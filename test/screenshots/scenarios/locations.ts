@@ -43,6 +43,12 @@ export const mapUnreachable: Scenario = async ({ server, openPhone, t, capture }
   });
   await expectVisible(page.getByText(t('locations:edit.mapUnreachable')));
   await capture(page, 'edit-map-unreachable');
+
+  await page.getByRole('textbox', { name: t('locations:edit.name') }).fill('Forest edge '.repeat(6));
+  await page.getByRole('textbox', { name: t('locations:edit.coordinates') }).fill('95, 9');
+  await page.getByRole('button', { name: t('locations:edit.save') }).click();
+  await expectVisible(page.getByText(t('locations:edit.nameTooLong')));
+  await capture(page, 'edit-invalid');
 };
 
 export const roles: Scenario = async ({ server, seedDemo, openPhone, t, capture }) => {

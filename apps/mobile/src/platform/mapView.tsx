@@ -11,8 +11,9 @@ export interface Viewport {
 
 export interface MapMarker {
   id: string;
-  /** The centre of `content` lies here. */
   coordinates: Coordinates;
+  /** The point of `content` that lies on `coordinates`. Defaults to its centre. */
+  anchor?: 'bottom';
   /** Must have a fixed size. */
   content: ReactElement;
   label: string;
@@ -84,6 +85,7 @@ function NativeMapCanvas({
         <Marker
           key={marker.id}
           lngLat={[marker.coordinates.lng, marker.coordinates.lat]}
+          anchor={marker.anchor}
           onPress={marker.onPress}
         >
           <View

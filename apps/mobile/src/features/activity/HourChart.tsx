@@ -77,7 +77,7 @@ export function HourChart({ sequenceCountByHour, highlightedHours, night }: Hour
 
 const styles = StyleSheet.create({
   chart: { gap: 6 },
-  plot: { height: MAX_BAR_HEIGHT + 40, flexDirection: 'row', alignItems: 'flex-end' },
+  plot: { height: MAX_BAR_HEIGHT + 48, flexDirection: 'row', alignItems: 'flex-end' },
   bar: { flex: 1, marginHorizontal: 2, marginBottom: 6, borderRadius: 3 },
   mutedBar: { opacity: 0.4 },
   // Each label is centred on its tick, so the outer ones overhang by half their width.

@@ -1,13 +1,12 @@
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, spacing, Text, useTheme } from '../../ui';
+import { radius, Text, useTheme } from '../../ui';
 import { formatHour, type Night } from './night';
 
 /** Both times need about half of the chart's width. Beside a shorter night they stand outside of it. */
 const MIN_PERCENT_FOR_INNER_LABELS = 48;
-const LABEL_WIDTH = 62;
+const LABEL_WIDTH = 66;
 
 interface NightShadeProps {
   night: Night;
@@ -16,12 +15,13 @@ interface NightShadeProps {
 }
 
 export function NightShade({ night, startPercent, endPercent }: NightShadeProps): ReactNode {
+  const { t } = useTranslation('activity');
   const { colors, isDark } = useTheme();
   const widthPercent = endPercent - startPercent;
   const labelInset = widthPercent < MIN_PERCENT_FOR_INNER_LABELS ? -LABEL_WIDTH : 2;
   const labels = [
-    { icon: Sunset, hour: night.sunsetHour, position: { left: labelInset } },
-    { icon: Sunrise, hour: night.sunriseHour, position: { right: labelInset } },
+    { name: t('sunset'), hour: night.sunsetHour, position: { left: labelInset } },
+    { name: t('sunrise'), hour: night.sunriseHour, position: { right: labelInset } },
   ];
 
   // With a time zone far from the location's longitude, the night would cross the ends of the axis.
@@ -36,10 +36,12 @@ export function NightShade({ night, startPercent, endPercent }: NightShadeProps)
         { backgroundColor: isDark ? colors.background : colors.surfaceRaised },
       ]}
     >
-      {labels.map(({ icon, hour, position }) => (
-        <View key={hour} style={[styles.label, position]}>
-          <Icon icon={icon} size={14} color="textMuted" />
+      {labels.map(({ name, hour, position }) => (
+        <View key={name} style={[styles.label, position]}>
           <Text variant="small" color="textMuted" allowFontScaling={false}>
+            {name}
+          </Text>
+          <Text variant="small" weight="medium" color="textMuted" allowFontScaling={false}>
             {formatHour(hour)}
           </Text>
         </View>
@@ -50,13 +52,5 @@ export function NightShade({ night, startPercent, endPercent }: NightShadeProps)
 
 const styles = StyleSheet.create({
   shade: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.tile },
-  label: {
-    position: 'absolute',
-    top: spacing.sm,
-    width: LABEL_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
+  label: { position: 'absolute', top: 6, width: LABEL_WIDTH, alignItems: 'center' },
 });

@@ -31,6 +31,8 @@ export const de: typeof en = {
     even: 'Keine Hauptzeit',
     evenMessage: '{{sample}} · über den Tag verteilt',
   },
+  sunset: 'Untergang',
+  sunrise: 'Aufgang',
   openGallery: 'Diese Bilder zeigen',
   where: 'Wo',
   lastSeen: 'Zuletzt: {{time}}',
@@ -40,7 +42,8 @@ export const de: typeof en = {
   storedAt: 'Stand: {{time}}',
   empty: 'Kein Anblick in diesem Zeitraum',
   emptyMessage: 'Sobald Wild an deinen Kameras vorbeizieht, siehst du hier, wann und wo es kommt.',
-  emptyFilteredMessage: 'Versuch es mit einer anderen Wildart, mehr Standorten oder einem längeren Zeitraum.',
+  emptyFilteredMessage:
+    'Versuche es mit einer anderen Wildart, mehr Standorten oder einem längeren Zeitraum.',
   showEverything: 'Gesamte Aktivität zeigen',
   openCameras: 'Zu den Kameras',
 };

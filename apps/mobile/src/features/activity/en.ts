@@ -29,6 +29,8 @@ export const en = {
     even: 'No clear peak',
     evenMessage: '{{sample}} · spread over the day',
   },
+  sunset: 'Sunset',
+  sunrise: 'Sunrise',
   openGallery: 'Show these pictures',
   where: 'Where',
   lastSeen: 'Last seen: {{time}}',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { LoadBoundary } from '../../offline/LoadBoundary';
 import { StatusBanner } from '../../offline/StatusBanner';
 import { useIsOnline } from '../../offline/useIsOnline';
-import { useLastResponse } from '../../offline/useLastResponse';
 import { Header, Screen } from '../../ui';
 import { AlertsSkeleton } from './AlertsSkeleton';
 import { ChannelCard } from './ChannelCard';
@@ -13,15 +12,12 @@ import { EmailNotice } from './EmailNotice';
 import { LowBatteryCard } from './LowBatteryCard';
 import { PushPermissionNotice } from './PushPermissionNotice';
 import { QuietHoursCard } from './QuietHoursCard';
-import { alertsApi } from './alertsApi';
+import { useAlertSettings } from './useAlertSettings';
 
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation('alerts');
-  const query = alertsApi.useGetAlertSettingsQuery();
-  const { data: settings, ...loadState } = useLastResponse('alertSettings', query);
+  const { settings, isCurrent, ...loadState } = useAlertSettings();
   const isOnline = useIsOnline();
-  // A change to the stored settings could overwrite newer ones from another phone.
-  const isEditable = isOnline && query.data !== undefined;
 
   return (
     <Screen
@@ -34,7 +30,7 @@ export function AlertsScreen(): ReactNode {
       onRefresh={loadState.refresh}
     >
       <LoadBoundary state={loadState} skeleton={<AlertsSkeleton />}>
-        {settings && <SettingsCards settings={settings} isDisabled={!isEditable} />}
+        {settings && <SettingsCards settings={settings} isDisabled={!isOnline || !isCurrent} />}
       </LoadBoundary>
     </Screen>
   );

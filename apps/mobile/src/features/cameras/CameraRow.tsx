@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { useLocation } from '../../offline/useLocations';
 import { Card, Divider, Icon, spacing, Text, Touchable } from '../../ui';
-import { useLowBatteryPct } from '../alerts/useLowBatteryPct';
+import { useLowBatteryPct } from '../alerts/useAlertSettings';
 import { CameraThumbnail } from './CameraThumbnail';
 import { MetricsLine } from './MetricsLine';
 import { StateLabel } from './StateLabel';

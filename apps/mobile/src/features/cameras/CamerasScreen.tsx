@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useCameras } from '../../offline/useCameras';
 import { useLocations } from '../../offline/useLocations';
 import { EmptyState, IconButton, LargeHeader, Screen, Section } from '../../ui';
-import { useLowBatteryPct } from '../alerts/useLowBatteryPct';
+import { useLowBatteryPct } from '../alerts/useAlertSettings';
 import { CameraRow } from './CameraRow';
 import { CameraListSkeleton } from './CameraSkeletons';
 import { groupCameras } from './cameraHealth';

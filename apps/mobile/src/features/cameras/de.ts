@@ -15,7 +15,7 @@ export const de: typeof en = {
     message: 'Verbinde eine Wildkamera, egal welcher Marke, und ihre Bilder kommen hier an.',
     viewerMessage: 'Kameras erscheinen hier, sobald deine Mitjäger sie hinzufügen.',
   },
-  warnings: { silent: 'Meldet sich nicht', lowBattery: 'Batterie schwach', cardFull: 'Karte fast voll' },
+  warnings: { silent: 'Meldet sich nicht', lowBattery: 'Batterie schwach', cardFull: 'SD-Karte fast voll' },
   advice: {
     silent: 'Letzte Meldung {{time}}. Prüfe Batterien, Empfang und das Guthaben der SIM-Karte.',
     lowBattery: 'Nimm beim nächsten Reviergang frische Batterien mit.',
@@ -45,8 +45,8 @@ export const de: typeof en = {
     recentPictures: 'Neueste Bilder',
     showAll: 'Alle zeigen',
     noPictures: 'Noch keine Bilder',
-    noPicturesMessage: 'Sie erscheinen hier, sobald die Kamera auslöst.',
-    noPicturesManual: 'Importiere sie von der SD-Karte oder vom Handy.',
+    noPicturesMessage: 'Bilder erscheinen, sobald die Kamera auslöst.',
+    noPicturesManual: 'Importiere sie von SD-Karte oder Handy.',
     about: 'Über diese Kamera',
     location: 'Standort',
     kind: 'Typ',
@@ -63,9 +63,10 @@ export const de: typeof en = {
   remove: {
     action: 'Kamera entfernen',
     title: '„{{name}}“ entfernen?',
-    own: 'Die Kamera wird entkoppelt und ihr Statusverlauf gelöscht. Ihre Bilder bleiben am Standort.',
-    foreign: 'Ihre Adresse wird ungültig und ihr Statusverlauf gelöscht. Ihre Bilder bleiben am Standort.',
-    manual: 'Du kannst dann nichts mehr in sie importieren. Ihre Bilder bleiben am Standort.',
+    own: 'Die Kamera wird entkoppelt und ihr Statusverlauf gelöscht. Die Bilder bleiben am Standort.',
+    foreign:
+      'Die Adresse der Kamera wird ungültig und ihr Statusverlauf gelöscht. Die Bilder bleiben am Standort.',
+    manual: 'Für diese Kamera kannst du dann nichts mehr importieren. Die Bilder bleiben am Standort.',
     confirm: 'Entfernen',
     done: 'Kamera entfernt',
   },
@@ -86,26 +87,26 @@ export const de: typeof en = {
     foreign: {
       title: 'Behalte deine Kamera',
       message:
-        'Jede Kamera, die E-Mail oder MMS sendet, passt. Sie bekommt eine eigene Adresse, die du in ihrem Menü einträgst.',
+        'Jede Kamera, die per E\u2011Mail oder MMS sendet, passt. Sie bekommt eine eigene Adresse, die du in ihrem Menü einträgst.',
     },
     manual: {
       title: 'Bilder von der SD-Karte',
-      message: 'Importiere ihre Bilder nach jedem Reviergang. Das Wild wird genauso erkannt.',
+      message: 'Importiere die Bilder nach dem Reviergang. Auch hier wird das Wild erkannt.',
     },
   },
   noLocation: {
     title: 'Lege zuerst einen Standort an',
     message: 'Jede Kamera gehört zu einem Standort, den du besitzt oder verwaltest.',
-    action: 'Standort hinzufügen',
+    action: 'Standort anlegen',
   },
   added: {
     own: {
       title: '{{name}} ist gekoppelt',
-      message: 'Sie ist online. Ihre Bilder kommen ab jetzt in deine Galerie.',
+      message: 'Die Kamera ist online. Neue Bilder kommen ab jetzt in deine Galerie.',
     },
     manual: {
       title: '{{name}} ist angelegt',
-      message: 'Importiere ihre Bilder jetzt oder wenn du die Karte aus dem Revier holst.',
+      message: 'Importiere ihre Bilder jetzt oder nach dem nächsten Reviergang.',
     },
   },
   openCamera: 'Zur Kamera',

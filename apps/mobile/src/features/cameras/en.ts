@@ -44,7 +44,7 @@ export const en = {
     showAll: 'Show all',
     noPictures: 'No pictures yet',
     noPicturesMessage: 'They appear here as soon as the camera takes one.',
-    noPicturesManual: 'Import them from the SD card or your phone.',
+    noPicturesManual: 'Import them from the SD card or phone.',
     about: 'About this camera',
     location: 'Location',
     kind: 'Type',
@@ -85,7 +85,7 @@ export const en = {
     foreign: {
       title: 'Keep the camera you have',
       message:
-        'Any camera that sends e-mail or MMS works. It gets an address of its own, which you enter in its menu.',
+        'Any camera that sends e\u2011mail or MMS works. It gets an address of its own, which you enter in its menu.',
     },
     manual: {
       title: 'Pictures from the SD card',

@@ -17,7 +17,7 @@ export const en = {
     errors: {
       invalid: 'A device ID has 12 letters and digits.',
       device_unknown: 'There is no camera with this ID. Compare it with the label.',
-      device_taken: 'This camera is already paired. It has to be removed there first.',
+      device_taken: 'This camera is already paired. Remove it from its previous location first.',
     },
     pendingTitle: 'Pairing …',
     pendingMessage: 'Keep the camera switched on. This takes up to 30 seconds.',

@@ -19,7 +19,7 @@ export const de: typeof en = {
   preparingTitle: 'Dein Export wird vorbereitet',
   preparingMessage: 'Du kannst die App schließen. Wir melden uns, sobald er fertig ist.',
   failedTitle: 'Der Export hat nicht geklappt',
-  failedMessage: 'Deine Bilder sind sicher. Bitte versuch es noch einmal.',
+  failedMessage: 'Deine Bilder sind sicher. Bitte versuche es noch einmal.',
   readyTitle: 'Dein Export ist fertig',
   pictureCount_one: '{{formattedCount}} Bild',
   pictureCount_other: '{{formattedCount}} Bilder',

@@ -4,14 +4,13 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Header, Notice, Screen } from '../../ui';
+import { Button, Header, Notice, Screen, useUnsavedChangesGuard } from '../../ui';
 import { CameraGuard } from '../cameras/detail/CameraGuard';
 import { useHasPermission } from '../cameras/usePermissions';
 import { useOpenGallery } from '../gallery/useOpenGallery';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportProgress } from './ImportProgress';
 import { useImport } from './useImport';
-import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 function CameraImport({ camera }: { camera: Camera }): ReactNode {
   const { t } = useTranslation(['import', 'common']);
@@ -19,7 +18,13 @@ function CameraImport({ camera }: { camera: Camera }): ReactNode {
   const openGallery = useOpenGallery();
   const { state, start, resume, cancel, reset } = useImport(camera.id);
   const { phase } = state;
-  useLeaveConfirmation(state.files.length - state.outcomeByFile.size);
+  const remainingCount = state.files.length - state.outcomeByFile.size;
+  useUnsavedChangesGuard(remainingCount > 0, {
+    title: t('leave.title'),
+    message: t('leave.message', { count: remainingCount }),
+    confirmLabel: t('leave.confirm'),
+    cancelLabel: t('leave.cancel'),
+  });
 
   const footerByPhase: Record<typeof phase, ReactNode> = {
     idle: (

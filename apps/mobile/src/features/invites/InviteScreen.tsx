@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useServices } from '../../platform/services';
 import { Button, copyText, ErrorNotice, Header, Screen, Text } from '../../ui';
 import { LocationGuard } from '../locations/LocationGuard';
@@ -44,7 +45,15 @@ function InviteCreation({ location }: { location: Location }): ReactNode {
   );
 
   return (
-    <Screen header={<Header title={t('create.title')} />} footer={footer}>
+    <Screen
+      header={
+        <>
+          <Header title={t('create.title')} />
+          <OfflineBanner />
+        </>
+      }
+      footer={footer}
+    >
       <Text role="heading" variant="smallTitle">
         {t('create.heading', { name: location.name })}
       </Text>

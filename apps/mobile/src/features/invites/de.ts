@@ -3,7 +3,7 @@ import type { en } from './en';
 export const de: typeof en = {
   create: {
     title: 'Mitjäger einladen',
-    heading: '{{name}} teilen',
+    heading: '„{{name}}“ teilen',
     submit: 'Einladung erstellen',
     placeholder: 'Wähle eine Rolle. QR-Code und Link gelten dann {{dayCount}} Tage und für eine Person.',
     qrCode: 'QR-Code der Einladung',
@@ -32,10 +32,10 @@ export const de: typeof en = {
   },
   accept: {
     title: 'Einladung',
-    invitedBy: '{{name}} lädt dich ein zu',
+    invitedBy: '{{name}} teilt mit dir den Standort',
     role: { manager: 'Als Verwalter', viewer: 'Als Betrachter' },
     seePictures: 'Bilder und Kamerastatus sehen',
-    getAlerts: 'Meldungen zu Wild erhalten',
+    getAlerts: 'Bei Wild benachrichtigt werden',
     manage: 'Kameras und Bilder verwalten',
     submit: 'Einladung annehmen',
     decline: 'Jetzt nicht',
@@ -45,8 +45,8 @@ export const de: typeof en = {
     invalid: 'Einladung nicht mehr gültig',
     invalidMessage:
       'Sie wurde eingelöst, zurückgezogen oder ist abgelaufen. Bitte deinen Mitjäger um eine neue.',
-    alreadyMember: 'Du gehörst schon zu {{name}}',
-    alreadyMemberMessage: 'Die Einladung bleibt für jemand anderen offen.',
+    alreadyMember: 'Du bist bei „{{name}}“ schon dabei',
+    alreadyMemberMessage: 'Die Einladung bleibt für andere offen.',
     openLocation: 'Standort öffnen',
   },
 };

@@ -42,12 +42,12 @@ export const de: typeof en = {
     title: 'Zeitzone',
     hint: 'Die Zeitzone, auf die die Uhren der Kameras hier gestellt sind.',
     search: 'Stadt suchen',
-    noMatch: 'Keine Zeitzone heißt so. Versuch es mit dem englischen Namen der Hauptstadt, etwa Vienna.',
+    noMatch: 'Keine Zeitzone heißt so. Versuche es mit dem englischen Namen der Hauptstadt, etwa Vienna.',
     invalid: 'Bitte wähle eine andere Zeitzone.',
   },
   detail: {
     yourRole: { manager: 'Mit dir als Verwalter geteilt', viewer: 'Mit dir als Betrachter geteilt' },
-    noPictures: 'Sie erscheinen hier, sobald eine Kamera eines sendet.',
+    noPictures: 'Bilder erscheinen, sobald eine Kamera auslöst.',
     openInMaps: 'In Karten-App öffnen',
     noMapsApp: 'Auf diesem Handy gibt es keine Karten-App.',
     edit: 'Standort bearbeiten',
@@ -58,7 +58,7 @@ export const de: typeof en = {
     title: 'Kameras',
     add: 'Kamera hinzufügen',
     empty: 'Noch keine Wildkamera',
-    emptyMessage: 'Verbinde unsere per QR-Code, jede andere Marke per E-Mail.',
+    emptyMessage: 'Verbinde unsere per QR-Code, jede andere Marke per E\u2011Mail.',
     emptyViewerMessage: 'Kameras erscheinen hier, sobald sie hinzugefügt sind.',
   },
   members: {
@@ -70,13 +70,13 @@ export const de: typeof en = {
     roleChanged: 'Rolle geändert',
   },
   delete: {
-    title: '{{name}} löschen?',
+    title: '„{{name}}“ löschen?',
     message: 'Die Kameras und alle Bilder und Videos werden endgültig gelöscht, auch für deine Mitjäger.',
     confirm: 'Löschen',
     done: 'Standort gelöscht',
   },
   leave: {
-    title: '{{name}} verlassen?',
+    title: '„{{name}}“ verlassen?',
     message:
       'Du siehst die Bilder und Kameras dann nicht mehr. Zurück kommst du nur mit einer neuen Einladung.',
     confirm: 'Verlassen',
@@ -91,9 +91,9 @@ export const de: typeof en = {
   renew: {
     title: 'Kamera-Adressen erneuern?',
     message_one:
-      '{{name}} kennt E-Mail-Adresse und Zugangsdaten einer Kamera hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefert die Kamera erst wieder, wenn du die neuen Daten an ihr einträgst.',
+      '{{name}} kennt E\u2011Mail-Adresse und Zugangsdaten einer Kamera hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefert die Kamera erst wieder, wenn du die neuen Daten an ihr einträgst.',
     message_other:
-      '{{name}} kennt E-Mail-Adressen und Zugangsdaten von {{count}} Kameras hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefern die Kameras erst wieder, wenn du die neuen Daten an ihnen einträgst.',
+      '{{name}} kennt E\u2011Mail-Adressen und Zugangsdaten von {{count}} Kameras hier und könnte weiter Bilder dorthin senden. Nach dem Erneuern liefern die Kameras erst wieder, wenn du die neuen Daten an ihnen einträgst.',
     confirm: 'Erneuern',
     keep: 'Behalten',
     done: 'Erneuert. Die Daten stehen bei jeder Kamera.',

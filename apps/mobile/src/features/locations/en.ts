@@ -55,7 +55,7 @@ export const en = {
     title: 'Cameras',
     add: 'Add camera',
     empty: 'No camera yet',
-    emptyMessage: 'Connect ours by QR code, or any other brand by e-mail.',
+    emptyMessage: 'Connect ours by QR code, or any other brand by e\u2011mail.',
     emptyViewerMessage: 'Cameras appear here once they are added.',
   },
   members: {
@@ -67,13 +67,13 @@ export const en = {
     roleChanged: 'Role changed',
   },
   delete: {
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message: 'Its cameras and all its pictures and videos are deleted for good, for your partners too.',
     confirm: 'Delete',
     done: 'Location deleted',
   },
   leave: {
-    title: 'Leave {{name}}?',
+    title: 'Leave “{{name}}”?',
     message: 'You will no longer see its pictures and cameras. To come back you need a new invite.',
     confirm: 'Leave',
     done: 'You left the location',
@@ -87,9 +87,9 @@ export const en = {
   renew: {
     title: 'Renew the camera addresses?',
     message_one:
-      '{{name}} knows the e-mail address and login of one camera here and could still send pictures to it. After renewing, that camera delivers nothing until you enter the new details on it.',
+      '{{name}} knows the e\u2011mail address and login of one camera here and could still send pictures to it. After renewing, that camera delivers nothing until you enter the new details on it.',
     message_other:
-      '{{name}} knows the e-mail addresses and logins of {{count}} cameras here and could still send pictures to them. After renewing, these cameras deliver nothing until you enter the new details on them.',
+      '{{name}} knows the e\u2011mail addresses and logins of {{count}} cameras here and could still send pictures to them. After renewing, these cameras deliver nothing until you enter the new details on them.',
     confirm: 'Renew',
     keep: 'Keep them',
     done: 'Renewed. Open each camera for its details.',

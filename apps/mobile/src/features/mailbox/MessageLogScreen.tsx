@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import { OfflineBanner } from '../../offline/OfflineBanner';
-import { EmptyState, ErrorState, Header, List, radius, Screen, Section, Skeleton, spacing } from '../../ui';
+import { getLoadState } from '../../offline/loadState';
+import { EmptyState, Header, List, radius, Screen, Section, Skeleton, spacing } from '../../ui';
 import { MessageRow } from './MessageRow';
 import { useGetMessageLogQuery } from './mailboxApi';
 
@@ -27,38 +29,8 @@ function MessageLogSkeleton(): ReactNode {
 export function MessageLogScreen({ route, navigation }: ScreenProps<'MessageLog'>): ReactNode {
   const { cameraId } = route.params;
   const { t } = useTranslation('mailbox');
-  const { currentData: entries, error, refetch } = useGetMessageLogQuery(cameraId);
-
-  function renderContent(): ReactNode {
-    if (!entries) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <MessageLogSkeleton />;
-    }
-    if (entries.length === 0) {
-      const action = { label: t('log.backToCamera'), onPress: () => navigation.goBack() };
-      return (
-        <EmptyState
-          icon={Inbox}
-          title={t('log.emptyTitle')}
-          message={t('log.emptyMessage')}
-          action={action}
-        />
-      );
-    }
-    return (
-      <Section footnote={t('log.footnote', { count: MESSAGE_RETENTION_DAYS })}>
-        <List>
-          {entries.map((entry, index) => (
-            <MessageRow
-              key={entry.id}
-              cameraId={cameraId}
-              entry={entry}
-              isExpandedByDefault={index === 0 && entry.isProcessed && entry.pictureIds.length === 0}
-            />
-          ))}
-        </List>
-      </Section>
-    );
-  }
+  const query = useGetMessageLogQuery(cameraId);
+  const entries = query.currentData;
 
   return (
     <Screen
@@ -68,9 +40,31 @@ export function MessageLogScreen({ route, navigation }: ScreenProps<'MessageLog'
           {entries && <OfflineBanner />}
         </>
       }
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
-      {renderContent()}
+      <LoadBoundary state={getLoadState(entries !== undefined, query)} skeleton={<MessageLogSkeleton />}>
+        {entries?.length ? (
+          <Section footnote={t('log.footnote', { count: MESSAGE_RETENTION_DAYS })}>
+            <List>
+              {entries.map((entry, index) => (
+                <MessageRow
+                  key={entry.id}
+                  cameraId={cameraId}
+                  entry={entry}
+                  isExpandedByDefault={index === 0 && entry.isProcessed && entry.pictureIds.length === 0}
+                />
+              ))}
+            </List>
+          </Section>
+        ) : (
+          <EmptyState
+            icon={Inbox}
+            title={t('log.emptyTitle')}
+            message={t('log.emptyMessage')}
+            action={{ label: t('log.backToCamera'), onPress: () => navigation.goBack() }}
+          />
+        )}
+      </LoadBoundary>
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ export const de: typeof en = {
   setup: {
     title: 'Lass deine Kamera ihre Bilder hierher senden',
     message:
-      'Trag diese Adresse im Menü der Kamera als E-Mail- oder MMS-Empfänger ein und mach ein Testbild.',
-    waitingTitle: 'Warten auf das erste Bild',
+      'Trage diese Adresse im Menü der Kamera als E\u2011Mail- oder MMS-Empfänger ein und mach ein Testbild.',
+    waitingTitle: 'Wartet auf erstes Bild',
     waitingMessage: 'Du kannst diese Seite verlassen.',
     noPictureTitle: 'Nachricht erhalten, aber kein Bild',
     showMessage: 'Nachricht ansehen',
@@ -15,9 +15,9 @@ export const de: typeof en = {
   address: 'Empfängeradresse',
   copyAddress: 'Adresse kopieren',
   copyValue: '{{label}} kopieren: {{value}}',
-  loginTitle: 'Falls die Kamera nach einem Mailserver fragt',
+  loginTitle: 'Falls die Kamera einen Mailserver braucht',
   login: { host: 'Server', port: 'Port', username: 'Benutzer', password: 'Passwort' },
-  section: { title: 'Empfang per E-Mail', login: 'Mailserver-Zugang anzeigen' },
+  section: { title: 'Bilder per E-Mail', login: 'Mailserver-Zugang anzeigen' },
   regenerate: {
     password: {
       action: 'Neues Passwort',
@@ -41,7 +41,7 @@ export const de: typeof en = {
     footnote: 'Hier stehen die letzten Nachrichten. Sie bleiben {{count}} Tage gespeichert.',
     emptyTitle: 'Noch keine Nachrichten',
     emptyMessage:
-      'Mach ein Testbild. Erscheint hier nichts, prüfe die Adresse und die SIM-Karte in der Kamera.',
+      'Mach ein Testbild. Erscheint hier nichts, prüfe die Adresse und die SIM\u2011Karte der Kamera.',
     backToCamera: 'Adresse prüfen',
     from: 'Von {{sender}}',
     openPicture_one: 'Bild öffnen',
@@ -65,16 +65,17 @@ export const de: typeof en = {
   problems: {
     image_too_large: {
       title: 'Bild größer als {{maxImageMb}} MB',
-      advice: 'Stell in der Kamera eine kleinere Bildgröße ein.',
+      advice: 'Stelle in der Kamera eine kleinere Bildgröße ein.',
     },
     image_too_many_pixels: {
       title: 'Bild größer als {{maxMegapixels}} Megapixel',
-      advice: 'Stell in der Kamera eine kleinere Bildgröße ein.',
+      advice: 'Stelle in der Kamera eine kleinere Bildgröße ein.',
     },
-    image_too_small: { title: 'Bild zu klein', advice: 'Stell in der Kamera eine größere Bildgröße ein.' },
+    image_too_small: { title: 'Bild zu klein', advice: 'Stelle in der Kamera eine größere Bildgröße ein.' },
     image_unreadable: {
       title: 'Bild nicht lesbar',
-      advice: 'Die Datei war leer, beschädigt oder weder JPEG noch PNG. Prüfe Akku, SD-Karte und Empfang.',
+      advice:
+        'Die Datei war leer, beschädigt oder weder JPEG noch PNG. Prüfe Batterien, SD-Karte und Empfang.',
     },
     too_many_pictures: {
       title: 'Mehr als {{maxPictureCount}} Bilder',
@@ -82,7 +83,7 @@ export const de: typeof en = {
     },
     forwarded_too_deeply: {
       title: 'Mehr als {{maxForwardingDepth}}-mal weitergeleitet',
-      advice: 'Schick die Nachricht der Kamera direkt an ihre Adresse.',
+      advice: 'Schicke die Nachricht der Kamera direkt an ihre Adresse.',
     },
     link_host_unknown: {
       title: 'Link zu unbekanntem Server',
@@ -95,7 +96,7 @@ export const de: typeof en = {
     },
     message_too_large: {
       title: 'Nachricht größer als {{maxMessageMb}} MB',
-      advice: 'Stell kürzere Videos oder weniger Bilder pro Nachricht ein.',
+      advice: 'Stelle kürzere Videos oder weniger Bilder pro Nachricht ein.',
     },
     message_unreadable: {
       title: 'Nachricht nicht ganz lesbar',

@@ -2,7 +2,7 @@ export const en = {
   setup: {
     title: 'Let your camera send its pictures here',
     message:
-      "Enter this address as the e-mail or MMS recipient in the camera's menu, then take a test picture.",
+      "Enter this address as the e\u2011mail or MMS recipient in the camera's menu, then take a test picture.",
     waitingTitle: 'Waiting for first picture',
     waitingMessage: 'You can leave this screen.',
     noPictureTitle: 'A message arrived, but no picture',

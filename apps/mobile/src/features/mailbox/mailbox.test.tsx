@@ -98,12 +98,12 @@ describe('camera detail', () => {
     expect(await screen.findByText(MAILBOX.address)).toBeOnTheScreen();
   });
 
-  test('shows the new password after a confirmed regeneration', async () => {
+  test('shows the new password from the response to a confirmed regeneration', async () => {
     const { server } = await renderCamera('', []);
     await pressByRole('button', 'New password');
     const newMailbox = { ...MAILBOX, smtp: { ...MAILBOX.smtp, password: 'newpassword2' } };
     server.on('POST', '/cameras/:cameraId/mailbox/regeneration', () => newMailbox);
-    server.on('GET', '/cameras/:cameraId/mailbox', () => newMailbox);
+    server.on('GET', '/cameras/:cameraId/mailbox', () => errorResponse('internal_error'));
 
     await userEvent.press((await findConfirmDialog()).getByRole('button', { name: 'Create password' }));
 

@@ -1,6 +1,8 @@
 import type { Mailbox, MailboxRegeneration } from '@trail-camera/contract/mailboxes';
 import type { MessageLogEntry } from '@trail-camera/contract/messageLog';
 import { api } from '../../api/api';
+import { updateCacheOnSuccess } from '../../offline/cacheActions';
+import type { AppThunk } from '../../store/store';
 
 const mailboxApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,7 +16,8 @@ const mailboxApi = api.injectEndpoints({
         method: 'POST',
         body,
       }),
-      invalidatesTags: ['mailbox'],
+      // Not reloaded: if that request failed, the revoked login would stay on screen.
+      onQueryStarted: updateCacheOnSuccess(storeMailbox),
     }),
     getMessageLog: build.query<MessageLogEntry[], string>({
       query: (cameraId) => `/cameras/${cameraId}/messages`,
@@ -22,5 +25,9 @@ const mailboxApi = api.injectEndpoints({
     }),
   }),
 });
+
+function storeMailbox(mailbox: Mailbox, { cameraId }: { cameraId: string }): AppThunk {
+  return (dispatch) => void dispatch(mailboxApi.util.upsertQueryData('getMailbox', cameraId, mailbox));
+}
 
 export const { useGetMailboxQuery, useRegenerateMailboxMutation, useGetMessageLogQuery } = mailboxApi;

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
 import { Notice } from '../../../ui';
-import { useLowBatteryPct } from '../../alerts/useLowBatteryPct';
+import { useLowBatteryPct } from '../../alerts/useAlertSettings';
 import { getCameraWarnings, getWarningTone } from '../cameraHealth';
 
 /** Each warning with what to do about it. */

@@ -6,7 +6,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { LoadBoundary } from '../../../offline/LoadBoundary';
 import { useLastResponse } from '../../../offline/useLastResponse';
 import { Card, SegmentedControl, Skeleton, spacing, Text } from '../../../ui';
-import { useLowBatteryPct } from '../../alerts/useLowBatteryPct';
+import { useLowBatteryPct } from '../../alerts/useAlertSettings';
 import { getCameraWarnings } from '../cameraHealth';
 import { useGetStatusHistoryQuery } from '../camerasApi';
 import { FIELD_BY_METRIC, hasMetricWarning, type Metric, METRICS, useFormatMetric } from '../metrics';

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getPhoneTimezone } from '../../../i18n/phoneTimezone';
+import { OfflineBanner } from '../../../offline/OfflineBanner';
 import { Button, ErrorNotice, FormTextField, Header, Screen, useUnsavedChangesGuard } from '../../../ui';
 import { formatCoordinates } from '../coordinates';
 import { useSaveLocationMutation } from '../locationsApi';
@@ -41,7 +42,12 @@ export function LocationForm({ location, onSaved }: LocationFormProps): ReactNod
 
   return (
     <Screen
-      header={<Header title={t(location ? 'edit.title' : 'edit.newTitle')} />}
+      header={
+        <>
+          <Header title={t(location ? 'edit.title' : 'edit.newTitle')} />
+          <OfflineBanner />
+        </>
+      }
       footer={
         <>
           <ErrorNotice error={error} />
