@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { expectVisible } from '../../browser/expectations';
+import { expectHidden, expectVisible } from '../../browser/expectations';
 import { getTiles, getTilesWithImage, longPressTile, scrollGallery } from '../../browser/gallery';
 import { disableAirplaneMode, enableAirplaneMode } from '../../browser/phone';
 import { createCameraFixture, ingestDemoPicture } from '../../server/factories';
@@ -136,6 +136,8 @@ export const pendingChanges: Scenario = async ({ seedDemo, openPhone, capture, t
   );
   await starPicture(0);
   await expectVisible(page.getByText(t('pendingChanges:banner.refused', { count: 1 })));
+  await capture(page, 'refused');
+  await expectHidden(page.getByText(t('pendingChanges:refusedToast')));
   await enableAirplaneMode(page);
   await starPicture(1);
   await starPicture(2);

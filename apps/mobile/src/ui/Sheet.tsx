@@ -2,13 +2,15 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -48,6 +50,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - MIN_TOP_GAP;
   const keyboardHeight = useKeyboardState((state) => (isOpen && state.isVisible ? state.height : 0));
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line above the footer shows that the content continues below it.
+  const borderColor = contentHeight > viewportHeight + 1 ? theme.colors.border : 'transparent';
   const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
 
   return (
@@ -63,7 +69,7 @@ export function Sheet({
       backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: theme.colors.surface }}
       handleComponent={Handle}
-      handleIndicatorStyle={{ backgroundColor: theme.colors.textMuted }}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: theme.colors.textMuted }]}
     >
       <BottomSheetView>
         {/* The sheet renders in a portal, outside its owner's theme. */}
@@ -89,10 +95,15 @@ export function Sheet({
               )}
             </View>
             {Boolean(header) && <View style={styles.bar}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
-            {Boolean(footer) && <View style={[styles.bar, styles.footer]}>{footer}</View>}
+            {Boolean(footer) && <View style={[styles.bar, styles.footer, { borderColor }]}>{footer}</View>}
           </View>
         </ThemeOverride>
       </BottomSheetView>
@@ -106,8 +117,16 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[styles.background, style]} />;
 }
 
-function Handle({ indicatorStyle }: { indicatorStyle?: StyleProp<ViewStyle> }): ReactNode {
-  return <View style={[styles.handle, indicatorStyle]} />;
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <BottomSheetHandle
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -128,7 +147,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     pointerEvents: 'none',
   },
-  handle: { width: 36, height: 4, margin: 10, alignSelf: 'center', borderRadius: radius.pill, opacity: 0.4 },
+  handle: { width: 36, opacity: 0.4 },
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -139,6 +158,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   closeButton: { marginRight: -spacing.md },
   bar: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

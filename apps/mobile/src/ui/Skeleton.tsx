@@ -23,7 +23,7 @@ export function Skeleton({ width, height, borderRadius = radius.tile, style }: S
   return (
     <Animated.View
       aria-hidden
-      style={[{ width, height, borderRadius, backgroundColor: colors.surfaceRaised }, style, pulse]}
+      style={[{ width, height, borderRadius, backgroundColor: colors.border }, style, pulse]}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePictureActions } from '../../offline/usePictureActions';
-import { spacing, triggerHaptic, useConfirm } from '../../ui';
+import { spacing, triggerHaptic, useConfirm, useTheme } from '../../ui';
 import { HdAction } from '../devices/HdAction';
 import { VideoAction } from '../devices/VideoAction';
 import { ActionBarButton } from './ActionBarButton';
@@ -25,6 +25,7 @@ export function ActionBar({ picture, location, isDeleting, onDelete }: ActionBar
   const { t } = useTranslation(['picture', 'common']);
   const { setFavourite } = usePictureActions();
   const confirm = useConfirm();
+  const { colors } = useTheme();
 
   function toggleFavourite(): void {
     triggerHaptic();
@@ -44,7 +45,7 @@ export function ActionBar({ picture, location, isDeleting, onDelete }: ActionBar
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { borderColor: colors.surface }]}>
       <ActionBarButton
         icon={Star}
         label={t('favourite')}
@@ -69,5 +70,5 @@ export function ActionBar({ picture, location, isDeleting, onDelete }: ActionBar
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingTop: spacing.xs, borderTopWidth: 1 },
 });

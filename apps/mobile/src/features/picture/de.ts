@@ -12,6 +12,7 @@ export const de: typeof en = {
     hideBoxes: 'Markierungen ausblenden',
     showBoxes: 'Markierungen einblenden',
     preparing: 'Bild wird vorbereitet',
+    loading: 'Bild wird geladen',
     hd: 'HD',
     loadingHd: 'HD wird geladen',
     failed: 'Bild erneut laden',
@@ -36,7 +37,7 @@ export const de: typeof en = {
     temperature: 'Temperatur',
     sunrise: 'Sonnen\u00adaufgang',
     sunset: 'Sonnen\u00aduntergang',
-    moon: { new: 'Neumond', waxing: 'Mond nimmt zu', full: 'Vollmond', waning: 'Mond nimmt ab' },
+    moon: { new: 'Neumond', waxing: 'Mond zunehmend', full: 'Vollmond', waning: 'Mond abnehmend' },
   },
   camera: {
     removed: 'Kamera entfernt',

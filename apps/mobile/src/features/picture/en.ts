@@ -10,6 +10,7 @@ export const en = {
     hideBoxes: 'Hide boxes',
     showBoxes: 'Show boxes',
     preparing: 'Preparing the picture',
+    loading: 'Loading the picture',
     hd: 'HD',
     loadingHd: 'Loading HD',
     failed: 'Load picture again',

@@ -4,7 +4,7 @@ import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { emitEvent, goOffline, pressByRole } from '@trail-camera/test/app/gallery';
 import { findPictureTitle, renderPicture } from '@trail-camera/test/app/picture';
 import { expectToast, findConfirmDialog, renderApp } from '@trail-camera/test/app/renderApp';
-import { errorResponse } from '@trail-camera/test/app/responses';
+import { errorResponse, neverRespond } from '@trail-camera/test/app/responses';
 
 async function confirmDeletion() {
   await pressByRole('button', 'Delete');
@@ -56,6 +56,16 @@ describe('details', () => {
     });
 
     expect(await screen.findByText('HD')).toBeOnTheScreen();
+  });
+
+  test('says that the picture is loading while its download is outstanding', async () => {
+    const picture = buildPicture();
+    const server = installFakeServer({ pictures: [picture] });
+    server.on('GET', '/files/.*', neverRespond);
+
+    await renderApp({ server, path: `picture/${picture.id}` });
+
+    expect(await screen.findByText('Loading the picture')).toBeOnTheScreen();
   });
 
   test('does not download a mailed original before full screen', async () => {

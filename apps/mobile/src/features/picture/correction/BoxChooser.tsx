@@ -92,7 +92,7 @@ export function BoxChooser({ picture, selectedId, onSelect }: BoxChooserProps): 
 }
 
 const styles = StyleSheet.create({
-  option: { maxWidth: 88, alignItems: 'center', gap: 2, marginRight: spacing.xs },
+  option: { maxWidth: 88, alignItems: 'center', gap: 2, marginRight: spacing.sm },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.control },
   crop: {
     width: CROP_SIZE,

@@ -15,21 +15,23 @@ export function ImageStatus({ picture, image }: { picture: Picture; image: Viewe
   if (image.hasFailed) {
     return (
       <Chip
+        isSelected={!image.isHd}
         icon={RotateCw}
         label={t(image.isHd ? 'viewer.hdFailed' : 'viewer.failed')}
         onPress={image.retry}
       />
     );
   }
-  if (!image.isHd && picture.files.preview) {
+  if (!image.isHd && !isLoading) {
     return null;
   }
   const hdText = t(isLoading ? 'viewer.loadingHd' : 'viewer.hd');
+  const previewText = t(picture.files.preview ? 'viewer.loading' : 'viewer.preparing');
   return (
     <View role="status" style={[styles.badge, { backgroundColor: colors.scrim }]}>
       {isLoading && <Spinner color="onPicture" />}
       <Text variant="small" weight="semibold" color="onPicture">
-        {image.isHd ? hdText : t('viewer.preparing')}
+        {image.isHd ? hdText : previewText}
       </Text>
     </View>
   );
