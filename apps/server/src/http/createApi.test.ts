@@ -8,7 +8,14 @@ const JSON_HEADERS = { 'content-type': 'application/json' };
 test('refuses a JSON body above 100 KB and names both sizes', async () => {
   const server = await createTestServer();
 
-  const response = await sendRequest(server, null, 'POST', '/api/auth/sign-in', `"${'a'.repeat(102_399)}"`, JSON_HEADERS);
+  const response = await sendRequest(
+    server,
+    null,
+    'POST',
+    '/api/auth/sign-in',
+    `"${'a'.repeat(102_399)}"`,
+    JSON_HEADERS,
+  );
 
   expect(response).toMatchObject({
     statusCode: 413,
@@ -27,7 +34,11 @@ test('refuses malformed JSON as an invalid request', async () => {
 test('names the field of an invalid request', async () => {
   const server = await createTestServer();
 
-  const response = await sendRequest(server, await createUser(server), 'POST', '/api/locations', { name: 'Creek', lat: 91, lng: 9 });
+  const response = await sendRequest(server, await createUser(server), 'POST', '/api/locations', {
+    name: 'Creek',
+    lat: 91,
+    lng: 9,
+  });
 
   expect(response.body.message).toContain('lat');
 });
@@ -35,7 +46,10 @@ test('names the field of an invalid request', async () => {
 test('answers an unknown path with not_found', async () => {
   const server = await createTestServer();
 
-  expect(await sendRequest(server, null, 'GET', '/api/unknown')).toMatchObject({ statusCode: 404, body: { code: 'not_found' } });
+  expect(await sendRequest(server, null, 'GET', '/api/unknown')).toMatchObject({
+    statusCode: 404,
+    body: { code: 'not_found' },
+  });
 });
 
 test('hides the cause of an internal error from the client', async () => {
@@ -45,7 +59,10 @@ test('hides the cause of an internal error from the client', async () => {
 
   const response = await sendRequest(server, user, 'GET', '/api/locations');
 
-  expect(response.body).toEqual({ code: 'internal_error', message: expect.stringMatching(/^request \S+ failed$/) });
+  expect(response.body).toEqual({
+    code: 'internal_error',
+    message: expect.stringMatching(/^request \S+ failed$/),
+  });
 });
 
 test('logs the route pattern of a request, and not the token in its path', async () => {

@@ -28,7 +28,6 @@ async function publishMembershipChange(
   await publishChange(database, { locationId }, { type: 'resource', resource: 'members' });
 }
 
-/** A camera's view depends on the recipient's role, so a new role needs the cameras again. */
 async function publishCameras(database: Database, locationId: string, userId: string): Promise<void> {
   const cameras = await database
     .selectFrom('cameras')
@@ -72,7 +71,6 @@ export async function setMemberRole(
     .returning('userId')
     .executeTakeFirstOrThrow(createNotFoundError);
   await publishMembershipChange(transaction, locationId, userId);
-  await publishCameras(transaction, locationId, userId);
 }
 
 /** Throws `not_found` unless `userId` is a partner. The owner's membership ends only with the location. */
