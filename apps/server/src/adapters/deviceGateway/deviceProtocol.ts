@@ -12,25 +12,41 @@ const MAX_SD_CARD_MB = 2 ** 31 - 1;
 
 const fileUrlSchema = createTextSchema(1, 2000).check(z.url());
 
-export const deviceMessageSchema = z
-  .object({
-    deviceId: deviceIdSchema,
-    type: z.enum(['status', 'picture', 'settingsAck', 'video']),
-    battery: z.number().min(0).max(100).nullish(),
-    signal: z.number().min(0).max(5).nullish(),
-    sdUsed: z.number().min(0).max(MAX_SD_CARD_MB).nullish(),
-    sdTotal: z.number().min(0).max(MAX_SD_CARD_MB).nullish(),
-    imageUrl: fileUrlSchema.nullish(),
-    messageId: createTextSchema(1, 200).nullish(),
-    capturedAt: timestampSchema.nullish(),
-    requestId: idSchema.nullish(),
-    imageVariant: z.enum(['preview', 'hd']).nullish(),
-    temperatureC: z.number().min(-90).max(90).nullish(),
-  })
-  .refine(({ type, imageUrl }) => type !== 'picture' || Boolean(imageUrl), {
-    path: ['imageUrl'],
-    message: 'is required for type "picture"',
-  });
+// A camera whose clock is unset can report the year 0000, which has no valid timestamp in UTC.
+const captureTimeSchema = timestampSchema.regex(/^(19|20)/);
+const batterySchema = z.number().min(0).max(100).nullish();
+const signalSchema = z.number().min(0).max(5).nullish();
+const megabytesSchema = z.number().min(0).max(MAX_SD_CARD_MB).nullish();
+
+const statusMessageSchema = z.object({
+  deviceId: deviceIdSchema,
+  type: z.literal('status'),
+  battery: batterySchema,
+  signal: signalSchema,
+  sdUsed: megabytesSchema,
+  sdTotal: megabytesSchema,
+  imageUrl: fileUrlSchema.nullish(),
+  messageId: createTextSchema(1, 200).nullish(),
+  capturedAt: captureTimeSchema.nullish().catch(null),
+  requestId: idSchema.nullish(),
+  imageVariant: z.enum(['preview', 'hd']).nullish(),
+  temperatureC: z.number().min(-90).max(90).nullish().catch(null),
+});
+
+/** Sensors report "unknown" as 99 or -1. Such a value is dropped here, so that it costs no picture or reply. */
+const replyMessageSchema = statusMessageSchema.extend({
+  type: z.enum(['settingsAck', 'video']),
+  battery: batterySchema.catch(null),
+  signal: signalSchema.catch(null),
+  sdUsed: megabytesSchema.catch(null),
+  sdTotal: megabytesSchema.catch(null),
+});
+
+export const deviceMessageSchema = z.discriminatedUnion('type', [
+  statusMessageSchema,
+  replyMessageSchema,
+  replyMessageSchema.extend({ type: z.literal('picture'), imageUrl: fileUrlSchema }),
+]);
 export type DeviceMessage = z.infer<typeof deviceMessageSchema>;
 
 /** Identifies a picture on the SD card by what the camera stated when it sent the preview. */

@@ -17,7 +17,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       sequence_number bigint generated always as identity,
       -- A removed camera's commands still time out, which resets the state of their pictures.
       camera_id uuid references cameras on delete set null,
-      picture_id uuid references pictures on delete cascade,
+      -- A deleted picture's command stays outstanding, so that its reply is not taken for the next one's.
+      picture_id uuid references pictures on delete set null,
+      preview_pixel_count integer,
       type text not null check (type in ('applySettings', 'requestHd', 'requestVideo')),
       parameters jsonb not null,
       state text not null check (state in ('queued', 'sent', 'answered', 'timedOut', 'failed')),

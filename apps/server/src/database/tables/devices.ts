@@ -20,6 +20,8 @@ export type DevicesTables = {
     sequenceNumber: Generated<string>;
     cameraId: string | null;
     pictureId: string | null;
+    /** Set with `pictureId`. An image with more pixels answers a `requestHd`. */
+    previewPixelCount: number | null;
     type: CameraRequest['type'];
     parameters: CameraRequest;
     /** `failed`: the device backend refused the command, or its reply was unusable. */

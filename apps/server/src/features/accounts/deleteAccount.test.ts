@@ -16,7 +16,7 @@ import {
   TEST_PASSWORD,
 } from '@trail-camera/test/server/factories';
 import { acceptInvite, createInvite } from '@trail-camera/test/server/inviteFactories';
-import { runDelayedJobs, runPendingJobs } from '@trail-camera/test/server/jobs';
+import { runDelayedJobs, runPendingJobs, runSweeps } from '@trail-camera/test/server/jobs';
 import { connectLiveClient } from '@trail-camera/test/server/liveClient';
 import { sendPictureMail } from '@trail-camera/test/server/mailFactories';
 import { downloadFile, fetchPicture } from '@trail-camera/test/server/pictureFactories';
@@ -73,6 +73,16 @@ test('leaves no row and no file of the user', async () => {
   await runDelayedJobs(server);
 
   expect(await findStoredData(server, identifiers)).toEqual([]);
+});
+
+test("leaves no command to the user's cameras", async () => {
+  const { server, user } = await createActiveUserFixture();
+
+  await fetchBody(server, user, 'DELETE', '/api/account');
+  await runDelayedJobs(server);
+  await runSweeps(server);
+
+  expect(await findStoredData(server, ['device_commands:'])).toEqual([]);
 });
 
 test("leaves exactly the files of the partner's location", async () => {

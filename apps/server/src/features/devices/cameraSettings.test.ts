@@ -15,7 +15,7 @@ let owner, location, camera;
 
 beforeEach(async () => {
   ({ server, owner, location, camera } = await createOwnCameraFixture());
-  server.clock.advanceTime({});
+  server.clock.advanceTime({ seconds: 1 });
 });
 
 const saveSettings = (overrides = {}, { id } = camera) =>

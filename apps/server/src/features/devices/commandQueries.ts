@@ -3,6 +3,7 @@ import { Duration } from 'luxon';
 import type { CameraRequest } from '../../adapters/deviceGateway/deviceProtocol';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
+import { findPicture, type PictureRow } from '../pictures';
 
 export type CommandRow = Selectable<Tables['deviceCommands']>;
 export type CommandType = CommandRow['type'];
@@ -15,7 +16,12 @@ const TIMEOUT_BY_TYPE: Record<CommandType, Duration> = {
   requestVideo: Duration.fromObject({ minutes: 60 }),
 };
 
-type NewCommand = { cameraId: string; pictureId?: string; parameters: CameraRequest };
+type NewCommand = {
+  cameraId: string;
+  pictureId?: string;
+  previewPixelCount?: number;
+  parameters: CameraRequest;
+};
 
 /** Returns the command's id. Its timeout runs from `now`, also while it waits for an earlier command. */
 export async function queueCommand(transaction: Database, command: NewCommand, now: Date): Promise<string> {
@@ -31,6 +37,14 @@ export async function queueCommand(transaction: Database, command: NewCommand, n
 
 export function findCommand(database: Database, commandId: string): Promise<CommandRow | undefined> {
   return database.selectFrom('deviceCommands').selectAll().where('id', '=', commandId).executeTakeFirst();
+}
+
+/** Resolves to undefined if the picture was deleted after the request. */
+export async function findRequestedPicture(
+  database: Database,
+  { pictureId }: CommandRow,
+): Promise<PictureRow | undefined> {
+  return pictureId ? findPicture(database, pictureId) : undefined;
 }
 
 /** A reply answers the command that `requestId` names, or else the last one of its type that was sent. */

@@ -4,9 +4,9 @@ import { FileTooLargeError } from '../../adapters/deviceGateway/deviceGateway';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { findCamera } from '../cameras';
-import { attachHdImage, attachVideo, findPicture, inspectImage } from '../pictures';
+import { attachHdImage, attachVideo, inspectImage } from '../pictures';
 import { completeCommand, failCommand } from './commandOutcomes';
-import { type CommandRow, findCommand } from './commandQueries';
+import { type CommandRow, findCommand, findRequestedPicture } from './commandQueries';
 import { ingestDevicePicture } from './ingestDevicePicture';
 import type { ImageDownload, VideoDownload } from './jobs';
 
@@ -41,12 +41,14 @@ async function tryAttachHd(
   if (command.state === 'answered') {
     return isDeclaredHd || command.replyUrl === imageUrl;
   }
-  const picture = command.pictureId ? await findPicture(database, command.pictureId) : undefined;
   const { width, height } = await inspectImage(bytes);
-  if (!picture || !(isDeclaredHd || width * height > picture.width * picture.height)) {
+  if (!isDeclaredHd && width * height <= (command.previewPixelCount ?? 0)) {
     return false;
   }
-  await attachHdImage(dependencies, picture, bytes);
+  const picture = await findRequestedPicture(database, command);
+  if (picture) {
+    await attachHdImage(dependencies, picture, bytes);
+  }
   await database.transaction().execute((transaction) => completeCommand(transaction, command, imageUrl));
   return true;
 }
@@ -59,8 +61,7 @@ export async function downloadImage(
   const { cameraId, commandId, imageUrl, isDeclaredHd } = download;
   const camera = await findCamera(database, cameraId);
   const command = commandId ? await findCommand(database, commandId) : undefined;
-  const isPictureDeleted = isDeclaredHd && commandId !== undefined && !command;
-  if (!camera || isPictureDeleted) {
+  if (!camera) {
     return;
   }
   try {
@@ -80,12 +81,14 @@ export async function downloadVideo(
 ): Promise<void> {
   const { database, deviceGateway } = dependencies;
   const command = await findCommand(database, commandId);
-  const picture = command?.pictureId ? await findPicture(database, command.pictureId) : undefined;
-  if (!command || !picture || command.state === 'answered') {
+  if (!command || command.state === 'answered') {
     return;
   }
+  const picture = await findRequestedPicture(database, command);
   try {
-    await attachVideo(dependencies, picture, await deviceGateway.openFile(videoUrl, VIDEO_LIMITS));
+    if (picture) {
+      await attachVideo(dependencies, picture, await deviceGateway.openFile(videoUrl, VIDEO_LIMITS));
+    }
     await database.transaction().execute((transaction) => completeCommand(transaction, command, videoUrl));
   } catch (error) {
     await handleDownloadError(dependencies, error, command);

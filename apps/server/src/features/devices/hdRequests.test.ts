@@ -28,6 +28,7 @@ beforeEach(async () => {
 
 const requestHd = ({ id } = picture) => sendRequest(server, owner, 'POST', `/api/pictures/${id}/hd-request`);
 const fetchHdState = async ({ id } = picture) => (await fetchPicture(server, owner, id)).hdState;
+const deletePicture = ({ id }) => fetchBody(server, owner, 'DELETE', `/api/pictures/${id}`);
 const readOriginal = () => readDemoFile('fox-night-01.jpg');
 
 async function passMinutes(minutes: number) {
@@ -120,11 +121,14 @@ test('an unreadable reply fails the request', async () => {
   expect(await fetchHdState()).toBe('failed');
 });
 
-test('the reply for a deleted picture does not bring it back', async () => {
+test.each([
+  ['with', () => answerLastCommand(server)],
+  ['without', async () => deliverDeviceFile(server, await readOriginal())],
+])('a reply %s requestId does not bring a deleted picture back', async (_title, sendReply) => {
   await requestHd();
-  await fetchBody(server, owner, 'DELETE', `/api/pictures/${picture.id}`);
+  await deletePicture(picture);
 
-  await answerLastCommand(server);
+  await sendReply();
 
   expect(await fetchPictureIds(server, owner)).toEqual([]);
 });
@@ -160,9 +164,12 @@ describe('a request for a second picture', () => {
   const getRequestedFileNames = () =>
     server.backend.receivedCommands.map((command) => command['picture'].fileName);
 
+  let secondPicture;
+
   beforeEach(async () => {
     await requestHd();
-    await requestHd(await createDevicePicture(server, owner, 'hare-day-01.jpg'));
+    secondPicture = await createDevicePicture(server, owner, 'hare-day-01.jpg');
+    await requestHd(secondPicture);
   });
 
   test('waits while the first is outstanding', async () => {
@@ -177,11 +184,28 @@ describe('a request for a second picture', () => {
     expect(getRequestedFileNames()).toEqual(['fox-night-01.jpg', 'hare-day-01.jpg']);
   });
 
-  test('is sent after the first picture was deleted', async () => {
-    await fetchBody(server, owner, 'DELETE', `/api/pictures/${picture.id}`);
+  test('is sent when the first is answered after its picture was deleted', async () => {
+    await deletePicture(picture);
 
-    await passMinutes(1);
+    await answerLastCommand(server);
 
     expect(getRequestedFileNames()).toEqual(['fox-night-01.jpg', 'hare-day-01.jpg']);
+  });
+
+  test('does not take the reply for a deleted first picture as its own', async () => {
+    await deletePicture(picture);
+    await passMinutes(1);
+
+    await deliverDeviceFile(server, await readOriginal());
+
+    expect(await fetchHdState(secondPicture)).toBe('requested');
+  });
+
+  test('is withdrawn when its picture is deleted', async () => {
+    await deletePicture(secondPicture);
+
+    await answerLastCommand(server);
+
+    expect(getRequestedFileNames()).toEqual(['fox-night-01.jpg']);
   });
 });

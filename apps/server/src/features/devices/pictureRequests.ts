@@ -39,7 +39,12 @@ async function queuePictureRequest(
     fileName: picture.fileName,
     capturedAt: picture.reportedCapturedAt?.toISOString() ?? null,
   };
-  await queueCommand(transaction, { cameraId, pictureId, parameters: { type, picture: reference } }, now);
+  const previewPixelCount = picture.width * picture.height;
+  await queueCommand(
+    transaction,
+    { cameraId, pictureId, previewPixelCount, parameters: { type, picture: reference } },
+    now,
+  );
   await updatePicture(transaction, pictureId, { [column]: 'requested' });
 }
 

@@ -5,9 +5,9 @@ import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/job';
 import { hashToken } from '../../security/tokens';
 import { recordCameraReport } from '../cameras';
-import { findPicture, updatePicture } from '../pictures';
+import { updatePicture } from '../pictures';
 import { completeCommand } from './commandOutcomes';
-import { findAnsweredCommand } from './commandQueries';
+import { findAnsweredCommand, findRequestedPicture } from './commandQueries';
 import { downloadImageJob, downloadVideoJob } from './jobs';
 import { getDeclaredVariant, getMessageKey, getStatusValues } from './messageRules';
 import { resolveCameraId } from './pairing';
@@ -48,7 +48,7 @@ async function handlePicture(transaction: Database, message: ReceivedMessage): P
     variant === 'preview'
       ? undefined
       : await findAnsweredCommand(transaction, cameraId, 'requestHd', requestId);
-  // The request was answered before, or its picture was deleted and must not come back as a new one.
+  // A second reply to one request must not become a new picture.
   const isObsoleteReply = variant === 'hd' && Boolean(requestId) && !command;
   if (imageUrl && !isObsoleteReply) {
     await enqueueJob(transaction, downloadImageJob, {
@@ -66,10 +66,10 @@ async function handlePicture(transaction: Database, message: ReceivedMessage): P
 /** A message without `imageUrl` says that the camera has begun to upload. */
 async function handleVideo(transaction: Database, message: ReceivedMessage): Promise<void> {
   const command = await findAnsweredCommand(transaction, message.cameraId, 'requestVideo', message.requestId);
-  if (!command?.pictureId) {
+  if (!command) {
     return;
   }
-  const picture = await findPicture(transaction, command.pictureId);
+  const picture = await findRequestedPicture(transaction, command);
   if (picture?.videoState === 'requested') {
     await updatePicture(transaction, picture.id, { videoState: 'uploading' });
   }

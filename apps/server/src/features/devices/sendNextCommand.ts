@@ -15,6 +15,13 @@ async function claimNextCommand(
   { cameraId, type }: CommandQueue,
 ): Promise<{ command: CommandRow; deviceId: string } | undefined> {
   const camera = await lockCamera(transaction, cameraId);
+  // A request that still waits is withdrawn with its picture.
+  await transaction
+    .deleteFrom('deviceCommands')
+    .where((where) => where.and({ cameraId, state: 'queued' }))
+    .where('type', '!=', 'applySettings')
+    .where('pictureId', 'is', null)
+    .execute();
   const command = await transaction
     .selectFrom('deviceCommands')
     .selectAll()

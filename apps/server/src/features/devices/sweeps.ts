@@ -22,7 +22,7 @@ export async function timeOutCommands(database: Database, now: Date): Promise<vo
   }
 }
 
-/** An outstanding command is deleted with its picture, and then no reply releases the next one. */
+/** Sends a command whose process was killed between queueing and sending it. */
 export async function resumeCommandQueues(database: Database): Promise<void> {
   const queues = await database
     .selectFrom('deviceCommands')
@@ -42,6 +42,11 @@ export async function deleteOldDeviceRecords(database: Database, now: Date): Pro
     .deleteFrom('deviceCommands')
     .where('expiresAt', '<', cutoff)
     .where('state', 'not in', OPEN_STATES)
+    .execute();
+  await database
+    .deleteFrom('deviceCommands')
+    .where('cameraId', 'is', null)
+    .where('pictureId', 'is', null)
     .execute();
   await database.deleteFrom('deviceMessages').where('receivedAt', '<', cutoff).execute();
 }

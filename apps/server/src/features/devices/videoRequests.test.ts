@@ -14,7 +14,7 @@ import {
   downloadFile,
   fetchPicture,
 } from '@trail-camera/test/server/pictureFactories';
-import { sendRequest } from '@trail-camera/test/server/requests';
+import { fetchBody, sendRequest } from '@trail-camera/test/server/requests';
 import { FileTooLargeError } from '../../adapters/deviceGateway/deviceGateway';
 import { getPictureFileKey } from '../pictures';
 
@@ -68,6 +68,18 @@ test('a video that nobody requested is not stored', async () => {
   await deliverDeviceFile(server, await readDemoFile(DEMO_VIDEO_FILE_NAME), { type: 'video' });
 
   expect(await fetchVideoState()).toBe('none');
+});
+
+test("a deleted picture's video is not attached to the next requested picture", async () => {
+  const nextPicture = await createDevicePicture(server, owner, 'hare-day-01.jpg');
+  await requestVideo();
+  await requestVideo(nextPicture);
+  await fetchBody(server, owner, 'DELETE', `/api/pictures/${picture.id}`);
+  await passTime({ minutes: 1 });
+
+  await deliverDeviceFile(server, await readDemoFile(DEMO_VIDEO_FILE_NAME), { type: 'video' });
+
+  expect(await fetchPicture(server, owner, nextPicture.id)).toMatchObject({ videoState: 'requested' });
 });
 
 test('a video past the size limit fails the request', async () => {

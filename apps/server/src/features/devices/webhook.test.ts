@@ -109,6 +109,32 @@ test("without capturedAt, the EXIF time counts in the location's zone", async ()
   expect(await fetchPictures()).toMatchObject([{ capturedAt: '2026-11-01T09:30:00.000Z' }]);
 });
 
+test.each(['0000-00-00 00:00:00', '0000-01-01T00:00:00+01:00'])(
+  'a picture with the capturedAt %s gets the receive time',
+  async (capturedAt) => {
+    server.clock.setTime('2026-11-01T10:00Z');
+
+    await deliverDeviceFile(server, await createBlankImage().jpeg().toBuffer(), { capturedAt });
+
+    expect(await fetchPictures()).toMatchObject([{ capturedAt: '2026-11-01T10:00:00.000Z' }]);
+  },
+);
+
+describe('a picture message with sensor values out of range', () => {
+  beforeEach(async () => {
+    const fields = { battery: -1, signal: 99, sdUsed: -1, temperatureC: -127 };
+    await deliverDeviceFile(server, await createBlankImage().jpeg().toBuffer(), fields);
+  });
+
+  test('yields its picture', async () => {
+    expect(await fetchPictures()).toMatchObject([{ temperatureC: null }]);
+  });
+
+  test("keeps the camera's previous values", async () => {
+    expect(await fetchBatteryPct()).toBe(96);
+  });
+});
+
 test('a replayed picture message without messageId adds no picture', async () => {
   const message = { type: 'picture', imageUrl: await publishFox() };
   await sendDeviceMessage(server, message);
