@@ -7,21 +7,12 @@ import { LoadBoundary } from '../../offline/LoadBoundary';
 import { OfflineBanner } from '../../offline/OfflineBanner';
 import { useLocations } from '../../offline/useLocations';
 import { useStoredValue } from '../../offline/useStoredValue';
-import { EmptyState, LargeHeader, radius, Screen, Skeleton, Text } from '../../ui';
+import { EmptyState, LargeHeader, Screen, Text } from '../../ui';
 import { ActivityFilterBar } from './ActivityFilterBar';
 import { ActivityReport } from './ActivityReport';
+import { ActivitySkeleton } from './ActivitySkeleton';
 import { DEFAULT_QUERY, WIDEST_QUERY, YEAR_DAY_COUNT } from './activityQuery';
 import { useActivity } from './useActivity';
-
-function ActivitySkeleton(): ReactNode {
-  return (
-    <>
-      <Skeleton height={288} borderRadius={radius.card} />
-      <Skeleton width={64} height={20} />
-      <Skeleton height={240} borderRadius={radius.card} />
-    </>
-  );
-}
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation('activity');

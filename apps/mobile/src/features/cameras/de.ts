@@ -35,7 +35,7 @@ export const de: typeof en = {
     reported: '{{time}} gemeldet',
     threshold: 'Warnung bei {{value}}',
     summary: '{{metric}}: {{first}} am {{date}}, jetzt {{last}}',
-    none: 'Der Verlauf beginnt mit den nächsten Meldungen.',
+    none: 'Der Verlauf erscheint in ein paar Stunden.',
     neverReported: 'Diese Kamera hat diesen Wert bisher nicht gesendet.',
   },
   detail: {

@@ -33,7 +33,7 @@ export const en = {
     reported: 'reported {{time}}',
     threshold: 'Warning at {{value}}',
     summary: '{{metric}}: {{first}} on {{date}}, now {{last}}',
-    none: 'The history starts with the next reports.',
+    none: 'The history appears after a few hours.',
     neverReported: 'This camera has not sent this value so far.',
   },
   detail: {

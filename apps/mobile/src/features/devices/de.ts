@@ -37,7 +37,7 @@ export const de: typeof en = {
       unset: 'Noch nicht gesendet',
     },
     failedTitle: 'Die Kamera hat diese Einstellungen nicht bestätigt',
-    failedMessage: 'Gesendet {{time}}. Es gelten noch die bisherigen.',
+    failedMessage: 'Sie wurden {{time}} gesendet. Es gelten noch die bisherigen.',
     offline: 'Zum Ändern brauchst du eine Verbindung.',
     readOnly: 'Nur Besitzer und Verwalter können Einstellungen ändern.',
     mode: { label: 'Modus', photo: 'Foto', video: 'Video', both: 'Beides' },
@@ -50,6 +50,7 @@ export const de: typeof en = {
       error: 'Gib eine ganze Zahl von {{min}} bis {{max}} ein.',
     },
     save: 'Einstellungen speichern',
+    sent: 'An die Kamera gesendet',
     resend: 'Erneut senden',
   },
   hd: {

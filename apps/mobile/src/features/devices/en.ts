@@ -48,6 +48,7 @@ export const en = {
       error: 'Enter {{min}} to {{max}} seconds, as a whole number.',
     },
     save: 'Save settings',
+    sent: 'Sent to the camera',
     resend: 'Send again',
   },
   hd: {

@@ -45,7 +45,7 @@ export const de: typeof en = {
     invalid: 'Einladung nicht mehr gültig',
     invalidMessage:
       'Sie wurde eingelöst, zurückgezogen oder ist abgelaufen. Bitte deinen Mitjäger um eine neue.',
-    alreadyMember: 'Du bist bei „{{name}}“ schon dabei',
+    alreadyMember: 'Du gehörst schon zu „{{name}}“',
     alreadyMemberMessage: 'Die Einladung bleibt für andere offen.',
     openLocation: 'Standort öffnen',
   },

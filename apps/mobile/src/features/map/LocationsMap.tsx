@@ -97,10 +97,8 @@ export function LocationsMap({ locations, onOpenLocation, onLoadError }: Locatio
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.controls}>
-        <View style={styles.notice}>
-          <PositionNotice status={status} />
-        </View>
-        <View>
+        <PositionNotice status={status} />
+        <View style={styles.buttons}>
           <IconButton
             icon={Scan}
             variant="surface"
@@ -130,11 +128,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    bottom: spacing.xl,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
+    bottom: spacing.md,
+    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  notice: { flex: 1, marginBottom: spacing.xs },
+  buttons: { flexDirection: 'row', alignSelf: 'flex-end' },
 });

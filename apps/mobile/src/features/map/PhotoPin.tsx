@@ -7,7 +7,8 @@ import { LocationThumbnail } from './LocationThumbnail';
 import type { Cluster } from './clusterLocations';
 import { getMainSpeciesName } from './getMainSpeciesName';
 
-export const PIN_SIZE = { width: 132, height: 100 };
+/** Wide enough for "Wildschwein · 23 Std.". */
+export const PIN_SIZE = { width: 148, height: 100 };
 
 /** The cluster's newest picture with its species and age. The size is fixed, so the text does not scale. */
 export function PhotoPin({ cluster }: { cluster: Cluster }): ReactNode {
@@ -27,7 +28,7 @@ export function PhotoPin({ cluster }: { cluster: Cluster }): ReactNode {
           <Text {...textProps} variant="small" color="onAccent" style={styles.species}>
             {getMainSpeciesName(latestPicture, language)}
           </Text>
-          <Text {...textProps} variant="small" color="onAccent">
+          <Text {...textProps} variant="small" color="onAccent" style={styles.age}>
             · {formatAge(latestPicture.effectiveCapturedAt)}
           </Text>
         </View>
@@ -59,11 +60,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   species: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   name: { maxWidth: '100%', marginTop: 2, textShadowRadius: 3, textShadowOffset: { width: 0, height: 0 } },
   count: {
     position: 'absolute',
     top: 0,
-    left: 82,
+    left: PIN_SIZE.width / 2 + 16,
     paddingHorizontal: 6,
     paddingVertical: 3,
     borderRadius: radius.pill,

@@ -13,6 +13,7 @@ import {
   FormTextField,
   Notice,
   SegmentedControl,
+  showToast,
   Text,
   useUnsavedChangesGuard,
 } from '../../../ui';
@@ -41,6 +42,8 @@ export function SettingsForm({ cameraId, settings }: SettingsFormProps): ReactNo
     const result = await saveSettings({ ...values, cameraId });
     if (!result.error) {
       reset(toFormInput(values));
+      // The state beside the section's title can be scrolled out of view.
+      showToast(t('settings.sent'));
     }
   });
   const isResend = settings?.state === 'failed' && !formState.isDirty;

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCamera, buildLocation, getTimestamp } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { emitEvent, goOffline, pressByRole } from '@trail-camera/test/app/gallery';
-import { renderApp } from '@trail-camera/test/app/renderApp';
+import { expectToast, renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
 const camera = buildCamera({ kind: 'own', deviceId: 'TC4GK7M2XQ9D', simType: 'own' });
@@ -37,6 +37,14 @@ test('saves the chosen values', async () => {
   await saveInterval(' 1 800');
 
   await expectSavedValues(server, { ...VALUES, imageSizeMp: 12, intervalSec: 1800 });
+});
+
+test('confirms that the settings were sent', async () => {
+  await renderSettings();
+
+  await saveInterval('30');
+
+  await expectToast('Sent to the camera');
 });
 
 test.each(['3601', '7,5', ''])('refuses the interval %j with the range', async (text) => {
