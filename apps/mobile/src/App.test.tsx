@@ -38,3 +38,13 @@ test('offers a way back when the screen that a link launched fails to render', a
   expect(await screen.findByRole('tab', { name: 'Gallery' })).toBeSelected();
   consoleError.mockRestore();
 });
+
+test('opens a link after sign-in also if the app was ended in between', async () => {
+  const { server, services, unmount } = await renderApp({ path: 'account/licences', isSignedIn: false });
+  server.on('POST', '/auth/magic-link/redeem', () => ({ token: 'session-token', user: server.user }));
+  unmount();
+
+  await renderApp({ server, services, path: 'sign-in/magic-token', isSignedIn: false });
+
+  expect(await screen.findByRole('heading', { name: 'Licences and credits' })).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
 import { getStateFromPath, type LinkingOptions, type NavigationContainerRef } from '@react-navigation/native';
 import { APP_LINK_SCHEME } from '@trail-camera/contract/links';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useServices } from '../platform/services';
 import { getLinkConfig } from './linkConfig';
 import type { RootStackParams } from './routes';
 
 const PUBLIC_ROUTE_NAMES = ['SignIn', 'Register', 'MagicLink', 'Privacy'];
+const PENDING_PATH_KEY = 'pendingPath';
 
 interface Linking {
   linking: LinkingOptions<RootStackParams>;
@@ -18,21 +20,32 @@ export function useLinking(
   sessionToken: string | undefined,
 ): Linking {
   const isSignedIn = sessionToken !== undefined;
-  const pendingPath = useRef<string>(undefined);
-  const setPendingLink = useCallback((path: string) => {
-    pendingPath.current = path;
-  }, []);
+  const { secureStorage } = useServices();
+  const pendingPath = useRef<string | null>(null);
+  const setPendingLink = useCallback(
+    (path: string) => {
+      pendingPath.current = path;
+      void secureStorage.setItem(PENDING_PATH_KEY, path);
+    },
+    [secureStorage],
+  );
+
+  // The system may end the app while the user fetches a sign-in link from their mail app.
+  useEffect(() => {
+    void secureStorage.getItem(PENDING_PATH_KEY).then((path) => (pendingPath.current ??= path));
+  }, [secureStorage]);
 
   useEffect(() => {
-    if (sessionToken === undefined || pendingPath.current === undefined) {
+    if (sessionToken === undefined || pendingPath.current === null) {
       return;
     }
     const state = getStateFromPath(pendingPath.current, getLinkConfig(true));
-    pendingPath.current = undefined;
+    pendingPath.current = null;
+    void secureStorage.deleteItem(PENDING_PATH_KEY);
     if (state) {
       navigation.resetRoot(state);
     }
-  }, [sessionToken, navigation]);
+  }, [sessionToken, navigation, secureStorage]);
 
   const linking = useMemo<LinkingOptions<RootStackParams>>(
     () => ({
