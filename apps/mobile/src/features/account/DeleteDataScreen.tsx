@@ -4,11 +4,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { LoadBoundary } from '../../offline/LoadBoundary';
+import { getLoadState } from '../../offline/loadState';
 import { useSession } from '../../store/useSession';
 import {
   Button,
   ErrorNotice,
-  ErrorState,
   Header,
   Introduction,
   List,
@@ -27,7 +28,8 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
   const { t } = useTranslation('account');
   const { user, signOut } = useSession();
   const confirm = useConfirm();
-  const { data: preview, error: previewError, refetch } = useGetDeletionPreviewQuery();
+  const previewQuery = useGetDeletionPreviewQuery();
+  const preview = previewQuery.data;
   const { send, isSending, error } = useSessionEndingRequest();
 
   async function confirmDeletion(): Promise<void> {
@@ -66,30 +68,30 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
   return (
     <Screen header={<Header title={t('deleteData.title')} />} footer={footer}>
       <Introduction title={t('deleteData.heading')} message={t('deleteData.introduction')} />
-      {!preview &&
-        (previewError ? (
-          <ErrorState error={previewError} onRetry={refetch} isCompact />
-        ) : (
-          <Skeleton height={180} borderRadius={radius.card} />
-        ))}
-      {preview && preview.ownedLocations.length > 0 && (
-        <Section title={t('deleteData.locations')}>
-          <List>
-            {preview.ownedLocations.map(({ id, name, partnerCount }) => (
-              <ListRow
-                key={id}
-                icon={MapPin}
-                title={name}
-                subtitle={
-                  partnerCount > 0
-                    ? t('deleteData.partners', { count: partnerCount })
-                    : t('deleteData.noPartners')
-                }
-              />
-            ))}
-          </List>
-        </Section>
-      )}
+      <LoadBoundary
+        isCompact
+        state={getLoadState(preview !== undefined, previewQuery)}
+        skeleton={<Skeleton height={180} borderRadius={radius.card} />}
+      >
+        {preview && preview.ownedLocations.length > 0 && (
+          <Section title={t('deleteData.locations')}>
+            <List>
+              {preview.ownedLocations.map(({ id, name, partnerCount }) => (
+                <ListRow
+                  key={id}
+                  icon={MapPin}
+                  title={name}
+                  subtitle={
+                    partnerCount > 0
+                      ? t('deleteData.partners', { count: partnerCount })
+                      : t('deleteData.noPartners')
+                  }
+                />
+              ))}
+            </List>
+          </Section>
+        )}
+      </LoadBoundary>
     </Screen>
   );
 }

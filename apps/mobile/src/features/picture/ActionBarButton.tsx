@@ -40,7 +40,15 @@ export function ActionBarButton({
       <View style={styles.icon}>
         {isBusy ? <Spinner /> : <Icon icon={icon} size={ICON_SIZE} color={color} isFilled={isChecked} />}
       </View>
-      <Text variant="small" weight="medium" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="small"
+        weight="medium"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -50,4 +58,6 @@ export function ActionBarButton({
 const styles = StyleSheet.create({
   button: { flex: 1, minHeight: 56, alignItems: 'center', gap: spacing.xs, paddingVertical: 6 },
   icon: { height: ICON_SIZE, justifyContent: 'center' },
+  // A long label extends into the gaps beside its button, because a second line would make the bar jump.
+  label: { width: '120%', maxWidth: '120%' },
 });

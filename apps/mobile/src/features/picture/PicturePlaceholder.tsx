@@ -3,13 +3,13 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LoadBoundary } from '../../offline/LoadBoundary';
 import type { LoadState } from '../../offline/loadState';
-import { EmptyState, ErrorState, Header, radius, Screen, Skeleton, spacing } from '../../ui';
+import { EmptyState, Header, radius, Screen, Skeleton, spacing } from '../../ui';
 
 function PictureSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <View>
       <Skeleton borderRadius={0} style={styles.image} />
       <View style={styles.details}>
         <Skeleton width={64} height={48} />
@@ -23,22 +23,20 @@ function PictureSkeleton(): ReactNode {
 }
 
 /** Takes the screen while the picture is loading, cannot be loaded, or no longer exists. */
-export function PicturePlaceholder({ isLoading, error, refresh }: LoadState): ReactNode {
+export function PicturePlaceholder(loadState: LoadState): ReactNode {
   const { t } = useTranslation(['picture', 'common']);
   const navigation = useNavigation();
 
   return (
-    <Screen header={<Header title="" />} isScrollable={!isLoading}>
-      {isLoading && <PictureSkeleton />}
-      {error && <ErrorState error={error} onRetry={refresh} />}
-      {!isLoading && !error && (
+    <Screen header={<Header title="" />} isScrollable={!loadState.isLoading}>
+      <LoadBoundary state={loadState} skeleton={<PictureSkeleton />}>
         <EmptyState
           icon={ImageOff}
           title={t('deleted.title')}
           message={t('deleted.message')}
           action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
         />
-      )}
+      </LoadBoundary>
     </Screen>
   );
 }
