@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const DEFAULT_ICONS = { accent: Info, warning: TriangleAlert, danger: CircleAlert };
 
@@ -30,6 +31,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  useIosAnnouncement(tone === 'danger' ? title : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>

@@ -15,6 +15,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { fontFamilies, radius, spacing, typography, useTheme } from './theme';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -47,6 +48,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
+  useIosAnnouncement(errorText);
 
   return (
     <View style={[styles.field, style]}>
