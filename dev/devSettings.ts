@@ -2,6 +2,8 @@ import type { Settings } from '@trail-camera/server/settings';
 
 type DevAddresses = { publicUrl: string; smtpHost: string; smtpPort: number; corsOrigins?: string[] };
 
+export const DEV_APPLE_TEAM_ID = 'ABCDE12345';
+
 /** Settings for development, tests and benchmarks. Their secrets are public, so they protect nothing. */
 export function createDevSettings({
   publicUrl,
@@ -16,7 +18,7 @@ export function createDevSettings({
     advertisedSmtp: { host: smtpHost, port: smtpPort },
     deviceWebhookSecret: 'development-webhook-secret-0123456789',
     appLinks: {
-      iosAppIds: ['ABCDE12345.example.trailcam.app'],
+      iosAppIds: [`${DEV_APPLE_TEAM_ID}.example.trailcam.app`],
       androidPackageName: 'example.trailcam.app',
       androidCertificateFingerprints: [],
     },

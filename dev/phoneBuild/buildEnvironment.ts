@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { DEV_APPLE_TEAM_ID } from '../devSettings';
 import { EXPO_ENVIRONMENT, EXPO_EXECUTABLE } from '../expo';
 
 export const APP_ID = 'example.trailcam.app';
@@ -22,7 +23,7 @@ export async function runExpo(
       EXPO_NO_DOTENV: '1',
       TMPDIR: temporaryDirectory,
       APP_ID,
-      APPLE_TEAM_ID: 'ABCDE12345',
+      APPLE_TEAM_ID: DEV_APPLE_TEAM_ID,
       EXPO_PUBLIC_API_URL: `https://${LINK_HOST}`,
     },
   });

@@ -56,8 +56,17 @@ function getPorts(offsetText: string): DevPorts {
   ) as DevPorts;
 }
 
+function parseArguments(args: string[]): ReturnType<typeof parseArgs<{ options: typeof ARGUMENT_OPTIONS }>> {
+  try {
+    return parseArgs({ args, options: ARGUMENT_OPTIONS });
+  } catch (error) {
+    const optionNames = Object.keys(ARGUMENT_OPTIONS).map((name) => `--${name}`);
+    throw new StartupError(`${(error as Error).message}. The options are ${optionNames.join(', ')}.`);
+  }
+}
+
 export function parseDevOptions(args: string[]): DevOptions {
-  const { values } = parseArgs({ args, options: ARGUMENT_OPTIONS });
+  const { values } = parseArguments(args);
   const { manifest: manifestPath, 'model-directory': modelDirectory } = values;
   if (Boolean(manifestPath) !== Boolean(modelDirectory)) {
     throw new StartupError('--manifest and --model-directory must be given together.');

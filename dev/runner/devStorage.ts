@@ -35,6 +35,9 @@ async function recreateStorage(): Promise<void> {
 
 /** Keeps the database and files of an earlier start, unless `shouldReset` is set or its seed never finished. */
 export async function prepareDevStorage(shouldReset: boolean): Promise<DevStorage> {
+  if (!URL.canParse(getAdministrationUrl())) {
+    throw new StartupError('DATABASE_URL must have the form postgres://user:password@host:port/database.');
+  }
   const databaseNames = await listDatabaseNames(DATABASE_NAME).catch(throwDatabaseError);
   const needsSeed = shouldReset || !databaseNames.includes(DATABASE_NAME) || !existsSync(SEED_MARKER_PATH);
   if (needsSeed) {

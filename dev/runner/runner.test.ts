@@ -16,6 +16,10 @@ test('refuses a manifest without a model directory', () => {
   expect(() => parseDevOptions(['--manifest', 'models.json'])).toThrow('--model-directory');
 });
 
+test('answers an unknown option with the known ones', () => {
+  expect(() => parseDevOptions(['--rest'])).toThrow(/--rest.*--reset, --lan/);
+});
+
 test('names a taken port and the way around it', async () => {
   const server = createServer().listen(0, '127.0.0.1');
   registerCleanup(() => server.close());

@@ -24,7 +24,7 @@ function printOverview({ publicHost, ports }: DevOptions, recognizerDescription:
   console.log(`
 Trail Camera Photo is running. Ctrl-C stops it.
 
-  App preview   http://${publicHost}:${ports.preview}
+  App preview   http://${publicHost}:${ports.preview} (the first visit compiles the app)
   Sign in       ${DEMO_OWNER_EMAIL} or ${DEMO_PARTNER_EMAIL}, password ${DEMO_PASSWORD}
   Simulator     http://${publicHost}:${ports.simulator}
   API           http://${publicHost}:${ports.api}

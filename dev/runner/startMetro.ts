@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { DEV_APPLE_TEAM_ID } from '../devSettings';
 import { EXPO_ENVIRONMENT, EXPO_EXECUTABLE, MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from '../expo';
 import type { DevOptions } from './devOptions';
 
@@ -16,9 +17,13 @@ export function startMetro(
       cwd: directory,
       stdio: ['ignore', 'ignore', 'inherit'],
       env: {
+        // The config plugin warns without a team id, although Metro signs nothing.
+        APPLE_TEAM_ID: DEV_APPLE_TEAM_ID,
         ...process.env,
         ...EXPO_ENVIRONMENT,
         BROWSER: 'none',
+        // Headless mode sets this, and Expo then prints a warning.
+        EXPO_NO_WEB_SETUP: '0',
         REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
         EXPO_PUBLIC_API_URL: apiUrl,
         EXPO_PUBLIC_MAP_STYLE_URL: mapStyleUrl,

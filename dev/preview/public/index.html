@@ -35,6 +35,8 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin: auto; font: 15px system-ui">Compiling the app. The first visit can take a minute.</p>
+    </div>
   </body>
 </html>
