@@ -15,6 +15,12 @@ test('repeats no picture among the newest 26', () => {
   expect(new Set(fileNames).size).toBe(26);
 });
 
+test('schedules most pictures at night', () => {
+  const pictures = schedulePictures(150, new Date('2027-01-11T06:00Z'));
+
+  expect(pictures.filter(({ fileName }) => fileName.includes('-night-')).length).toBeGreaterThan(100);
+});
+
 test('schedules infrared pictures after sunset and the others in daylight, in every season', () => {
   const { lat, lng } = DEMO_SITES.meadow;
 

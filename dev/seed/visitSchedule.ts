@@ -4,8 +4,9 @@ import { DEMO_SITES } from '../mapStyle/demoSites';
 
 const MS_PER_DAY = 86_400_000;
 const SEQUENCE_INTERVAL_MS = 70_000;
-const MAX_DAY_VARIATION = 0.05;
-const MAX_NIGHT_VARIATION = 0.12;
+/** Half of the demo pictures show daylight, but game moves mostly after dark. */
+const DAY_VARIATION = { maxPhaseShift: 0.05, omissionProbability: 0.65 };
+const NIGHT_VARIATION = { maxPhaseShift: 0.1, omissionProbability: 0.1 };
 /** The schedule starts with whichever of the first visits, which have the best pictures, was last. */
 const START_VISIT_COUNT = 7;
 
@@ -80,12 +81,12 @@ function getNoise(seed: string): number {
   return createHash('sha256').update(seed).digest().readInt8() / 128;
 }
 
-/** Makes earlier weeks irregular: visits shift, and those of other species than boar are sometimes left out. */
+/** Makes earlier weeks irregular: visits shift, and some are omitted. */
 function varyVisit({ phase, pictureNames }: Visit, repetitionIndex: number): Visit {
   const seed = `${pictureNames.join()} ${repetitionIndex}`;
-  const isLeftOut = !seed.startsWith('wild_boar-night') && getNoise(`presence ${seed}`) > 0.4;
-  const maxVariation = phase < 1 ? MAX_DAY_VARIATION : MAX_NIGHT_VARIATION;
-  return { phase: phase + getNoise(seed) * maxVariation, pictureNames: isLeftOut ? [] : pictureNames };
+  const { maxPhaseShift, omissionProbability } = phase < 1 ? DAY_VARIATION : NIGHT_VARIATION;
+  const isOmitted = Math.abs(getNoise(`omission ${seed}`)) < omissionProbability;
+  return { phase: phase + getNoise(seed) * maxPhaseShift, pictureNames: isOmitted ? [] : pictureNames };
 }
 
 /** Returns `pictureCount` pictures before `latestTime`, newest first: daylight ones by day, infrared ones by night. */
