@@ -1,9 +1,9 @@
+import type { Coordinates } from '@trail-camera/contract/locations';
 import type { Feature, Geometry, Position } from 'geojson';
 
-/** A distance east and north. `toCoordinates` takes it as metres from `ORIGIN`. */
+/** A distance east and north. `toCoordinates` takes it as metres from its `origin`. */
 export type Offset = [east: number, north: number];
 
-const ORIGIN = { lat: 50.62, lng: 9.31 };
 const METRES_PER_DEGREE = 111_320;
 const SMOOTHING_PASS_COUNT = 3;
 
@@ -12,14 +12,25 @@ export function createFeature(kind: string, geometry: Geometry): Feature {
   return { type: 'Feature', properties: { kind }, geometry };
 }
 
-export function toCoordinates([east, north]: Offset): { lat: number; lng: number } {
-  const lng = ORIGIN.lng + east / (METRES_PER_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180));
-  const lat = ORIGIN.lat + north / METRES_PER_DEGREE;
+function getMetresPerDegreeLng({ lat }: Coordinates): number {
+  return METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+export function getDistanceMetres(start: Coordinates, end: Coordinates): number {
+  return Math.hypot(
+    (end.lng - start.lng) * getMetresPerDegreeLng(start),
+    (end.lat - start.lat) * METRES_PER_DEGREE,
+  );
+}
+
+export function toCoordinates(origin: Coordinates, [east, north]: Offset): Coordinates {
+  const lng = origin.lng + east / getMetresPerDegreeLng(origin);
+  const lat = origin.lat + north / METRES_PER_DEGREE;
   return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };
 }
 
-export function toPositions(offsets: Offset[]): Position[] {
-  return offsets.map(toCoordinates).map(({ lat, lng }) => [lng, lat]);
+export function toPositions(origin: Coordinates, offsets: Offset[]): Position[] {
+  return offsets.map((offset) => toCoordinates(origin, offset)).map(({ lat, lng }) => [lng, lat]);
 }
 
 /** Parses "east,north east,north ...", the notation of SVG's `points`. */

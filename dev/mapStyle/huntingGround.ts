@@ -1,3 +1,4 @@
+import type { Coordinates } from '@trail-camera/contract/locations';
 import type { Feature } from 'geojson';
 import {
   closeRing,
@@ -57,39 +58,51 @@ const HILLS: { center: Offset; contourCount: number }[] = [
 ];
 const CONTOUR_SPACING_METRES = 115;
 
-function createArea(kind: string, ring: Offset[]): Feature {
-  return createFeature(kind, { type: 'Polygon', coordinates: [toPositions(ring)] });
+function getRing(outline: string): Offset[] {
+  return closeRing(parseOffsets(outline));
 }
 
-function createLine(kind: string, offsets: Offset[]): Feature {
-  return createFeature(kind, { type: 'LineString', coordinates: toPositions(offsets) });
+function getRoundedRing(outline: string): Offset[] {
+  return smoothLine(getRing(outline));
 }
 
-function createParcels(kind: string, outlines: string[]): Feature[] {
-  return outlines.map((outline) => createArea(kind, closeRing(parseOffsets(outline))));
+function getCurve(line: string): Offset[] {
+  return smoothLine(parseOffsets(line));
 }
 
-function createRoundedAreas(kind: string, outlines: string[]): Feature[] {
-  return outlines.map((outline) => createArea(kind, smoothLine(closeRing(parseOffsets(outline)))));
-}
+const RINGS_BY_KIND = {
+  forest: FORESTS.map(getRoundedRing),
+  conifers: CONIFER_STANDS.map(getRoundedRing),
+  pond: PONDS.map(getRoundedRing),
+  meadow: [...CLEARINGS.map(getRoundedRing), ...MEADOWS.map(getRing)],
+  field: FIELDS.map(getRing),
+};
 
-function createCurves(kind: string, lines: string[]): Feature[] {
-  return lines.map((line) => createLine(kind, smoothLine(parseOffsets(line))));
-}
-
-export const HUNTING_GROUND: Feature[] = [
-  ...createRoundedAreas('forest', FORESTS),
-  ...createRoundedAreas('conifers', CONIFER_STANDS),
-  ...createRoundedAreas('meadow', CLEARINGS),
-  ...createRoundedAreas('pond', PONDS),
-  ...createParcels('meadow', MEADOWS),
-  ...createParcels('field', FIELDS),
-  ...createCurves('creek', CREEKS),
-  ...createCurves('road', ROADS),
-  ...createCurves('track', TRACKS),
-  ...HILLS.flatMap(({ center, contourCount }) =>
+const LINES_BY_KIND = {
+  creek: CREEKS.map(getCurve),
+  road: ROADS.map(getCurve),
+  track: TRACKS.map(getCurve),
+  contour: HILLS.flatMap(({ center, contourCount }) =>
     Array.from({ length: contourCount }, (_, index) =>
-      createLine('contour', createContour(center, (index + 1) * CONTOUR_SPACING_METRES)),
+      createContour(center, (index + 1) * CONTOUR_SPACING_METRES),
     ),
   ),
-];
+};
+
+/** Returns the landscape, which reaches about 3 km from `origin`. */
+export function createHuntingGround(origin: Coordinates): Feature[] {
+  return [
+    ...Object.entries(RINGS_BY_KIND).map(([kind, rings]) =>
+      createFeature(kind, {
+        type: 'MultiPolygon',
+        coordinates: rings.map((ring) => [toPositions(origin, ring)]),
+      }),
+    ),
+    ...Object.entries(LINES_BY_KIND).map(([kind, lines]) =>
+      createFeature(kind, {
+        type: 'MultiLineString',
+        coordinates: lines.map((line) => toPositions(origin, line)),
+      }),
+    ),
+  ];
+}

@@ -8,7 +8,7 @@ import Handlebars from 'handlebars';
 import { toDataURL } from 'qrcode';
 import { z } from 'zod';
 import { DEMO_PICTURES, readDemoFile } from '../demoPictures';
-import { DEMO_MAP_STYLE } from '../mapStyle/demoMapStyle';
+import { createDemoMapStyle } from '../mapStyle/demoMapStyle';
 import { getOutbox, renderRecordedMail } from './outbox';
 import {
   listSimulatedCameras,
@@ -46,15 +46,19 @@ function listDeviceLabels({ deviceBackend }: SimulatorDependencies): Promise<obj
 }
 
 function registerPageRoutes(simulator: FastifyInstance, dependencies: SimulatorDependencies): void {
-  simulator.get('/', async (_request, reply) =>
-    sendTemplate(reply, 'page', {
-      previewUrl: dependencies.previewUrl,
-      pictures: DEMO_PICTURES,
-      cameras: await listSimulatedCameras(dependencies.database),
-      devices: await listDeviceLabels(dependencies),
-    }),
+  simulator.get('/', (_request, reply) =>
+    sendTemplate(reply, 'page', { previewUrl: dependencies.previewUrl, pictures: DEMO_PICTURES }),
   );
-  simulator.get('/outbox', (_request, reply) => sendTemplate(reply, 'outbox', getOutbox(dependencies)));
+  // The page polls these three fragments.
+  simulator.get('/cameras', async (_request, reply) =>
+    sendTemplate(reply, 'cameras', { cameras: await listSimulatedCameras(dependencies.database) }),
+  );
+  simulator.get('/devices', async (_request, reply) =>
+    sendTemplate(reply, 'devices', { devices: await listDeviceLabels(dependencies) }),
+  );
+  simulator.get('/outbox', async (_request, reply) =>
+    sendTemplate(reply, 'outbox', await getOutbox(dependencies)),
+  );
   simulator.get<{ Params: { index: string } }>('/mails/:index', (request, reply) => {
     const mail = dependencies.mailSender.sentMails[Number(request.params.index)];
     return mail
@@ -64,9 +68,15 @@ function registerPageRoutes(simulator: FastifyInstance, dependencies: SimulatorD
   simulator.get<{ Params: { fileName: string } }>('/demo-pictures/:fileName', async (request, reply) =>
     reply.type('image/jpeg').send(await readDemoFile(demoFileNameSchema.parse(request.params.fileName))),
   );
-  simulator.get('/map/style.json', (_request, reply) =>
-    reply.header('access-control-allow-origin', '*').send(DEMO_MAP_STYLE),
-  );
+  simulator.get('/map/style.json', async (_request, reply) => {
+    const locations = await dependencies.database
+      .selectFrom('locations')
+      .select(['lat', 'lng'])
+      .orderBy('createdAt')
+      .execute();
+    return reply.header('access-control-allow-origin', '*').send(createDemoMapStyle(locations));
+  });
+  simulator.get('/favicon.ico', (_request, reply) => reply.code(204).send());
 }
 
 function registerActionRoutes(simulator: FastifyInstance, dependencies: SimulatorDependencies): void {

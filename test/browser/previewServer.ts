@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { DEMO_MAP_STYLE } from '@trail-camera/dev/mapStyle/demoMapStyle';
+import { createDemoMapStyle } from '@trail-camera/dev/mapStyle/demoMapStyle';
 import sirv from 'sirv';
 import { registerCleanup } from '../server/cleanup';
 import { createTestServer, startTestWorker, type TestServerOptions } from '../server/testServer';
@@ -29,7 +29,7 @@ export async function createPreviewServer({
     if (request.url.startsWith('/api/')) {
       server.api.routing(request, response);
     } else if (request.url === '/map/style.json') {
-      response.setHeader('content-type', 'application/json').end(JSON.stringify(DEMO_MAP_STYLE));
+      response.setHeader('content-type', 'application/json').end(JSON.stringify(createDemoMapStyle()));
     } else {
       servePreview(request, response);
     }
