@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { getPoolChannel } from './poolNotifications';
 
 /** Each pool has its own job slots, so that slow work in one never delays another. */
 export type JobPool = 'default' | 'recognition' | 'image' | 'alert' | 'mail' | 'download' | 'background';
@@ -43,7 +44,7 @@ export async function enqueueJob<Payload>(
   { priority, jobKey, runAt }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
-    select from graphile_worker.add_job(
+    select pg_notify(${getPoolChannel(job.pool)}, id::text) from graphile_worker.add_job(
       ${job.name},
       payload => ${JSON.stringify(payload)}::json,
       max_attempts => ${job.maxAttempts},
@@ -51,5 +52,6 @@ export async function enqueueJob<Payload>(
       job_key => ${jobKey ?? null},
       run_at => ${runAt ?? null}
     )
+    where run_at <= now()
   `.execute(database);
 }

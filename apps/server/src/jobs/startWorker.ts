@@ -1,8 +1,8 @@
-import { type ParsedCronItem, parseCronItems, type TaskList } from 'graphile-worker';
+import { parseCronItems } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import type { JobHandler, JobPool, Sweep } from './job';
 import { addHeartbeats, startLockMonitor } from './jobLocks';
-import { startSupervisedRunner } from './supervisedRunner';
+import { type RunnerPlan, startSupervisedRunner } from './supervisedRunner';
 import { createTaskList } from './taskList';
 
 export type WorkerOptions = {
@@ -11,8 +11,6 @@ export type WorkerOptions = {
   /** How long after its last heartbeat a job counts as abandoned and runs again. */
   lockTimeoutMs?: number;
 };
-
-type RunnerPlan = { concurrency: number; taskList: TaskList; parsedCronItems?: ParsedCronItem[] };
 
 const DEFAULT_LOCK_TIMEOUT_MS = 30_000;
 const DEFAULT_POOL_CONCURRENCY = 6;
@@ -34,6 +32,7 @@ function planJobRunners(jobHandlers: JobHandler[], recognitionConcurrency: numbe
     background: BACKGROUND_POOL_CONCURRENCY,
   };
   return Object.entries(concurrencyByPool).map(([pool, concurrency]) => ({
+    poolName: pool,
     concurrency,
     taskList: createTaskList(jobHandlers.filter(({ job }) => job.pool === pool)),
   }));
@@ -41,6 +40,7 @@ function planJobRunners(jobHandlers: JobHandler[], recognitionConcurrency: numbe
 
 function planSweepRunner({ clock }: Dependencies<'clock'>, sweeps: Sweep[]): RunnerPlan {
   return {
+    poolName: 'sweep',
     concurrency: SWEEP_CONCURRENCY,
     taskList: Object.fromEntries(sweeps.map((sweep) => [sweep.name, () => sweep.run(clock.now())])),
     parsedCronItems: parseCronItems(

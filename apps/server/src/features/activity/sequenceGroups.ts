@@ -1,5 +1,5 @@
 import { MAX_SEQUENCE_GAP_MS } from '@trail-camera/contract/sequences';
-import { EMPTY_SPECIES_CODE } from '@trail-camera/contract/species';
+import { EMPTY_SPECIES_CODE, SPECIES } from '@trail-camera/contract/species';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 
@@ -12,6 +12,9 @@ export type SequenceGroup = {
   speciesCodes: string[];
   sequenceCount: number;
 };
+
+// Listing the codes lets the index bound the period; `<> 'empty'` would scan a location's whole history.
+const SUBJECT_SPECIES_CODES = SPECIES.map(({ code }) => code).filter((code) => code !== EMPTY_SPECIES_CODE);
 
 /** Forms the sequences within `scope` as the contract's `groupIntoSequences` does, and counts them. */
 export async function listSequenceGroups(
@@ -26,7 +29,7 @@ export async function listSequenceGroups(
         ) as previous_captured_at
       from picture_species
       where location_id = any(${locationIds}) and effective_captured_at between ${from} and ${to}
-        and species_code <> ${EMPTY_SPECIES_CODE}
+        and species_code = any(${SUBJECT_SPECIES_CODES})
     ),
     sequence_members as (
       select location_id, camera_id, species_code,
