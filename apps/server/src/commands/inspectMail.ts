@@ -1,4 +1,5 @@
-import { open } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { parseArgs } from 'node:util';
 import { DateTime, IANAZone } from 'luxon';
 import { inspectMessage } from '../features/inboundMail';
@@ -25,7 +26,9 @@ async function inspectMail(): Promise<void> {
   if (!receivedAt.isValid) {
     throw new Error(`--received-at must be an ISO 8601 time, received "${receivedAtText}"`);
   }
-  const source = (await open(filePath)).createReadStream();
+  // An editor can put a byte order mark or blank lines before the header, which would end it.
+  const raw = (await readFile(filePath, 'latin1')).replace(/^(?:\xef\xbb\xbf)?\s*(?=[\w-]+:)/, '');
+  const source = Readable.from([Buffer.from(raw, 'latin1')]);
   console.log(JSON.stringify(await inspectMessage(source, { receivedAt: receivedAt.toJSDate(), timezone })));
 }
 

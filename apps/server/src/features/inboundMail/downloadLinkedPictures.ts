@@ -6,6 +6,9 @@ import type { TimeContext } from './parser/parseCaptureTime';
 import type { ParsedMessage } from './parser/parseMessage';
 import { type PictureSelection, selectPictures } from './parser/selectPictures';
 
+/** Bounds the work for links on unknown hosts, which cost no request. */
+const MAX_LINK_COUNT = 200;
+
 const PROBLEM_CODE_BY_FAILURE: Record<LinkFailure, MessageProblem['code']> = {
   hostNotAllowed: 'link_host_unknown',
   tooLarge: 'image_too_large',
@@ -21,7 +24,7 @@ export async function downloadLinkedPictures(
 ): Promise<PictureSelection & { isIncomplete: boolean }> {
   const images: ImageFile[] = [];
   const failures: { failure: LinkFailure; host: string }[] = [];
-  for (const { url, caption } of links) {
+  for (const { url, caption } of links.slice(0, MAX_LINK_COUNT)) {
     const { host, pathname } = new URL(url);
     const requestCount =
       images.length + failures.filter(({ failure }) => failure !== 'hostNotAllowed').length;

@@ -3,7 +3,7 @@ import { createFakeLinkDownloader } from '@trail-camera/dev/standIns/fakeLinkDow
 import { createCameraFixture } from '@trail-camera/test/server/factories';
 import { runDelayedJobs, runPendingJobs } from '@trail-camera/test/server/jobs';
 import { fetchMessageLog, sendCameraMail } from '@trail-camera/test/server/mailFactories';
-import { fetchPicture } from '@trail-camera/test/server/pictureFactories';
+import { createBlankImage, fetchPicture } from '@trail-camera/test/server/pictureFactories';
 import { startPictureHost } from '@trail-camera/test/server/pictureHost';
 import { createTestServer } from '@trail-camera/test/server/testServer';
 
@@ -45,6 +45,18 @@ test('logs no problem for decoration on another host beside the picture', async 
   );
 
   expect(await fetchEntry()).toMatchObject({ pictureIds: [expect.any(String)], problems: [] });
+});
+
+test('takes the linked picture instead of an embedded logo', async () => {
+  const logo = await createBlankImage({ width: 400, height: 130 }).png().toBuffer();
+  const { server, owner, fetchEntry } = await deliverHtml(
+    `<img src="data:image/png;base64,${logo.toString('base64')}"><img src="ORIGIN/1.jpg">`,
+  );
+
+  const { pictureIds } = await fetchEntry();
+
+  expect(pictureIds).toHaveLength(1);
+  expect((await fetchPicture(server, owner, pictureIds[0])).height).toBeGreaterThan(130);
 });
 
 test('tries again after the host was unavailable', async () => {

@@ -107,6 +107,18 @@ test('makes an MP4 the video of the picture that it came with', async () => {
   expect((await downloadFile(server, picture.files.video)).bytes.toString('latin1', 4, 8)).toBe('ftyp');
 });
 
+test("keeps a resent video in its picture's directory after the camera has moved", async () => {
+  const { server, owner, camera } = await createFixture();
+  const newLocation = await createLocation(server, owner);
+  await deliverMailFixture(server, camera, 'picture-and-video.eml');
+  await fetchBody(server, owner, 'PATCH', `/api/cameras/${camera.id}`, { locationId: newLocation.id });
+
+  await deliverMailFixture(server, camera, 'picture-and-video.eml');
+
+  const pictures = await server.database.selectFrom('pictures').select('videoKey').execute();
+  expect(pictures).toEqual([{ videoKey: expect.stringContaining(`loc/${camera.locationId}/`) }]);
+});
+
 test('offers a video without a picture in the log', async () => {
   const { server, camera, fetchLog } = await createFixture();
 

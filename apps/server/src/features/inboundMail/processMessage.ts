@@ -64,9 +64,12 @@ export async function processMessage(
   }
 
   const linked = await downloadLinkedPictures(linkDownloader, parsed, message);
-  const pictures = [...parsed.pictures, ...linked.pictures];
+  const willRetry =
+    linked.isIncomplete && clock.now().getTime() - message.receivedAt.getTime() < LINK_RETRY_PERIOD_MS;
+  // A message has links only beside small images, and beside a linked picture those are logos.
+  const pictures = linked.pictures.length > 0 || willRetry ? linked.pictures : parsed.pictures;
   const pictureIds = await storePictures(dependencies, message, pictures, parsed.messageId);
-  if (linked.isIncomplete && clock.now().getTime() - message.receivedAt.getTime() < LINK_RETRY_PERIOD_MS) {
+  if (willRetry) {
     throw new Error(`a picture host of message ${messageId} is unavailable`);
   }
 

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies';
-import { attachVideo, ingestPicture } from '../pictures';
+import { attachVideo, findPicture, ingestPicture } from '../pictures';
 import { getMessageVideoKey } from './fileKeys';
 import type { VideoFile } from './parser/messageContents';
 import type { MailPicture } from './parser/selectPictures';
@@ -46,8 +46,10 @@ export async function storeVideos(
   const fileNames: string[] = [];
   for (const { format, bytes, fileName } of videos) {
     const pictureId = format === 'mp4' ? pictureIdsWithoutVideo.shift() : undefined;
-    if (pictureId) {
-      await attachVideo(dependencies, { id: pictureId, locationId: message.locationId }, bytes);
+    // After a camera's move, a resend's earlier copy belongs to another location than the message.
+    const picture = pictureId && (await findPicture(dependencies.database, pictureId));
+    if (picture) {
+      await attachVideo(dependencies, picture, bytes);
     } else {
       await dependencies.fileStore.writeFile(getMessageVideoKey(message, fileNames.length), bytes);
       fileNames.push(fileName);

@@ -2,9 +2,11 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { MAX_FORWARDING_DEPTH, type MessageProblem } from '@trail-camera/contract/messageLog';
 import libmime from 'libmime';
+import { detectImageFormat } from '../../pictures';
 import { decodeText, toStorableText } from './decodeText';
+import { extractDataUrlImages, findEmbeddedMessage } from './embeddedContent';
 import { detectFileType } from './fileSignatures';
-import { findHeaderParameter, type MimePart, readMimeParts } from './mimeParts';
+import { type MimePart, readMimeParts } from './mimeParts';
 import type { PictureLink } from './pictureLinks';
 import { readHtml } from './readHtml';
 
@@ -31,6 +33,7 @@ const MAX_HEADER_LENGTH = 255;
 const MAX_PART_COUNT = 200;
 const MAX_TOTAL_TEXT_LENGTH = 256 * 1024;
 const HTML_PATTERN = /<(?:html|body|table|br|div|img)\b/i;
+const UNREADABLE_PROBLEM: MessageProblem = { code: 'message_unreadable', detail: '' };
 
 type Reader = { contents: MessageContents; partCount: number; textLength: number };
 
@@ -56,6 +59,15 @@ function addBody(reader: Reader, part: MimePart, origin: MessageText): void {
   }
 }
 
+function addHtmlPart(reader: Reader, part: MimePart, origin: MessageText): void {
+  const { html, images } = extractDataUrlImages(part.bytes);
+  reader.partCount += images.length;
+  reader.contents.images.push(
+    ...images.filter(detectImageFormat).map((bytes) => ({ fileName: '', bytes, origin })),
+  );
+  addBody(reader, { ...part, bytes: html }, origin);
+}
+
 /** The sender chooses the name, so the extension under which users save the file comes from its signature. */
 function getVideoFileName(declaredName: string, format: VideoFile['format']): string {
   return `${path.parse(declaredName).name || 'video'}.${format}`;
@@ -72,26 +84,11 @@ function addPart(reader: Reader, part: MimePart, origin: MessageText): void {
     contents.videos.push({ fileName: getVideoFileName(fileName, fileType), bytes, format: fileType });
   } else if (/\.(?:jpe?g|png|hei[cf])$/i.test(fileName) || /^image\/(?:p?jpe?g|png)/.test(part.contentType)) {
     contents.problems.push({ code: 'image_unreadable', detail: fileName });
+  } else if (part.contentType.startsWith('text/html')) {
+    addHtmlPart(reader, part, origin);
   } else {
     addBody(reader, part, origin);
   }
-}
-
-/** Returns the parts of a multipart whose header was too malformed to split it, as a message of their own. */
-function repairMultipart(part: MimePart): Buffer | undefined {
-  const boundary = findHeaderParameter(part.getHeader('content-type'), 'boundary');
-  if (!boundary || !part.bytes.includes(`--${boundary}`)) {
-    return undefined;
-  }
-  return Buffer.concat([
-    Buffer.from(`Content-Type: multipart/mixed; boundary="${boundary}"\r\n\r\n`),
-    part.bytes,
-  ]);
-}
-
-function isAttachedMessage({ contentType, fileName, bytes }: MimePart): boolean {
-  const isDeclared = /^message\/(?:rfc822|global)/.test(contentType) || /\.eml$/i.test(fileName ?? '');
-  return isDeclared && !detectFileType(bytes);
 }
 
 async function readParts(
@@ -110,22 +107,36 @@ async function readParts(
     }
     reader.partCount += 1;
     if (reader.partCount > MAX_PART_COUNT) {
-      throw new RangeError(`message must have at most ${MAX_PART_COUNT} parts`);
+      contents.problems.push(UNREADABLE_PROBLEM);
+      return;
     }
-    const repairedMultipart = repairMultipart(part);
-    if (!repairedMultipart && !isAttachedMessage(part)) {
+    const embedded = findEmbeddedMessage(part);
+    if (!embedded) {
       addPart(reader, part, origin);
     } else if (depth >= MAX_FORWARDING_DEPTH) {
       contents.problems.push({ code: 'forwarded_too_deeply', detail: decodeHeader(part.fileName ?? '') });
     } else {
-      const nestedSource = Readable.from([repairedMultipart ?? part.bytes]);
-      await readParts(reader, nestedSource, depth + 1, repairedMultipart && origin);
+      const nestedParent = embedded.isForwarded ? undefined : origin;
+      await readMessage(reader, Readable.from([embedded.bytes]), depth + 1, nestedParent);
     }
   }
 }
 
-function isStructureLimitError(error: unknown): boolean {
-  return error instanceof RangeError || (error as NodeJS.ErrnoException).code === 'EMAXLEN';
+/** A header past the splitter's limit ends only the message that has it, not the one around it. */
+async function readMessage(
+  reader: Reader,
+  source: Readable,
+  depth: number,
+  parent?: MessageText,
+): Promise<void> {
+  try {
+    await readParts(reader, source, depth, parent);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EMAXLEN') {
+      throw error;
+    }
+    reader.contents.problems.push(UNREADABLE_PROBLEM);
+  }
 }
 
 /** Sorts the parts of a raw message by what they hold. Rejects only if `source` fails. */
@@ -139,13 +150,6 @@ export async function readMessageContents(source: Readable): Promise<MessageCont
     anchorUrls: [],
     problems: [],
   };
-  try {
-    await readParts({ contents, partCount: 0, textLength: 0 }, source, 0);
-  } catch (error) {
-    if (!isStructureLimitError(error)) {
-      throw error;
-    }
-    contents.problems.push({ code: 'message_unreadable', detail: '' });
-  }
+  await readMessage({ contents, partCount: 0, textLength: 0 }, source, 0);
   return contents;
 }

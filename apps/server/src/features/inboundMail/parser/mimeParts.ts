@@ -1,4 +1,4 @@
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline, type Readable, type Writable } from 'node:stream';
 import { type MimeNode, Splitter, type SplitterChunk } from '@zone-eu/mailsplit';
 
 /** One node of a MIME tree, with its transfer encoding removed. The first is the message itself. */
@@ -10,29 +10,31 @@ export type MimePart = {
   getHeader(name: string): string;
 };
 
+type OpenPart = { node: MimeNode; decoder: Writable; decodedChunks: Promise<Buffer[]> };
+
 // "/9j/" and "iVBORw0KGgo" are the signatures of JPEG and PNG in base64.
 const BASE64_IMAGE_PATTERN = /^\s*(?:\/9j\/|iVBORw0KGgo)/;
 
 /** Reads a header's parameter also without the semicolon before it, which some firmware omits. */
-export function findHeaderParameter(header: string, name: string): string | undefined {
+function findHeaderParameter(header: string, name: string): string | undefined {
   const match = new RegExp(`\\b${name}=(?:"([^"]{1,255})"|([^\\s;"]{1,255}))`, 'i').exec(header);
   return match?.[1] ?? match?.[2];
 }
 
-/** Without its semicolon, the boundary parameter reads as a part of the type. */
-function isUnsplitMultipart({ contentType }: MimeNode): boolean {
-  return String(contentType).includes('boundary=');
+/** The body is decoded as it arrives: decoding megabytes at once would block the event loop. */
+function openPart(node: MimeNode): OpenPart {
+  const decoder = node.getDecoder();
+  return { node, decoder, decodedChunks: decoder.toArray() };
 }
 
-async function decodeBody(node: MimeNode, chunks: Buffer[]): Promise<Buffer> {
-  const decoder = node.getDecoder();
-  chunks.splice(0).forEach((chunk) => decoder.write(chunk));
-  const bytes = Buffer.concat((await decoder.end().toArray()) as Buffer[]);
+async function readBody({ decoder, decodedChunks }: OpenPart): Promise<Buffer> {
+  decoder.end();
+  const bytes = Buffer.concat(await decodedChunks);
   const isUndeclaredBase64 = BASE64_IMAGE_PATTERN.test(bytes.toString('latin1', 0, 16));
   return isUndeclaredBase64 ? Buffer.from(bytes.toString('latin1'), 'base64') : bytes;
 }
 
-async function createPart(node: MimeNode, chunks: Buffer[]): Promise<MimePart> {
+function createPart(node: MimeNode, bytes: Buffer): MimePart {
   const getHeader = (name: string): string => (node.headers ? node.headers.getFirst(name) : '');
   const fileName =
     node.filename ||
@@ -42,28 +44,31 @@ async function createPart(node: MimeNode, chunks: Buffer[]): Promise<MimePart> {
     contentType: node.contentType || '',
     charset: node.charset || null,
     fileName: fileName ?? null,
-    bytes: await decodeBody(node, chunks),
+    bytes,
     getHeader,
   };
 }
 
-/** Yields each part as soon as it is complete. An attached message stays one part. */
+/**
+ * Yields each part as soon as it is complete. An attached message stays one part. A multipart has bytes
+ * only if its declared boundary split nothing.
+ */
 export async function* readMimeParts(source: Readable): AsyncGenerator<MimePart> {
   // An error of either stream destroys the splitter, and so reaches the loop below.
   const splitter = pipeline(source, new Splitter({ ignoreEmbedded: true }), () => undefined);
-  let node: MimeNode | undefined;
-  const chunks: Buffer[] = [];
+  let part: OpenPart | undefined;
   for await (const item of splitter as AsyncIterable<SplitterChunk>) {
     if (item.type === 'node') {
-      if (node) {
-        yield await createPart(node, chunks);
+      if (part) {
+        const isPreamble = item.parentNode === part.node;
+        yield createPart(part.node, isPreamble ? Buffer.alloc(0) : await readBody(part));
       }
-      node = item;
-    } else if (item.type === 'body' || (item.node === node && isUnsplitMultipart(node))) {
-      chunks.push(item.value);
+      part = openPart(item);
+    } else if (item.node === part?.node) {
+      part.decoder.write(item.value);
     }
   }
-  if (node) {
-    yield await createPart(node, chunks);
+  if (part) {
+    yield createPart(part.node, await readBody(part));
   }
 }

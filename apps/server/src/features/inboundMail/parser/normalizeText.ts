@@ -1,13 +1,17 @@
 const MAX_TEXT_LENGTH = 16 * 1024;
 
-function splitCells(line: string): string[] {
-  return line.split('\t').map((cell) => cell.trim());
+/** Those of an HTML table after `readHtml`, of CSV, and of a table drawn in text. */
+const CELL_DELIMITERS = ['\t', ';', '|', ','];
+
+function splitCells(line: string, delimiter: string): string[] {
+  return line.split(delimiter).map((cell) => cell.trim());
 }
 
 /** Returns "label: value" lines if `header` and `row` are the head and first row of a table. */
 function pairTableCells(header: string, row = ''): string[] {
-  const labels = splitCells(header);
-  const values = splitCells(row);
+  const delimiter = CELL_DELIMITERS.find((candidate) => header.includes(candidate)) ?? '\t';
+  const labels = splitCells(header, delimiter);
+  const values = splitCells(row, delimiter);
   const isHeader = labels.length > 1 && labels.length === values.length && !/\d|:/.test(header);
   // In a table of two columns, a first cell without a digit is a label of its own.
   if (!isHeader || (labels.length === 2 && !/\d/.test(values[0] ?? ''))) {
@@ -26,7 +30,7 @@ export function normalizeText(text: string): string {
     .replace(/[º˚]/g, '°')
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u2010-\u2015\u2212]|\bminus (?=\d)/g, '-')
     .replaceAll('*', '')
     .split(/[\r\n]+/)
     .map((line) => line.replace(/^[> ]+/, ''))

@@ -39,6 +39,9 @@ test.each([
   'Plan expires 01.01.2027 00:00\nTaken: 06.12.2026 15:29:46',
   '> Von: cam@sender.example\n> Datum: 6. Dezember 2026 um 15:31\n> Betreff: Bild\n>\n> 06/12/2026 15:29:46',
   'From: cam\nSent: Sunday, December 6, 2026 3:31 PM\nTo: me\n\nDec 6 2026 3:29:46 PM',
+  'Betreff: Bild\nDatum: Sun, 6 Dec 2026 15:31:00 +0100\nVon: cam@sender.example\n\n12/06 15:29:46',
+  'On Sun, Dec 6, 2026 at 3:31 PM Cam <\ncam@sender.example> wrote:\n> 12/06 15:29:46',
+  'Von: Kamera 1\nDatum: 06.12.2026 15:29:46',
   'Am 06.12.2026 um 15:31 schrieb cam:\n> Aufnahme 06.12.2026 15:29:46',
 ])('reads %j', (text) => {
   expect(parse(text)).toBe('2026-12-06 15:29:46');

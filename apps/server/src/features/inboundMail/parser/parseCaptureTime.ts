@@ -11,10 +11,15 @@ type CalendarDate = { year: number; month: number; day: number };
 const MAX_MATCH_COUNT = 20;
 const MAX_UNMARKED_DISTANCE_MS = Duration.fromObject({ days: 90 }).toMillis();
 
-// The header that a mail program quotes above a forwarded message tells when it was sent, not taken.
-const QUOTED_DATE_PATTERN =
-  /(?<=^(?:from|von): .{1,200}\n(?:(?:subject|betreff|to|an): .{1,200}\n)?)(?:date|datum): .*|^(?:sent|gesendet): .*|^(?:on|am) .{1,200}(?:wrote:|schrieb).*/gm;
-const OTHER_DATE_PATTERN = /^.{0,40}(?:expir|valid until|renew|next |ablauf|gültig bis|nächste).*/gm;
+/** Lines whose time is not that of the picture. */
+const IGNORED_LINE_PATTERNS = [
+  // A mail program quotes the sending time of a forwarded message below or above its sender.
+  /(?<=^(?:from|von): .{0,200}@.{1,200}\n(?:(?:subject|betreff|to|an): .{1,200}\n)?)(?:date|datum): .*/gm,
+  /^(?:date|datum): .*(?=\n(?:from|von): .{0,200}@)/gm,
+  /^(?:sent|gesendet): .*/gm,
+  /^(?:on|am) .{1,200}(?:(?:\n.{0,100})?wrote:|schrieb).*/gm,
+  /^.{0,40}(?:expir|valid until|renew|next |ablauf|gültig bis|nächste).*/gm,
+];
 
 function toFullYear(year: string): number {
   return year.length === 2 ? 2000 + Number(year) : Number(year);
@@ -77,7 +82,10 @@ function readMatch(groups: Groups, { receivedAt, timezone }: TimeContext): Date 
 }
 
 function findFirstTime(text: string, context: TimeContext): Date | null {
-  const searchedText = normalizeText(text).replace(QUOTED_DATE_PATTERN, '').replace(OTHER_DATE_PATTERN, '');
+  const searchedText = IGNORED_LINE_PATTERNS.reduce(
+    (rest, pattern) => rest.replace(pattern, ''),
+    normalizeText(text),
+  );
   // Patterns run from the most to the least explicit, so that digits in a serial number or URL come last.
   const matches = DATE_TIME_PATTERNS.flatMap((pattern) => [...searchedText.matchAll(pattern)]);
   for (const match of matches.slice(0, MAX_MATCH_COUNT)) {

@@ -50,6 +50,17 @@ describe('finds a picture', () => {
       'in a multipart without the semicolon',
       `Content-Type: multipart/mixed\r\n\tboundary="b"\r\n\r\n--b\r\n${BASE64}\r\n\r\nDATA\r\n--b--\r\n`,
     ],
+    [
+      'in a multipart whose boundary is on an unindented line',
+      `Content-Type: multipart/mixed;\r\nboundary="b"\r\n\r\n--b\r\n${BASE64}\r\n\r\nDATA\r\n--b--\r\n`,
+    ],
+    [
+      'in a multipart that declares another boundary',
+      `Content-Type: multipart/mixed; boundary="--b"\r\n\r\n--b\r\n${BASE64}\r\n\r\nDATA\r\n--b--\r\n`,
+    ],
+    ['in a multipart without a content type', `Subject: x\r\n\r\n--b\r\n${BASE64}\r\n\r\nDATA\r\n--b--\r\n`],
+    ['declared as a multipart', `Content-Type: multipart/mixed\r\n${BASE64}\r\n\r\nDATA`],
+    ['in a data URL', 'Content-Type: text/html\r\n\r\n<img src="data:image/jpeg;base64,DATA">'],
   ])('%s', async (_description, template) => {
     const { content } = await createAttachment();
 
@@ -115,6 +126,15 @@ test.each([
   });
 });
 
+test('keeps the picture after an unreadable attached message', async () => {
+  const attachments = [{ filename: 'bad.eml', content: 'a'.repeat(2_000_000) }, await createAttachment()];
+
+  expect(await parseMail({ attachments })).toMatchObject({
+    pictures: [{ fileName: 'picture.jpg' }],
+    problems: [{ code: 'message_unreadable' }],
+  });
+});
+
 test('keeps the first 20 pictures and reports the rest', async () => {
   const { pictures, problems } = await parseMail({ attachments: Array(21).fill(await createAttachment()) });
 
@@ -167,6 +187,17 @@ test.each([
     { html: '<a href="https://vendor.example/a.JPG">Open</a>' },
     ['https://vendor.example/a.JPG'],
   ],
+  [
+    'an anchor beside an image on another host',
+    { html: '<img src="https://www.example/top.jpg"><a href="https://vendor.example/a.jpg">Open</a>' },
+    ['https://www.example/top.jpg', 'https://vendor.example/a.jpg'],
+  ],
+  [
+    'an image but not the anchor around it',
+    { html: '<a href="https://vendor.example/a.jpg"><img src="https://vendor.example/b.jpg"></a>' },
+    ['https://vendor.example/b.jpg'],
+  ],
+  ['no styled tracking pixel', { html: '<img src="https://vendor.example/o" style="width:1px">' }, []],
   ['no unsubscribe link', { html: '<a href="https://vendor.example/unsubscribe">Stop</a>' }, []],
   ['no logo', { html: '<img src="https://vendor.example/logo.png">' }, []],
   ['no tracking pixel', { html: '<img src="https://vendor.example/o" width="1" height="1">' }, []],

@@ -18,7 +18,7 @@ export type ParsedMessage = PictureSelection & {
   words: MessageText;
   /** A readable excerpt for the message log. */
   text: string;
-  /** Empty if the message has a picture of its own: links beside one are signatures and adverts. */
+  /** Empty if the message has a full-size picture of its own: links beside one are signatures and adverts. */
   links: PictureLink[];
   videos: VideoFile[];
   status: StatusValues;
@@ -32,8 +32,10 @@ const CONFIRMATION_PATTERN =
   /forwarding confirmation|(?:confirm|verify).{0,40}forwarding|(?:confirmation|verification) code|bestätigungscode|weiterleitung.{0,40}bestätig|bestätig.{0,40}weiterleitung/i;
 
 function listLinks({ imageLinks, anchorUrls }: MessageContents, bodies: string[]): PictureLink[] {
-  // An anchor or a plain-text twin usually repeats the picture of an <img>.
-  const links = imageLinks.length > 0 ? imageLinks : findTextLinks([...anchorUrls, ...bodies].join('\n'));
+  // On the host of an <img>, an anchor or a plain-text twin repeats its picture, often in another size.
+  const imageHosts = new Set(imageLinks.map(({ url }) => new URL(url).host));
+  const textLinks = findTextLinks([...anchorUrls, ...bodies].join('\n'));
+  const links = [...imageLinks, ...textLinks.filter(({ url }) => !imageHosts.has(new URL(url).host))];
   return [...new Map(links.map((link) => [link.url, link])).values()];
 }
 
@@ -62,7 +64,7 @@ export async function parseMessage(source: Readable, context: TimeContext): Prom
     words: { subject, bodies },
     text: createLoggedText(bodies, isConfirmation ? contents.anchorUrls : []),
     pictures,
-    links: pictures.length > 0 || isConfirmation ? [] : listLinks(contents, bodies),
+    links: pictures.every(({ isSmall }) => isSmall) && !isConfirmation ? listLinks(contents, bodies) : [],
     videos: contents.videos,
     problems: [...contents.problems, ...problems],
     status: parseStatus(statusTexts),

@@ -12,15 +12,18 @@ function getPath(url: string): string | null {
   return /^https?:\/\//i.test(url) && URL.canParse(url) ? new URL(url).pathname : null;
 }
 
-function isSmallSize(attribute = ''): boolean {
-  return /^\d{1,3}(?:px)?$/.test(attribute) && parseInt(attribute, 10) < MIN_PICTURE_SIDE_PX;
+function isDeclaredSmall({ width, height, style = '' }: Record<string, string>): boolean {
+  const styleSizes = [...style.matchAll(/(?<!-)(?:width|height): ?(\w+%?)/gi)].map(([, size]) => size);
+  return [width, height, ...styleSizes].some(
+    (size = '') => /^\d{1,3}(?:px)?$/.test(size) && parseInt(size, 10) < MIN_PICTURE_SIDE_PX,
+  );
 }
 
 /** Returns the link of an `<img>`, unless its size or name shows that it is a logo or tracking pixel. */
 export function findImageLink(attributes: Record<string, string>): PictureLink | undefined {
   const url = attributes.src?.trim() ?? '';
   const path = getPath(url);
-  if (path === null || isSmallSize(attributes.width) || isSmallSize(attributes.height)) {
+  if (path === null || isDeclaredSmall(attributes)) {
     return undefined;
   }
   const caption = Object.entries(attributes)

@@ -9,7 +9,8 @@ import { parseCaptureTime, type TimeContext } from './parseCaptureTime';
 import { parseTemperature } from './parseStatus';
 import { MIN_PICTURE_SIDE_PX } from './pictureLinks';
 
-export type MailPicture = ImageMetadata & { fileName: string; bytes: Buffer };
+/** `isSmall` marks an image that would count as a logo beside a larger picture. */
+export type MailPicture = ImageMetadata & { fileName: string; bytes: Buffer; isSmall: boolean };
 
 export type PictureSelection = { pictures: MailPicture[]; problems: MessageProblem[] };
 
@@ -54,12 +55,14 @@ function readStatedValues(images: InspectedImage[], context: TimeContext): Map<M
 
 function createPictures(images: InspectedImage[], context: TimeContext): MailPicture[] {
   const statedValuesByOrigin = readStatedValues(images, context);
-  return images.map(({ fileName, bytes, origin, format, exif }) => {
+  return images.map((image) => {
+    const { fileName, bytes, origin, format, exif } = image;
     const stated = statedValuesByOrigin.get(origin);
     const { capturedAt, temperatureC, comment } = readImageMetadata(exif, context);
     return {
       fileName: fileName || `picture.${format === 'png' ? 'png' : 'jpg'}`,
       bytes,
+      isSmall: getShorterSide(image) < MIN_SIDE_BESIDE_PICTURE_PX,
       comment,
       capturedAt: capturedAt ?? stated?.capturedAt ?? parseCaptureTime([fileName], context),
       temperatureC: stated?.temperatureC ?? parseTemperature([comment]) ?? temperatureC,

@@ -18,7 +18,8 @@ type Converter = (...groups: string[]) => number;
 
 const { raw } = String;
 
-const SEPARATOR = raw`(?:[ :=|.([\n]|- ){0,6}`;
+/** A dash separates in "temp - 4c", and is a minus in "temp: - 4c". */
+const SEPARATOR = raw`(?:[ :=|."([\n]|(?<![:=] ?)- ){0,6}`;
 const END = raw`(?![\p{L}\d])`;
 const OUT_OF = raw` ?(?:/|of|out of|von) ?`;
 const NUMBER = raw`(\d{1,3}(?:[.,]\d{1,3})?)`;
@@ -32,11 +33,13 @@ function createLabel(names: string, qualifiers: string): string {
   return raw`(?<!\p{L})(?:${names})(?:[ _-]?\(?(?:${qualifiers})\)?){0,3}${SEPARATOR}`;
 }
 
+/** In "signal:low battery:ok", "low" is the value of the previous label. */
+const LOW_BATTERY = '(?!(?<=[:=] ?)low battery ?[:=])low battery';
 const BATTERY = createLabel(
-  '(?<!low )(?:batter(?:y|ies|ien?)|batt?|akku|bp)',
+  '(?<!(?<![:=] ?)low )(?:batter(?:y|ies|ien?)|batt?|akku|ladezustand|bp)',
   'level|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|stand|ladung|ladestand|zustand|kapazität|ist|bei',
 );
-const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?v|low|ok|good|full|niedrig|schwach|voll)`;
+const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?v|low|ok|good|medium|high|full|niedrig|schwach|gut|mittel|hoch|voll)`;
 
 const SIGNAL = createLabel(
   'signal|sig|empfangs?|netz|reception',
@@ -44,29 +47,29 @@ const SIGNAL = createLabel(
 );
 const CSQ = createLabel(raw`csq\)?`, 'signal|value|wert');
 
-const CARD = 'sd|tf|card|memory|storage|speicher|karte';
+const CARD = '(?:micro)?sd|tf|card|memory|storage|speicher|karte';
 const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität`;
-const FREE = '(?:free|available|remaining|left|frei(?:er)?|verfügbar)';
+const FREE = '(?:free|unused|available|remaining|left|frei(?:er)?|verfügbar)';
 const USED = '(?:used|usage|belegt(?:er)?|belegung|benutzt|genutzt|verwendet)';
 const TOTAL = '(?:total|gesamt|capacity|kapazität)';
 /** A SIM's data volume is stated in the same words as card space. */
 const NOT_MOBILE_DATA = '(?<!(?:data|daten|sim|traffic|volumen) ?)';
+const FREE_OR_USED = `(?:${FREE}|${USED})`;
+/** In "used/free: 3gb/13gb", the first amount does not belong to the last word. */
+const SD_PREFIX = `${NOT_MOBILE_DATA}(?<!(?:${FREE_OR_USED}|${TOTAL})/)(?:${CARD})?`;
 const SD = createLabel(CARD, CARD_WORDS);
-const SD_FREE = createLabel(`${NOT_MOBILE_DATA}(?:${CARD})?${FREE}`, `${CARD_WORDS}|/ ?${TOTAL}`);
-const SD_USED = createLabel(`${NOT_MOBILE_DATA}(?:${CARD})?${USED}`, `${CARD_WORDS}|/ ?${TOTAL}`);
-const SD_TOTAL = createLabel(
-  `${NOT_MOBILE_DATA}(?:${CARD})?${TOTAL}|(?:${CARD}) ?(?:size|größe)`,
-  CARD_WORDS,
-);
+const SD_FREE = createLabel(raw`${SD_PREFIX}${FREE}\)?`, `${CARD_WORDS}|/ ?${TOTAL}`);
+const SD_USED = createLabel(raw`${SD_PREFIX}${USED}\)?`, `${CARD_WORDS}|/ ?${TOTAL}`);
+const SD_TOTAL = createLabel(`${SD_PREFIX}${TOTAL}|(?:${CARD}) ?(?:size|größe)`, CARD_WORDS);
 const AMOUNT = raw`\d{1,7}(?:[.,]\d{1,3})?`;
 const UNIT = raw` ?[kmgt](?:i?b|bytes?)?${END}`;
 const SIZE = `(${AMOUNT})(${UNIT})`;
 /** In "12/32 gb", the first amount shares the second one's unit. */
 const FIRST_SIZE = `(${AMOUNT})(?=(?:${OUT_OF}${AMOUNT})?(${UNIT}))`;
-/** What follows the first amount in "12 gb free of 32 gb", up to the total. */
-const UP_TO_TOTAL = `(?:${UNIT})?(?: ${FREE}| ${USED})?${OUT_OF}`;
+/** What follows the first amount in "12 gb free of 32 gb", up to the total. "3 gb used / 9 gb free" has none. */
+const UP_TO_TOTAL = `(?:${UNIT})?(?: ${FREE_OR_USED}(?!${OUT_OF}${AMOUNT}${UNIT} ${FREE_OR_USED}))?${OUT_OF}`;
 /** An earlier value on the same line, as in "sd: 12 gb free, 20 gb used". */
-const EARLIER_VALUES = '(?:.{1,40}[,;|] ?)??';
+const EARLIER_VALUES = `(?:.{1,40}(?:[,;|]|${FREE_OR_USED} ?/) ?)??`;
 /** A word that a number follows labels that number, not the one before it. */
 const NO_NUMBER_FOLLOWS = raw`${END}(?![ :=]{0,3}\d)`;
 
@@ -85,10 +88,11 @@ const TABLE: Record<StatusField, [example: string, source: string, convert: Conv
     ['Battery:75.00%', raw`${BATTERY}(?:[<>~] ?|ca\.? )?${PERCENT}`, toNumber],
     ['Battery: 6.1V (80%)', `${BATTERY}${BATTERY_STATE}[ ,:(/[-]{1,3}${PERCENT}`, toNumber],
     ['Battery (%): 80', raw`${BATTERY}%[)\]]?${SEPARATOR}${NUMBER}${END}`, toNumber],
-    ['Low battery: 15%', `low battery${SEPARATOR}${PERCENT}`, toNumber],
+    ['Low battery: 15%', `${LOW_BATTERY}${SEPARATOR}${PERCENT}`, toNumber],
+    ['Power: 80%', raw`(?<![\p{L}-] ?)power${SEPARATOR}${PERCENT}`, toNumber],
     ['80% battery', raw`(?<![\d.,]|[:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
     ['Battery:Low', `${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}${NOT_A_SETTING}`, () => 10],
-    ['Low battery', `low battery${END}${NOT_A_SETTING}`, () => 10],
+    ['Low battery', `${LOW_BATTERY}${END}${NOT_A_SETTING}`, () => 10],
   ],
   signalBars: [
     ['Signal:80%', `${SIGNAL}(?:(?:[2-5]g|lte)[ ,(]{1,2})?${PERCENT}`, convertSignalPercent],
