@@ -49,6 +49,12 @@ test.each([
   expect(parseRows([row])).toEqual([]);
 });
 
+function isInsideImage({ left, top, width, height }, image) {
+  return (
+    Math.min(left, top, width - 1, height - 1, image.width - left - width, image.height - top - height) >= 0
+  );
+}
+
 test('yields a crop inside the image for any row', () => {
   const coordinate = fc.double({ min: -50, max: 150, noNaN: true });
   const side = fc.integer({ min: 1, max: 4000 });
@@ -56,17 +62,11 @@ test('yields a crop inside the image for any row', () => {
   fc.assert(
     fc.property(
       fc.tuple(coordinate, coordinate, coordinate, coordinate),
-      side,
-      side,
-      (corners, width, height) =>
-        parseRows([[...corners, 0.9, 0]])
-          .map(({ box }) => getSquareRegion(box, { width, height }))
-          .every(
-            (crop) =>
-              Math.min(crop.left, crop.top, crop.width - 1, crop.height - 1) >= 0 &&
-              crop.left + crop.width <= width &&
-              crop.top + crop.height <= height,
-          ),
+      fc.record({ width: side, height: side }),
+      (corners, image) =>
+        parseRows([[...corners, 0.9, 0]]).every(({ box }) =>
+          isInsideImage(getSquareRegion(box, image), image),
+        ),
     ),
   );
 });

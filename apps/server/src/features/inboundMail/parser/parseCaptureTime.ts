@@ -87,7 +87,9 @@ function findFirstTime(text: string, context: TimeContext): Date | null {
     normalizeText(text),
   );
   // Patterns run from the most to the least explicit, so that digits in a serial number or URL come last.
-  const matches = DATE_TIME_PATTERNS.flatMap((pattern) => [...searchedText.matchAll(pattern)]);
+  // `matchAll` copies its pattern, which V8 compiles anew after garbage collections; `search` does not.
+  const patterns = DATE_TIME_PATTERNS.filter((pattern) => searchedText.search(pattern) >= 0);
+  const matches = patterns.flatMap((pattern) => [...searchedText.matchAll(pattern)]);
   for (const match of matches.slice(0, MAX_MATCH_COUNT)) {
     const time = readMatch(match.groups ?? {}, context);
     if (time) {
