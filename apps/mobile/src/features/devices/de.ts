@@ -62,7 +62,7 @@ export const de: typeof en = {
     request: 'Video anfordern',
     actions: {
       none: 'Video',
-      requested: 'Angefordert',
+      requested: 'Angefragt',
       uploading: 'Lädt hoch',
       available: 'Abspielen',
       failed: 'Fehler',
@@ -87,7 +87,7 @@ export const de: typeof en = {
       },
       expired: { title: 'Dieses Video ist abgelaufen', message: 'Videos werden 30 Tage aufbewahrt.' },
       cameraOffline: {
-        title: 'Die Kamera ist nicht online',
+        title: 'Die Kamera ist offline',
         message: 'Du kannst das Video anfordern, sobald sie sich wieder meldet.',
       },
       missing: { title: 'Kein Video', message: 'Zu diesem Bild gibt es kein Video, oder es wurde gelöscht.' },

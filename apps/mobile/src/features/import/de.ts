@@ -3,7 +3,7 @@ import type { en } from './en';
 export const de: typeof en = {
   title: 'Bilder importieren',
   start: {
-    title: 'Von der Karte in die App',
+    title: 'Hol deine Bilder dazu',
     message: 'Importiere beliebig viele Bilder von „{{name}}“, per SD\u2011Karte oder vom Handy.',
     recognition: 'Das Wild wird erkannt',
     recognitionDetail: 'Sortiert wird nach Aufnahmezeit.',

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { MAX_IMAGE_BYTES } from '@trail-camera/contract/limits';
 import { buildLocation } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
@@ -74,6 +74,30 @@ test('cancels an upload in flight and offers to continue', async () => {
   await pressByRole('button', 'Cancel');
 
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('does not upload a file that was being read when the import was cancelled', async () => {
+  let finishReading;
+  const readBytes = () => new Promise<ArrayBuffer>((resolve) => (finishReading = resolve));
+  const { listUploadedNames } = await startImport([buildPickedFile('1.jpg', { readBytes })]);
+  await pressByRole('button', 'Cancel');
+
+  await act(async () => finishReading(new ArrayBuffer(3)));
+
+  expect(await screen.findByText('Import stopped')).toBeOnTheScreen();
+  expect(listUploadedNames()).toEqual([]);
+});
+
+test('discards a selection that arrives after the screen was left', async () => {
+  let finishPicking;
+  const file = buildPickedFile('1.jpg');
+  const { listUploadedNames } = await startImport(new Promise((resolve) => (finishPicking = resolve)));
+  await pressByRole('button', 'Back');
+
+  await act(async () => finishPicking([file]));
+
+  expect(file.release).toHaveBeenCalled();
+  expect(listUploadedNames()).toEqual([]);
 });
 
 test('asks before leaving with pictures that are not uploaded', async () => {

@@ -36,6 +36,10 @@ export function useImport(cameraId: string): ImportControls {
   useEffect(() => () => files.forEach((file) => file.release()), [files]);
 
   function upload(file: PickedFile, bytes: ArrayBuffer, signal: AbortSignal): Promise<ImportResult> {
+    // The import can be cancelled while `bytes` are being read.
+    if (signal.aborted) {
+      return Promise.reject(new Error(`upload of "${file.name}" was cancelled`));
+    }
     const fileName = file.name.slice(-MAX_FILE_NAME_LENGTH);
     const request = dispatch(
       importApi.endpoints.importPicture.initiate({ cameraId, fileName, bytes }, { track: false }),
@@ -48,9 +52,12 @@ export function useImport(cameraId: string): ImportControls {
     setState((current) => ({ ...current, outcomeByFile: new Map(current.outcomeByFile).set(file, outcome) }));
   }
 
-  async function run(remainingFiles: PickedFile[]): Promise<void> {
+  function createSignal(): AbortSignal {
     controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    return controllerRef.current.signal;
+  }
+
+  async function run(remainingFiles: PickedFile[], signal: AbortSignal): Promise<void> {
     setState((current) => ({ ...current, phase: 'running', error: undefined }));
     const error = await runImport({
       files: remainingFiles,
@@ -66,21 +73,31 @@ export function useImport(cameraId: string): ImportControls {
   }
 
   async function start(origin: PictureOrigin): Promise<void> {
+    const signal = createSignal();
     setState({ ...IDLE_STATE, phase: 'picking' });
     const pickedFiles = await filePicker.pickPictures(origin).catch((error: unknown) => {
       showErrorToast(error);
       return [];
     });
+    // Copying hundreds of files takes long enough for the user to leave the screen.
+    if (signal.aborted) {
+      pickedFiles.forEach((file) => file.release());
+      return;
+    }
     setState({ ...IDLE_STATE, files: pickedFiles });
     if (pickedFiles.length > 0) {
-      await run(pickedFiles);
+      await run(pickedFiles, signal);
     }
   }
 
   return {
     state,
     start,
-    resume: () => run(files.filter((file) => !outcomeByFile.has(file))),
+    resume: () =>
+      run(
+        files.filter((file) => !outcomeByFile.has(file)),
+        createSignal(),
+      ),
     cancel: () => controllerRef.current?.abort(),
     reset: () => setState(IDLE_STATE),
   };
