@@ -16,6 +16,9 @@ import { connectionSlice } from './connectionSlice';
 import type { StoreDependencies } from './dependencies';
 import { sessionSlice } from './sessionSlice';
 
+/** By default a check warns after 32 ms, which a busy machine exceeds however small the state is. */
+const DEVELOPMENT_CHECK_OPTIONS = { warnAfter: 1000 };
+
 const rootReducer = combineSlices(
   api,
   sessionSlice,
@@ -40,7 +43,11 @@ export function createStore(
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } })
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
+      })
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
   });

@@ -19,7 +19,7 @@ export const de: typeof en = {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Die offline gespeicherten Bilder werden von diesem Handy entfernt. In deinem Konto bleiben sie.',
+      'Die offline gespeicherten Bilder werden von diesem Handy entfernt. In deinem Konto bleiben sie erhalten.',
     unsentMessage_one:
       '{{count}} Änderung ist noch nicht gesendet. Sie geht verloren, wenn du dich jetzt abmeldest.',
     unsentMessage_other:
