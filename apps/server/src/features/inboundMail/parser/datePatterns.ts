@@ -34,7 +34,7 @@ const YEARLESS_DATE = raw`(?<first>\d\d?)(?<mark>[-/.])(?<!\d\k<mark>\d\d?.)(?<s
 
 const MERIDIEM = raw`(?: ?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
 const ZONE = raw`(?: ?(?<zone>(?:utc|gmt)(?:[+-]\d\d?(?::?\d\d)?)?|(?<! )z|[+](?:0\d|1[0-4]):?[034][05]|(?<=:\d\d:\d\d ?)-(?:0\d|1[0-2]):?[03]0)(?![\p{L}\d]))?`;
-const TIME = raw`(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?=\d\d[-._]\d\d))(?<minute>\d\d)(?:[-:._](?<seconds>\d\d)(?:\.\d{3})?)?(?!\d)${MERIDIEM}${ZONE}`;
+const TIME = raw`(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?=\d\d[-._]\d\d(?!\d)))(?<minute>\d\d)(?:[-:._](?<seconds>\d\d)(?:\.\d{3})?)?(?!\d)${MERIDIEM}${ZONE}`;
 // Between date and time stand punctuation and at most two words, such as "um" or "capture time".
 const GAP = raw`(?!\d)[^\p{L}\d]{0,5}(?:\p{L}{1,12}[^\p{L}\d]{0,4}){0,2}(?<!\d)`;
 

@@ -18,7 +18,8 @@ const IGNORED_LINE_PATTERNS = [
   /^(?:date|datum): .*(?=\n(?:from|von): .{0,200}@)/gm,
   /^(?:sent|gesendet): .*/gm,
   /^(?:on|am) .{1,200}(?:(?:\n.{0,100})?wrote:|schrieb).*/gm,
-  /^.{0,40}(?:expir|valid until|renew|next |ablauf|gültig bis|nächste).*/gm,
+  /^.{0,40}(?:expir|valid until|renew|next (?!to )|ablauf|gültig bis|nächste).*/gm,
+  /^(?:uploaded|hochgeladen|last (?:report|sync|contact)|letzter (?:bericht|kontakt)).*/gm,
 ];
 
 function toFullYear(year: string): number {

@@ -25,39 +25,43 @@ const OUT_OF = raw` ?(?:/|of|out of|von) ?`;
 const NUMBER = raw`(\d{1,3}(?:[.,]\d{1,3})?)`;
 const INTEGER = raw`(\d{1,2})(?![.,]?\d)`;
 const PERCENT = raw`${NUMBER} ?(?:%|percent|prozent)`;
+const PERCENT_HEADING = raw`(?:%|percent(?:age)?|prozent)[)\]]?${SEPARATOR}${NUMBER}${END}`;
 /** Tells "battery low" from the name of a setting, as in "battery low alarm: on". */
 const NOT_A_SETTING = raw`(?! (?:alarm|alert|warning|warnung|threshold) ?[:=]| ?[:=] ?(?:on|off|no|an|aus|nein))`;
 
-/** A label is one of `names`, and up to three of the words that cameras add to it. */
+/** A label is one of `names`, and up to five of the words that cameras add to it. */
 function createLabel(names: string, qualifiers: string): string {
-  return raw`(?<!\p{L})(?:${names})(?:[ _-]?\(?(?:${qualifiers})\)?){0,3}${SEPARATOR}`;
+  return raw`(?<!\p{L})(?:${names})(?:[ _-]?\(?(?:${qualifiers})\)?){0,5}${SEPARATOR}`;
 }
 
 /** In "signal:low battery:ok", "low" is the value of the previous label. */
 const LOW_BATTERY = '(?!(?<=[:=] ?)low battery ?[:=])low battery';
 const BATTERY = createLabel(
   '(?<!(?<![:=] ?)low )(?:batter(?:y|ies|ien?)|batt?|akku|ladezustand|bp)',
-  'level|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|stand|ladung|ladestand|zustand|kapazität|ist|bei',
+  'level|lvl|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|in|(?:lade|füll|zu)?stand|ladung|kapazität|ist|bei',
 );
-const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?v|low|ok|good|medium|high|full|niedrig|schwach|gut|mittel|hoch|voll)`;
+const RATING = 'low|weak|ok|good|medium|high|full|niedrig|schwach|gut|mittel|hoch|voll';
+const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?m?v|${RATING})`;
 
-const SIGNAL = createLabel(
-  'signal|sig|empfangs?|netz|reception',
-  'strength|level|quality|value|is|stärke|staerke|qualität|ist|gsm|lte|[2-5]g',
+const SIGNAL_LABEL = createLabel(
+  '(?:(?:mobil)?funk)?signal|sig|empfangs?|netz|reception',
+  'strength|level|quality|value|bars|is|pegel|stärke|staerke|qualität|ist|gsm|lte|[2-5]g',
 );
+/** The network type, a rating or the power in dBm can stand before the value. */
+const SIGNAL = raw`${SIGNAL_LABEL}(?:(?:[2-5]g|lte|${RATING}|-\d{2,3} ?dbm)[ ,(]{1,2})?`;
 const CSQ = createLabel(raw`csq\)?`, 'signal|value|wert');
 
-const CARD = '(?:micro)?sd|tf|card|memory|storage|speicher|karte';
-const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität`;
-const FREE = '(?:free|unused|available|remaining|left|frei(?:er)?|verfügbar)';
-const USED = '(?:used|usage|belegt(?:er)?|belegung|benutzt|genutzt|verwendet)';
+const CARD = '(?:micro)?sd|tf|card|memory|storage|speicher|karten?';
+const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität|on|the|auf|der`;
+const FREE = '(?:free|unused|available|remaining|left|(?:frei|verfügbar)(?:er)?)';
+const USED = '(?:used|usage|in use|occupied|belegung|(?:belegt|[bg]enutzt|verwendet|verbraucht)(?:er)?)';
 const TOTAL = '(?:total|gesamt|capacity|kapazität)';
 /** A SIM's data volume is stated in the same words as card space. */
-const NOT_MOBILE_DATA = '(?<!(?:data|daten|sim|traffic|volumen) ?)';
+const NOT_MOBILE_DATA = '(?<!(?:data|daten|sim|traffic|volumen)(?: plan| card|-karte)?[ :-]{0,2})';
 const FREE_OR_USED = `(?:${FREE}|${USED})`;
 /** In "used/free: 3gb/13gb", the first amount does not belong to the last word. */
 const SD_PREFIX = `${NOT_MOBILE_DATA}(?<!(?:${FREE_OR_USED}|${TOTAL})/)(?:${CARD})?`;
-const SD = createLabel(CARD, CARD_WORDS);
+const SD = createLabel(`${NOT_MOBILE_DATA}(?:${CARD})`, CARD_WORDS);
 const SD_FREE = createLabel(raw`${SD_PREFIX}${FREE}\)?`, `${CARD_WORDS}|/ ?${TOTAL}`);
 const SD_USED = createLabel(raw`${SD_PREFIX}${USED}\)?`, `${CARD_WORDS}|/ ?${TOTAL}`);
 const SD_TOTAL = createLabel(`${SD_PREFIX}${TOTAL}|(?:${CARD}) ?(?:size|größe)`, CARD_WORDS);
@@ -73,7 +77,7 @@ const EARLIER_VALUES = `(?:.{1,40}(?:[,;|]|${FREE_OR_USED} ?/) ?)??`;
 /** A word that a number follows labels that number, not the one before it. */
 const NO_NUMBER_FOLLOWS = raw`${END}(?![ :=]{0,3}\d)`;
 
-const TEMPERATURE = createLabel('(?:außen|aussen)?temp(?:erature?)?', 'is|ist');
+const TEMPERATURE = createLabel(raw`temp(?:erature)?|\p{L}{0,12}temperatur`, 'is|ist');
 const DEGREES = raw`((?:[-+] ?)?\d{1,3}(?:[.,]\d{1,2})?) ?`;
 /** In "cam1-5°c" the dash is no minus. */
 const UNLABELLED_DEGREES = raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?`;
@@ -87,25 +91,26 @@ const TABLE: Record<StatusField, [example: string, source: string, convert: Conv
     ['Battery:60%~80%', `${BATTERY}${NUMBER} ?%? ?(?:~|-|to|bis) ?${PERCENT}`, convertRange],
     ['Battery:75.00%', raw`${BATTERY}(?:[<>~] ?|ca\.? )?${PERCENT}`, toNumber],
     ['Battery: 6.1V (80%)', `${BATTERY}${BATTERY_STATE}[ ,:(/[-]{1,3}${PERCENT}`, toNumber],
-    ['Battery (%): 80', raw`${BATTERY}%[)\]]?${SEPARATOR}${NUMBER}${END}`, toNumber],
+    ['Battery (%): 80', `${BATTERY}${PERCENT_HEADING}`, toNumber],
     ['Low battery: 15%', `${LOW_BATTERY}${SEPARATOR}${PERCENT}`, toNumber],
     ['Power: 80%', raw`(?<![\p{L}-] ?)power${SEPARATOR}${PERCENT}`, toNumber],
     ['80% battery', raw`(?<![\d.,]|[:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
     ['Battery:Low', `${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}${NOT_A_SETTING}`, () => 10],
-    ['Low battery', `${LOW_BATTERY}${END}${NOT_A_SETTING}`, () => 10],
+    ['Low battery', `(?:${LOW_BATTERY}|niedriger (?:batterie|akku)stand)${END}${NOT_A_SETTING}`, () => 10],
   ],
   signalBars: [
-    ['Signal:80%', `${SIGNAL}(?:(?:[2-5]g|lte)[ ,(]{1,2})?${PERCENT}`, convertSignalPercent],
+    ['Signal:80%', `${SIGNAL}${PERCENT}`, convertSignalPercent],
+    ['Signal (%): 80', `${SIGNAL_LABEL}${PERCENT_HEADING}`, convertSignalPercent],
     ['Signal: 3/5', `${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
     ['Signal: 25/31', `${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
     ['CSQ:31', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
     ['Signal:full', `${SIGNAL}(?:full|voll)${END}`, () => 5],
-    ['Signal: 25', `${SIGNAL}${INTEGER}${END}(?! ?(?:[%/]|db|of|von))`, convertSignalNumber],
+    ['Signal: 25', `${SIGNAL_LABEL}${INTEGER}${END}(?! ?(?:[%/:]|db|of|von|g${END}))`, convertSignalNumber],
   ],
   sdUsedMb: [
     [
       'SD: 3 of 32 GB used',
-      raw`${SD}${EARLIER_VALUES}${FIRST_SIZE}(?:${UP_TO_TOTAL}${AMOUNT})?${UNIT} ?\(?${USED}${NO_NUMBER_FOLLOWS}`,
+      raw`${SD}${EARLIER_VALUES}${FIRST_SIZE}(?:${UP_TO_TOTAL}${AMOUNT})?${UNIT} ?\(?(?:${USED}|full|voll)${NO_NUMBER_FOLLOWS}`,
       toMegabytes,
     ],
     ['SD used: 3GB/32GB', `${SD_USED}${FIRST_SIZE}`, toMegabytes],
