@@ -35,3 +35,11 @@ test('any name gives one visible path segment', () => {
     fc.property(fc.string({ minLength: 1 }), (name) => /^[^./\\][^/\\]*$/.test(toDirectoryName(name))),
   );
 });
+
+test('marks a formula after a comma as text', () => {
+  expect(toSpreadsheetText('Oak,=1+1')).toBe("Oak,'=1+1");
+});
+
+test('leaves no formula after a comma in a directory name', () => {
+  expect(toDirectoryName('Oak,=1+1')).toBe('Oak,_1+1');
+});
