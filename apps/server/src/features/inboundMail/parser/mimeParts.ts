@@ -24,7 +24,7 @@ function findHeaderParameter(header: string, name: string): string | undefined {
 /** The body is decoded as it arrives: decoding megabytes at once would block the event loop. */
 function openPart(node: MimeNode): OpenPart {
   const decoder = node.getDecoder();
-  return { node, decoder, decodedChunks: decoder.toArray() };
+  return { node, decoder, decodedChunks: decoder.toArray() as Promise<Buffer[]> };
 }
 
 async function readBody({ decoder, decodedChunks }: OpenPart): Promise<Buffer> {
