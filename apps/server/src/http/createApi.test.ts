@@ -83,3 +83,11 @@ test('describes a request body in the OpenAPI document with the limits of the co
   const { schema } = body.paths['/api/locations'].post.requestBody.content['application/json'];
   expect(schema.properties.name).toMatchObject({ type: 'string', maxLength: 60 });
 });
+
+test('forbids HTTP caches to store a response', async () => {
+  const server = await createTestServer();
+
+  const response = await sendRequest(server, await createUser(server), 'GET', '/api/locations');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});

@@ -41,6 +41,11 @@ export async function createApi(
     throw new ApiError('not_found', `no ${request.method} route matches this path`);
   });
 
+  // The app erases its own cache on sign-out; the HTTP cache of iOS would keep coordinates and logins.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
   // Signed picture URLs are embedded by clients on other origins.
   await api.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await api.register(cors, {

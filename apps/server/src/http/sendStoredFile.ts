@@ -37,13 +37,9 @@ export async function sendStoredFile(
   if (downloadName) {
     reply.header('content-disposition', `attachment; filename="${downloadName.replace(/[^\w.-]/g, '_')}"`);
   }
-  return (
-    reply
-      .type(contentType)
-      .header('content-length', range ? range.end - range.start + 1 : fileSize)
-      .header('accept-ranges', 'bytes')
-      // The app has its own cache, which it erases on sign-out.
-      .header('cache-control', 'no-store')
-      .send(stream)
-  );
+  return reply
+    .type(contentType)
+    .header('content-length', range ? range.end - range.start + 1 : fileSize)
+    .header('accept-ranges', 'bytes')
+    .send(stream);
 }

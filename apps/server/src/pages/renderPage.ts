@@ -62,8 +62,5 @@ p, small { color: var(--textMuted); }
 
 /** Answers with a page in which every value of `content` is escaped. */
 export function renderPage(reply: FastifyReply, content: PageContent): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
-    .send(renderTemplate(content));
+  return reply.type('text/html; charset=utf-8').send(renderTemplate(content));
 }
