@@ -1,4 +1,4 @@
-import { expectVisible } from '../../browser/expectations';
+import { expectHidden, expectVisible } from '../../browser/expectations';
 import { enableAirplaneMode } from '../../browser/phone';
 import {
   answerLastCommand,
@@ -85,6 +85,8 @@ export const settings: Scenario = async ({ server: previewServer, openPhone, t, 
   await saveInterval('3');
   await captureState('unset', 'invalid');
   await saveInterval('30');
+  await expectVisible(page.getByText(t('devices:settings.sent')));
+  await expectHidden(page.getByText(t('devices:settings.sent')));
   await captureState('pending');
   await passTime(server, { hours: 24 });
   await captureState('failed');

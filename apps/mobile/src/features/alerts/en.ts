@@ -28,7 +28,7 @@ export const en = {
     requestableTitle: 'Notifications are not allowed yet',
     deniedTitle: 'Notifications are blocked on this phone',
     requestableMessage: 'This phone shows no push until you allow it.',
-    deniedMessage: "Allow them for this app in your phone's settings.",
+    deniedMessage: 'Allow them for this app in your phone’s settings.',
   },
   unverified: {
     title: 'Confirm your e-mail address',

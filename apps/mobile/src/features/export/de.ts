@@ -12,7 +12,7 @@ export const de: typeof en = {
     table: 'Tabelle für Excel',
     tableDetail: 'Zeit, Standort und Wildart je Bild.',
   },
-  footnote: 'Standorte, die andere mit dir teilen, sind nicht enthalten.',
+  footnote: 'Ohne die Standorte deiner Mitjäger.',
   create: 'Export erstellen',
   createAgain: 'Neuen Export erstellen',
   download: 'ZIP herunterladen',

@@ -10,7 +10,7 @@ export const en = {
     table: 'Table for Excel',
     tableDetail: 'Time, location and species of every picture.',
   },
-  footnote: 'Locations that partners share with you are not included.',
+  footnote: 'Partners’ locations are not included.',
   create: 'Create export',
   createAgain: 'Create new export',
   download: 'Download ZIP',

@@ -2,7 +2,7 @@ export const en = {
   setup: {
     title: 'Let your camera send its pictures here',
     message:
-      "Enter this address as the e\u2011mail or MMS recipient in the camera's menu, then take a test picture.",
+      'Enter this address as the e\u2011mail or MMS recipient in the camera’s menu, then take a test picture.',
     waitingTitle: 'Waiting for first picture',
     waitingMessage: 'You can leave this screen.',
     noPictureTitle: 'A message arrived, but no picture',
@@ -80,7 +80,7 @@ export const en = {
     },
     forwarded_too_deeply: {
       title: 'Forwarded more than {{maxForwardingDepth}} times',
-      advice: "Send the camera's own message straight to its address.",
+      advice: 'Send the camera’s own message straight to its address.',
     },
     link_host_unknown: {
       title: 'Link from an unknown host',
@@ -88,7 +88,7 @@ export const en = {
     },
     link_failed: {
       title: 'Linked picture could not be loaded',
-      advice: "The maker's server did not hand it over. Let the camera attach its pictures if it can.",
+      advice: 'The maker’s server did not hand it over. Let the camera attach its pictures if it can.',
     },
     message_too_large: {
       title: 'Message larger than {{maxMessageMb}} MB',

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import badgerPhoto from '../../../assets/onboarding/badger.jpg';
 import foxPhoto from '../../../assets/onboarding/fox.jpg';
 import roeDeerPhoto from '../../../assets/onboarding/roeDeer.jpg';
-import { radius, useTheme } from '../../ui';
+import { radius, spacing, useTheme } from '../../ui';
 
 /** `scale` and `shift` are fractions of the collage's height. The last photo lies on top. */
 const PHOTOS = [
@@ -13,12 +13,19 @@ const PHOTOS = [
   { source: roeDeerPhoto, scale: 0.92, shift: 0, rotate: '-1.5deg' },
 ];
 const MAX_HEIGHT = 210;
+/** The width of the fanned-out photos by the collage's height. */
+const ASPECT_RATIO = 1.72;
 /** What the steps and buttons need. A short phone gives the collage the rest. */
 const RESERVED_HEIGHT = 530;
 
 export function PhotoCollage(): ReactNode {
   const { colors } = useTheme();
-  const height = Math.max(100, Math.min(MAX_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT));
+  const window = useWindowDimensions();
+  const fittingHeight = Math.min(
+    window.height - RESERVED_HEIGHT,
+    (window.width - 2 * spacing.lg) / ASPECT_RATIO,
+  );
+  const height = Math.max(100, Math.min(MAX_HEIGHT, fittingHeight));
 
   return (
     <View aria-hidden style={[styles.collage, { height }]}>
