@@ -33,8 +33,10 @@ const DATES = [
 const YEARLESS_DATE = raw`(?<first>\d\d?)(?<mark>[-/.])(?<!\d\k<mark>\d\d?.)(?<second>\d\d?)\.?`;
 
 const MERIDIEM = raw`(?: ?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
+/** As in "pm 06:31". A lookbehind, because the gap before a time takes the word. */
+const LEADING_MERIDIEM = raw`(?<=(?:(?<!\p{L})(?<leadingMeridiem>[ap])m ?)?)`;
 const ZONE = raw`(?: ?(?<zone>(?:utc|gmt)(?:[+-]\d\d?(?::?\d\d)?)?|(?<! )z|[+](?:0\d|1[0-4]):?[034][05]|(?<=:\d\d:\d\d ?)-(?:0\d|1[0-2]):?[03]0)(?![\p{L}\d]))?`;
-const TIME = raw`(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?=\d\d[-._]\d\d(?!\d)))(?<minute>\d\d)(?:[-:._](?<seconds>\d\d)(?:\.\d{3})?)?(?!\d)${MERIDIEM}${ZONE}`;
+const TIME = raw`${LEADING_MERIDIEM}(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?=\d\d[-._]\d\d(?!\d)))(?<minute>\d\d)(?:[-:._](?<seconds>\d\d)(?:\.\d{3})?)?(?!\d)${MERIDIEM}${ZONE}`;
 // Between date and time stand punctuation and at most two words, such as "um" or "capture time".
 const GAP = raw`(?!\d)[^\p{L}\d]{0,5}(?:\p{L}{1,12}[^\p{L}\d]{0,4}){0,2}(?<!\d)`;
 

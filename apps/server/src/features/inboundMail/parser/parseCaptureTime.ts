@@ -19,6 +19,8 @@ const IGNORED_LINE_PATTERNS = [
   /^(?:sent|gesendet): .*/gm,
   /^(?:on|am) .{1,200}(?:(?:\n.{0,100})?wrote:|schrieb).*/gm,
   /^.{0,40}(?:expir|valid until|renew|next (?!to )|ablauf|gültig bis|nächste).*/gm,
+  // A camera's schedule.
+  /^(?:start|stopp?|end) ?(?:time|zeit).*/gm,
   /^(?:uploaded|hochgeladen|last (?:report|sync|contact)|letzter (?:bericht|kontakt)).*/gm,
 ];
 
@@ -47,11 +49,17 @@ function listCalendarDates(groups: Groups, receivedYear: number): CalendarDate[]
     .concat(yearFirstDates);
 }
 
-function getHour({ hour, meridiem }: Groups): number {
-  if (!meridiem || Number(hour) > 12) {
-    return Number(hour);
+function listHours(groups: Groups): number[] {
+  const hour = Number(groups.hour);
+  const meridiem = groups.meridiem ?? groups.leadingMeridiem;
+  if (!meridiem || hour > 12) {
+    return [hour];
   }
-  return (Number(hour) % 12) + (meridiem === 'p' ? 12 : 0);
+  if (meridiem === 'p') {
+    return [(hour % 12) + 12];
+  }
+  // Beside a date with dots, "am" can be the German word, as in "12:31 am Hochsitz".
+  return groups.mark === '.' ? [hour % 12, hour] : [hour % 12];
 }
 
 /** Converts "z", "gmt+1" or "+0100" to a zone name that luxon knows. */
@@ -70,10 +78,12 @@ export function pickClosestTime(readings: DateTime[], receivedAt: Date): Date | 
 }
 
 function readMatch(groups: Groups, { receivedAt, timezone }: TimeContext): Date | null {
-  const time = { hour: getHour(groups), minute: Number(groups.minute), second: Number(groups.seconds ?? 0) };
+  const time = { minute: Number(groups.minute), second: Number(groups.seconds ?? 0) };
   const zone = groups.zone ? toFixedZone(groups.zone) : timezone;
   const readings = listCalendarDates(groups, receivedAt.getUTCFullYear())
-    .map((date) => DateTime.fromObject({ ...date, ...time }, { zone }))
+    .flatMap((date) =>
+      listHours(groups).map((hour) => DateTime.fromObject({ ...date, ...time, hour }, { zone })),
+    )
     .filter(
       (reading) =>
         groups.isUnmarked === undefined ||

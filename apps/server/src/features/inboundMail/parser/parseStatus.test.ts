@@ -39,6 +39,7 @@ test.each([
   ['Battery: 150%', null],
   ['Low battery alarm: on', null],
   ['Combat: 50%', null],
+  ['Warn at battery 20%\nBattery: 70%', 70],
 ])('reads the battery in %j as %s', (text, batteryPct) => {
   expect(parseStatus([text])).toMatchObject({ batteryPct });
 });
@@ -96,6 +97,7 @@ test.each([
   ['SIM card: 20MB/500MB', null, null],
   ['SD: 40GB/32GB', null, null],
   ['SD: 412/9999', null, null],
+  ['SD: 1GB/4GB Used pictures: 20', 3072, 4096],
 ])('reads the card in %j as %s of %s MB used', (text, sdUsedMb, sdTotalMb) => {
   expect(parseStatus([text])).toMatchObject({ sdUsedMb, sdTotalMb });
 });

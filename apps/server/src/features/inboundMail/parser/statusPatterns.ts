@@ -37,7 +37,7 @@ function createLabel(names: string, qualifiers: string): string {
 /** In "signal:low battery:ok", "low" is the value of the previous label. */
 const LOW_BATTERY = '(?!(?<=[:=] ?)low battery ?[:=])low battery';
 const BATTERY = createLabel(
-  '(?<!(?<![:=] ?)low )(?:batter(?:y|ies|ien?)|batt?|akku|ladezustand|bp)',
+  '(?<!(?<![:=] ?)low |(?:warn|alarm|alert) at |(?:warnung|alarm) bei )(?:batter(?:y|ies|ien?)|batt?|akku|ladezustand|bp)',
   'level|lvl|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|in|(?:lade|füll|zu)?stand|ladung|kapazität|ist|bei',
 );
 const RATING = 'low|weak|ok|good|medium|high|full|niedrig|schwach|gut|mittel|hoch|voll';
@@ -74,8 +74,8 @@ const FIRST_SIZE = `(${AMOUNT})(?=(?:${OUT_OF}${AMOUNT})?(${UNIT}))`;
 const UP_TO_TOTAL = `(?:${UNIT})?(?: ${FREE_OR_USED}(?!${OUT_OF}${AMOUNT}${UNIT} ${FREE_OR_USED}))?${OUT_OF}`;
 /** An earlier value on the same line, as in "sd: 12 gb free, 20 gb used". */
 const EARLIER_VALUES = `(?:.{1,40}(?:[,;|]|${FREE_OR_USED} ?/) ?)??`;
-/** A word that a number follows labels that number, not the one before it. */
-const NO_NUMBER_FOLLOWS = raw`${END}(?![ :=]{0,3}\d)`;
+/** A word that a number or "pictures" follows labels that, not the number before it. */
+const NO_NUMBER_FOLLOWS = raw`${END}(?![ :=]{0,3}\d| (?:pictures|photos|images|files|bilder|fotos))`;
 
 const TEMPERATURE = createLabel(raw`temp(?:erature)?|\p{L}{0,12}temperatur`, 'is|ist');
 const DEGREES = raw`((?:[-+] ?)?\d{1,3}(?:[.,]\d{1,2})?) ?`;
