@@ -39,6 +39,8 @@ export async function createDeployment({ manifestPath, modelDirectory }: ModelPa
     FILE_DIRECTORY: await createTemporaryDirectory(),
     MODEL_MANIFEST: manifestPath,
     MODEL_DIRECTORY: modelDirectory,
+    RECOGNIZER_PROCESS_COUNT: process.env.RECOGNIZER_PROCESS_COUNT,
+    RECOGNIZER_THREAD_COUNT: process.env.RECOGNIZER_THREAD_COUNT,
     MAIL_RELAY_URL: mailRecorder.url,
     MAIL_FROM: 'alerts@trailcam.example',
     DEVICE_BACKEND_URL: `http://127.0.0.1:${closedPort}`,

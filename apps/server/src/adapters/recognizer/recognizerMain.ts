@@ -18,6 +18,8 @@ async function handleRequest(request: ProcessRequest): Promise<ProcessResponse> 
 
 // No image is decoded twice at the same size, so the cache would only hold memory.
 sharp.cache(false);
+// More threads cost more CPU time than they save on images of this size.
+sharp.concurrency(1);
 
 // A terminal or service manager signals the whole process group, and the parent still finishes its analyses.
 process.on('SIGINT', () => {});

@@ -15,6 +15,9 @@ export type ProcessOptions = { timeoutMs: number; execArgv: string[] };
 // The build emits this entry point beside the bundle, so the same name resolves in both.
 const ENTRY_PATH = path.join(__dirname, `recognizerMain${path.extname(__filename)}`);
 
+// glibc would keep freed image memory in one arena for each thread, about 70 MB in all.
+const CHILD_ENVIRONMENT = { MALLOC_ARENA_MAX: '1', ...process.env };
+
 const LOAD_TIMEOUT_MS = 120_000;
 
 function sendRequest(
@@ -54,7 +57,7 @@ export function createRecognizerProcess(
   let child: ChildProcess | undefined;
 
   async function startChild(): Promise<ChildProcess> {
-    child = fork(ENTRY_PATH, { serialization: 'advanced', execArgv });
+    child = fork(ENTRY_PATH, { serialization: 'advanced', execArgv, env: CHILD_ENVIRONMENT });
     const response = await sendRequest(child, loadRequest, LOAD_TIMEOUT_MS);
     if ('errorMessage' in response) {
       child.kill('SIGKILL');
