@@ -108,6 +108,14 @@ describe("another user's alert", () => {
     expect([0, 1]).toContain(await getAnalysisIndexOfOtherUser(server));
   });
 
+  test('waits for at most one picture of a flood over parallel connections', async () => {
+    const server = await createTestServer();
+    const { camera } = await createHunter(server);
+    await Promise.all(Array.from({ length: BACKLOG_SIZE }, () => sendPictureMail(server, camera)));
+
+    expect([0, 1]).toContain(await getAnalysisIndexOfOtherUser(server));
+  });
+
   test('waits for no picture of an import', async () => {
     const server = await createTestServer();
     const { camera } = await createHunter(server);

@@ -1,4 +1,5 @@
 import { X509Certificate } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import type { OnnxRecognizerOptions } from '../adapters/recognizer/onnxRecognizer';
 import type { SmtpOptions } from '../features/inboundMail';
 import type { EnvironmentReader } from './environmentReader';
@@ -22,6 +23,8 @@ export type RoleConfig = {
 
 const ROLES = ['api', 'smtp', 'worker'] as const;
 const DEFAULT_MANIFEST_PATH = 'apps/server/production-models.json';
+// A second process lets one picture be decoded while another is in the model, for twice the memory.
+const DEFAULT_PROCESS_COUNT = availableParallelism() >= 4 ? 2 : 1;
 
 const certificateFileSchema = createFileSchema('PEM certificate', (content) => {
   new X509Certificate(content);
@@ -50,7 +53,7 @@ function readWorkerOptions({ read }: EnvironmentReader): RoleConfig['worker'] {
     recognizer: {
       manifestPath: read('MODEL_MANIFEST', textSchema.default(DEFAULT_MANIFEST_PATH)),
       modelDirectory: read('MODEL_DIRECTORY', textSchema),
-      processCount: read('RECOGNIZER_PROCESS_COUNT', countSchema.default(1)),
+      processCount: read('RECOGNIZER_PROCESS_COUNT', countSchema.default(DEFAULT_PROCESS_COUNT)),
       threadCount: read('RECOGNIZER_THREAD_COUNT', countSchema.optional()),
     },
     lockTimeoutMs: read('JOB_LOCK_TIMEOUT_MS', createIntegerSchema(1000, 3_600_000).optional()),

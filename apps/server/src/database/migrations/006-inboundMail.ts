@@ -20,7 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       summary jsonb
     );
     create index on inbound_messages (camera_id, received_at);
-    create index on inbound_messages (camera_id) where state = 'queued';
+    create index on inbound_messages (camera_id) where state in ('receiving', 'queued');
     create index on inbound_messages (location_id);
     create index on inbound_messages (received_at);
     create index on inbound_messages (received_at) where state = 'receiving';

@@ -29,9 +29,10 @@ export async function countBacklog(database: Database, cameraId: string): Promis
     .selectFrom('inboundMessages')
     .select(MESSAGE_COUNT)
     .where('cameraId', '=', cameraId)
-    .where('state', '=', 'queued')
+    .where('state', 'in', ['receiving', 'queued'])
     .executeTakeFirstOrThrow();
-  return messageCount;
+  // The message that asks is among them.
+  return messageCount - 1;
 }
 
 export async function countMessagesSince(database: Database, cameraId: string, since: Date): Promise<number> {

@@ -91,11 +91,13 @@ async function receiveCameraMessage(
   const mailboxes = await listRecipientMailboxes(dependencies, session);
   const messages = await Promise.all(
     mailboxes.map(async ({ cameraId, locationId }) => {
-      const [message, priority] = await Promise.all([
-        insertMessage(database, { cameraId, locationId, sender, receivedAt: clock.now() }),
-        countBacklog(database, cameraId),
-      ]);
-      return { ...message, priority };
+      const message = await insertMessage(database, {
+        cameraId,
+        locationId,
+        sender,
+        receivedAt: clock.now(),
+      });
+      return { ...message, priority: await countBacklog(database, cameraId) };
     }),
   );
   try {
