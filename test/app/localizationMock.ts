@@ -3,5 +3,5 @@ export const phoneSettings = { languageCode: 'en' };
 
 export const getLocales = () => [{ languageCode: phoneSettings.languageCode }];
 export const getCalendars = () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }];
-export const useLocales = getLocales;
-export const useCalendars = getCalendars;
+export const useLocales = () => getLocales();
+export const useCalendars = () => getCalendars();
