@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { z } from 'zod';
 import labelsByFileName from './demoPictures/detections.json';
 
 export type DemoPicture = {
@@ -14,6 +15,8 @@ export const DEMO_PICTURES: DemoPicture[] = Object.entries(labelsByFileName).map
   fileName,
   ...labels,
 }));
+
+export const demoFileNameSchema = z.enum(Object.keys(labelsByFileName));
 
 export const DEMO_VIDEO_FILE_NAME = 'wild_boar-night.mp4';
 

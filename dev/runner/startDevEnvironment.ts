@@ -43,7 +43,7 @@ export async function startDevEnvironment(options: DevOptions): Promise<RunningS
 
   const apiUrl = `http://${publicHost}:${ports.api}`;
   const previewUrl = `http://${publicHost}:${ports.preview}`;
-  const corsOrigins = [previewUrl, `http://localhost:${ports.preview}`];
+  const corsOrigins = [publicHost, '127.0.0.1', 'localhost'].map((host) => `http://${host}:${ports.preview}`);
   const settings = createDevSettings({
     publicUrl: apiUrl,
     smtpHost: publicHost,
