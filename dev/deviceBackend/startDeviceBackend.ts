@@ -83,8 +83,8 @@ export async function startDeviceBackend({
       return false;
     }
     receivedCommands.push(command);
-    device.isPaired = command.type !== 'unpair';
     if (device.isAnswering) {
+      device.isPaired = command.type !== 'unpair';
       answerCommand(command, answerDelayMs).catch((error: unknown) => {
         if (!stopController.signal.aborted) {
           console.warn(`device ${device.deviceId} could not answer "${command.type}": ${String(error)}`);

@@ -67,7 +67,10 @@ export async function startDevEnvironment(options: DevOptions): Promise<RunningS
     deviceGateway: deviceBackend.gateway,
   };
 
-  startMetro(options, { apiUrl, mapStyleUrl: `http://${publicHost}:${ports.simulator}/map/style.json` });
+  const metro = startMetro(options, {
+    apiUrl,
+    mapStyleUrl: `http://${publicHost}:${ports.simulator}/map/style.json`,
+  });
   await migrateDatabase(dependencies);
   if (storage.needsSeed) {
     console.log('Seeding the demo hunting ground …');
@@ -90,6 +93,7 @@ export async function startDevEnvironment(options: DevOptions): Promise<RunningS
   });
   const simulator = await createSimulator({ ...dependencies, deviceBackend, previewUrl });
   await simulator.listen({ host: listenHost, port: ports.simulator });
+  await metro.waitUntilReady();
   printOverview(options, recognizer.description);
 
   return {
