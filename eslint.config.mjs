@@ -21,7 +21,7 @@ const privateFeatureFileZones = readdirSync(SERVER_FEATURE_DIRECTORY, { withFile
   }));
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'dev/.data', 'dev/preview/public']),
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'dev/preview/public']),
   js.configs.recommended,
   typescript.configs.recommended,
   {
@@ -35,6 +35,13 @@ export default defineConfig(
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TSInterfaceDeclaration:not(TSModuleDeclaration *)',
+          message: 'Declare a type; interfaces only augment modules.',
+        },
+      ],
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

@@ -10,7 +10,7 @@ import { type FakeServer, installFakeServer } from './fakeServer';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { phoneSettings } from './localizationMock';
 
-interface RenderOptions {
+type RenderOptions = {
   /** The link that launches the app, such as `camera/<id>`. See `linkConfig.ts`. */
   path?: string;
   server?: FakeServer;
@@ -18,7 +18,7 @@ interface RenderOptions {
   services?: FakeServices;
   isSignedIn?: boolean;
   phoneLanguage?: string;
-}
+};
 
 /** Starts the whole app with fake services and a fake server, signed in as `server.user` by default. */
 export async function renderApp(options: RenderOptions = {}) {

@@ -10,11 +10,11 @@ import { DataProvider } from './store/DataProvider';
 import { SystemThemeProvider } from './ui/SystemThemeProvider';
 import { useAppFonts } from './ui/fonts';
 
-interface AppProps {
+type AppProps = {
   services: PlatformServices;
   /** The server's origin, without `/api`. */
   apiUrl: string;
-}
+};
 
 export function App({ services, apiUrl }: AppProps): ReactNode {
   const areFontsReady = useAppFonts();

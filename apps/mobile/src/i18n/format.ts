@@ -7,7 +7,7 @@ import type { TFunction } from 'i18next';
 /** A `Date`, an ISO 8601 timestamp or epoch milliseconds. Output is in the phone's time zone. */
 type Instant = Date | string | number;
 
-export interface Formatters {
+export type Formatters = {
   /** "02:47" */
   formatTime: (instant: Instant) => string;
   /** "3 January", with the year if it is not the current one. */
@@ -26,7 +26,7 @@ export interface Formatters {
   formatNumber: (value: number, maximumFractionDigits?: number) => string;
   /** "86 %" for 86 */
   formatPercent: (percent: number) => string;
-}
+};
 
 const DATE_FORMATS = {
   en: { locale: enGB, day: 'd' },

@@ -8,10 +8,10 @@ import type { RootStackParams } from './routes';
 const PUBLIC_ROUTE_NAMES = ['SignIn', 'Register', 'MagicLink', 'Privacy'];
 const PENDING_PATH_KEY = 'pendingPath';
 
-interface Linking {
+type Linking = {
   linking: LinkingOptions<RootStackParams>;
   setPendingLink: (path: string) => void;
-}
+};
 
 /** Resolves links to screens. A link that was opened while signed out is opened again after sign-in. */
 export function useLinking(

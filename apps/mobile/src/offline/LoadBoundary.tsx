@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState, spacing } from '../ui';
 import type { LoadState } from './loadState';
 
-interface LoadBoundaryProps {
+type LoadBoundaryProps = {
   state: LoadState;
   /** In the shape of `children`. A screen reader announces it as one progress indicator. */
   skeleton: ReactNode;
   /** For a part of a screen. */
   isCompact?: boolean;
   children: ReactNode;
-}
+};
 
 /** Renders `skeleton` while loading, the error with a retry after a failure, and otherwise `children`. */
 export function LoadBoundary({ state, skeleton, isCompact = false, children }: LoadBoundaryProps): ReactNode {

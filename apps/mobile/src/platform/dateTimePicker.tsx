@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage';
 import { Button, Sheet, useTheme } from '../ui';
 
-export interface DateTimeDialogProps {
+export type DateTimeDialogProps = {
   label: string;
   mode: 'date' | 'time';
   value: Date;
@@ -13,12 +13,12 @@ export interface DateTimeDialogProps {
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
-}
+};
 
-export interface DateTimePicker {
+export type DateTimePicker = {
   /** Open for as long as it is mounted. */
   Dialog: ComponentType<DateTimeDialogProps>;
-}
+};
 
 /** On Android the picker is a system dialog. Opening it again would reset it, so that happens once. */
 function AndroidDialog({

@@ -5,18 +5,18 @@ import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode 
 /** `files` is the system's file browser, where an SD card reader appears. */
 export type PictureOrigin = 'photos' | 'files';
 
-export interface PickedFile {
+export type PickedFile = {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<ArrayBuffer>;
   /** Deletes the picker's temporary copy. The original is never touched. */
   release: () => void;
-}
+};
 
-export interface FilePicker {
+export type FilePicker = {
   /** Resolves to no files if the user cancels. Neither picker needs a permission. */
   pickPictures: (origin: PictureOrigin) => Promise<PickedFile[]>;
-}
+};
 
 function createPickedFile(copyUri: string, name?: string | null): PickedFile {
   const copy = new File(copyUri);

@@ -5,10 +5,10 @@ import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } 
 export type PositionResult =
   { status: 'found'; coordinates: Coordinates } | { status: 'refused' | 'unavailable' };
 
-export interface Geolocation {
+export type Geolocation = {
   /** Asks for the permission if necessary. */
   getCurrentPosition: () => Promise<PositionResult>;
-}
+};
 
 export const nativeGeolocation: Geolocation = {
   getCurrentPosition: async () => {

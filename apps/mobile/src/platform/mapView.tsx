@@ -3,13 +3,13 @@ import type { Coordinates } from '@trail-camera/contract/locations';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Linking, Platform, View } from 'react-native';
 
-export interface Viewport {
+export type Viewport = {
   center: Coordinates;
   /** MapLibre's zoom: the world is 512 × 2^zoom points wide. */
   zoom: number;
-}
+};
 
-export interface MapMarker {
+export type MapMarker = {
   id: string;
   coordinates: Coordinates;
   /** The point of `content` that lies on `coordinates`. Defaults to its centre. */
@@ -18,9 +18,9 @@ export interface MapMarker {
   content: ReactElement;
   label: string;
   onPress?: () => void;
-}
+};
 
-export interface MapCanvasProps {
+export type MapCanvasProps = {
   /** The map moves whenever this is a new object. In between, the user pans and zooms freely. */
   viewport: Viewport;
   markers: MapMarker[];
@@ -30,15 +30,15 @@ export interface MapCanvasProps {
   onZoomChange?: (zoom: number) => void;
   /** The style could not be loaded. */
   onLoadError: () => void;
-}
+};
 
-export interface MapView {
+export type MapView = {
   /** Fills its parent. North is always up. */
   MapCanvas: ComponentType<MapCanvasProps>;
   /** The credit that the map provider requires on every map. */
   attribution: string;
   openInMapsApp: (destination: Coordinates & { name: string }) => Promise<void>;
-}
+};
 
 const DEFAULT_STYLE_URL = 'https://sgx.geodatenzentrum.de/gdz_basemapde_vektor/styles/bm_web_top.json';
 const DEFAULT_ATTRIBUTION = `© GeoBasis-DE / BKG (${new Date().getFullYear()}) CC BY 4.0`;

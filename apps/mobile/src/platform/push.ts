@@ -13,7 +13,7 @@ export type PushPermission = 'granted' | 'requestable' | 'denied';
 
 type Unsubscribe = () => void;
 
-export interface Push {
+export type Push = {
   getPermission: () => Promise<PushPermission>;
   requestPermission: () => Promise<PushPermission>;
   /** Makes the phone show pushes, also while the app is open. Android lists `channelNames` in its settings. */
@@ -24,7 +24,7 @@ export interface Push {
   subscribeToOpenedLinks: (listener: (deepLink: string) => void) => Unsubscribe;
   /** Removes the shown pushes and gives up the token. */
   unregister: () => Promise<void>;
-}
+};
 
 const IMPORTANCE_BY_KIND: Record<PushKind, Notifications.AndroidImportance> = {
   picture: Notifications.AndroidImportance.HIGH,

@@ -2,19 +2,19 @@ import { Camera, CameraView } from 'expo-camera';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-export interface ViewfinderProps {
+export type ViewfinderProps = {
   /** Called repeatedly while a code is in view. */
   onScan: (text: string) => void;
-}
+};
 
-export interface QrScanner {
+export type QrScanner = {
   /** Resolves to true if the phone's camera may be used. Shows no prompt. */
   hasPermission: () => Promise<boolean>;
   /** Shows the system's prompt unless the user has already decided. */
   requestPermission: () => Promise<boolean>;
   /** Fills its parent. Mount it only with the permission granted. */
   Viewfinder: ComponentType<ViewfinderProps>;
-}
+};
 
 function NativeViewfinder({ onScan }: ViewfinderProps): ReactNode {
   return (

@@ -14,7 +14,7 @@ import type { SystemSettings } from './systemSettings';
 import type { SystemShare } from './systemShare';
 
 /** What cannot run off a phone. The entry point chooses the implementations. */
-export interface PlatformServices extends Databases {
+export type PlatformServices = {
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   filePicker: FilePicker;
@@ -27,7 +27,7 @@ export interface PlatformServices extends Databases {
   secureStorage: SecureStorage;
   systemSettings: SystemSettings;
   systemShare: SystemShare;
-}
+} & Databases;
 
 export const ServicesContext = createContext<PlatformServices | null>(null);
 

@@ -7,14 +7,14 @@ import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-interface MenuAction {
+type MenuAction = {
   label: string;
   icon: IconComponent;
   onPress: () => unknown;
   isDestructive?: boolean;
-}
+};
 
-interface ActionMenuProps {
+type ActionMenuProps = {
   /** What the actions apply to, such as the camera's name. */
   title: string;
   /** `false` entries are skipped, so that an action can be conditional: `canDelete && {…}`. */
@@ -23,7 +23,7 @@ interface ActionMenuProps {
   label?: string;
   icon?: IconComponent;
   variant?: 'plain' | 'surface';
-}
+};
 
 /** A "…" button that opens a sheet of actions. Renders nothing without an action. */
 export function ActionMenu({ title, actions, label, icon = Ellipsis, variant }: ActionMenuProps): ReactNode {

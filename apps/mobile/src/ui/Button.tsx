@@ -13,7 +13,7 @@ const VARIANTS = {
   plain: { background: null, foreground: 'accent' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-interface ButtonProps {
+type ButtonProps = {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
@@ -21,7 +21,7 @@ interface ButtonProps {
   isBusy?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-}
+};
 
 export function Button({
   label,

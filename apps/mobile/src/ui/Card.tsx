@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, spacing, useTheme } from './theme';
 
-interface CardProps {
+type CardProps = {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-}
+};
 
 export function Card({ children, style }: CardProps): ReactNode {
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from './theme';
 
-interface ChipProps {
+type ChipProps = {
   label: string;
   onPress: () => unknown;
   icon?: IconComponent;
@@ -16,7 +16,7 @@ interface ChipProps {
   /** A `checkbox` shows a tick while selected. A `button` opens something, and may show its value as selected. */
   role?: 'button' | 'checkbox' | 'radio';
   isDisabled?: boolean;
-}
+};
 
 export function Chip({
   label,
@@ -54,11 +54,11 @@ export function Chip({
   );
 }
 
-interface ChipGroupProps {
+type ChipGroupProps = {
   children: ReactNode;
   /** One scrolling line with its own screen margin, instead of wrapping lines. */
   isScrollable?: boolean;
-}
+};
 
 export function ChipGroup({ children, isScrollable = false }: ChipGroupProps): ReactNode {
   if (!isScrollable) {

@@ -5,18 +5,18 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
 
-export interface ConfirmOptions {
+export type ConfirmOptions = {
   title: string;
   /** Says what will be lost. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-}
+};
 
-interface ConfirmDialogProps extends ConfirmOptions {
+type ConfirmDialogProps = {
   onAnswer: (isConfirmed: boolean) => void;
-}
+} & ConfirmOptions;
 
 export function ConfirmDialog({
   title,

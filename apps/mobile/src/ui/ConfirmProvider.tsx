@@ -2,11 +2,11 @@ import { createContext, type ReactNode, use, useCallback, useState } from 'react
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 import { type Theme, ThemeOverride } from './theme';
 
-interface ConfirmRequest {
+type ConfirmRequest = {
   options: ConfirmOptions;
   themeOverride: Theme | null;
   resolve: (isConfirmed: boolean) => void;
-}
+};
 
 const ConfirmContext = createContext<(request: ConfirmRequest) => void>(() => undefined);
 

@@ -7,10 +7,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radius, spacing, useTheme } from './theme';
 
-interface DateTimeFieldProps extends Omit<DateTimeDialogProps, 'onConfirm' | 'onCancel'> {
+type DateTimeFieldProps = {
   onChange: (value: Date) => unknown;
   isDisabled?: boolean;
-}
+} & Omit<DateTimeDialogProps, 'onConfirm' | 'onCancel'>;
 
 /** A tile that shows a date or a time and opens the phone's picker. It grows to share a row with another. */
 export function DateTimeField({ onChange, isDisabled, ...dialogProps }: DateTimeFieldProps): ReactNode {

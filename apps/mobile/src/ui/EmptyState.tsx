@@ -5,7 +5,7 @@ import { IconBadge, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { spacing } from './theme';
 
-interface EmptyStateProps {
+type EmptyStateProps = {
   icon: IconComponent;
   title: string;
   message?: string;
@@ -15,7 +15,7 @@ interface EmptyStateProps {
   isCompact?: boolean;
   /** Further buttons below the action. */
   children?: ReactNode;
-}
+};
 
 export function EmptyState({
   icon,

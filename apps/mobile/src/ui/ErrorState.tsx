@@ -7,11 +7,11 @@ import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { getErrorText } from './feedback';
 
-interface ErrorStateProps {
+type ErrorStateProps = {
   error: unknown;
   onRetry: () => unknown;
   isCompact?: boolean;
-}
+};
 
 /** Takes the place of content that failed to load, also for lack of a connection. */
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactNode {

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'errorText' | 'ref'
-> {
+type FormTextFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   /**
@@ -13,7 +10,7 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
    * the error's type: a zod issue code such as `too_big`, or the type given to `setError`.
    */
   errorText: string | ((errorType: string) => string);
-}
+} & Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'errorText' | 'ref'>;
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,

@@ -7,11 +7,11 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, spacing } from './theme';
 
-interface HeaderProps {
+type HeaderProps = {
   title: string;
   /** Icon buttons on the right. */
   actions?: ReactNode;
-}
+};
 
 /** The header of a pushed screen: back button, centred title, actions. */
 export function Header({ title, actions }: HeaderProps): ReactNode {

@@ -5,12 +5,12 @@ import { type ColorName, radius, useTheme } from './theme';
 
 export type IconComponent = LucideIcon;
 
-interface IconProps {
+type IconProps = {
   icon: IconComponent;
   size?: number;
   color?: ColorName;
   isFilled?: boolean;
-}
+};
 
 /** A decorative icon. The control or text beside it carries the label. */
 export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false }: IconProps): ReactNode {
@@ -22,11 +22,11 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false 
   );
 }
 
-interface IconBadgeProps {
+type IconBadgeProps = {
   icon: IconComponent;
   size?: number;
   tone?: 'accent' | 'warning' | 'danger';
-}
+};
 
 /** An icon in a tinted circle. */
 export function IconBadge({ icon, size = 48, tone = 'accent' }: IconBadgeProps): ReactNode {

@@ -4,7 +4,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
 import { type ColorName, MIN_TOUCH_SIZE, radius, useTheme } from './theme';
 
-interface IconButtonProps {
+type IconButtonProps = {
   icon: IconComponent;
   /** What a screen reader announces. */
   label: string;
@@ -14,7 +14,7 @@ interface IconButtonProps {
   color?: ColorName;
   isFilled?: boolean;
   isDisabled?: boolean;
-}
+};
 
 export function IconButton({
   icon,

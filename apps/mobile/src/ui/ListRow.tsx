@@ -4,12 +4,12 @@ import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends RowContentProps {
+type ListRowProps = {
   onPress?: () => unknown;
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
   isDisabled?: boolean;
-}
+} & RowContentProps;
 
 export function ListRow({ onPress, hasChevron = true, isDisabled, ...content }: ListRowProps): ReactNode {
   if (!onPress) {

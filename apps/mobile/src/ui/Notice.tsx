@@ -12,7 +12,7 @@ import { useIosAnnouncement } from './useIosAnnouncement';
 
 const DEFAULT_ICONS = { accent: Info, warning: TriangleAlert, danger: CircleAlert };
 
-interface NoticeProps {
+type NoticeProps = {
   title: string;
   message?: string;
   tone?: keyof typeof DEFAULT_ICONS;
@@ -20,7 +20,7 @@ interface NoticeProps {
   /** Shows a spinner instead of the icon. */
   isBusy?: boolean;
   action?: { label: string; onPress: () => unknown; isBusy?: boolean };
-}
+};
 
 export function Notice({
   title,

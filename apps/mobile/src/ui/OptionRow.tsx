@@ -6,12 +6,12 @@ import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 import { radius, useTheme } from './theme';
 
-interface OptionRowProps extends Omit<RowContentProps, 'trailing'> {
+type OptionRowProps = {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => unknown;
   isDisabled?: boolean;
-}
+} & Omit<RowContentProps, 'trailing'>;
 
 /** One choice in a list of single (`radio`) or multiple (`checkbox`) choices. */
 export function OptionRow({ role, isSelected, onPress, isDisabled, ...content }: OptionRowProps): ReactNode {

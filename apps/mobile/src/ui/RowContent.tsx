@@ -7,7 +7,7 @@ import { spacing } from './theme';
 /** The horizontal padding of rows. `List` sets it; elsewhere the parent has its own. */
 export const RowInsetContext = createContext(0);
 
-export interface RowContentProps {
+export type RowContentProps = {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
@@ -18,7 +18,7 @@ export interface RowContentProps {
   trailing?: ReactNode;
   isEmphasized?: boolean;
   isDestructive?: boolean;
-}
+};
 
 /** The layout that `ListRow`, `SwitchRow` and `OptionRow` share. */
 export function RowContent({

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from './theme';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ScreenProps {
+type ScreenProps = {
   /** Stays above the scrolling content: a `Header` or `LargeHeader`, and perhaps a banner. */
   header?: ReactNode;
   /** Stays at the bottom and above the keyboard: the main buttons. */
@@ -21,7 +21,7 @@ interface ScreenProps {
   onRefresh?: () => PromiseLike<unknown>;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
-}
+};
 
 export function Screen({
   header,

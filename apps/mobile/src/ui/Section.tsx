@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from './theme';
 
-interface SectionProps {
+type SectionProps = {
   title?: string;
   /** Shown at the right of the title. */
   accessory?: ReactNode;
   footnote?: string;
   children: ReactNode;
-}
+};
 
 export function Section({ title, accessory, footnote, children }: SectionProps): ReactNode {
   return (

@@ -4,14 +4,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from './theme';
 
-interface SegmentedControlProps<Value> {
+type SegmentedControlProps<Value> = {
   /** What a screen reader announces for the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | null | undefined;
   onChange: (value: Value) => unknown;
   isDisabled?: boolean;
-}
+};
 
 export function SegmentedControl<Value extends string | number>({
   label,

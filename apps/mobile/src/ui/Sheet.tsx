@@ -20,7 +20,7 @@ import { useSheetPresentation } from './useSheetPresentation';
 
 const MIN_TOP_GAP = 56;
 
-interface SheetProps {
+type SheetProps = {
   isOpen: boolean;
   onClose: () => void;
   title: string;
@@ -32,7 +32,7 @@ interface SheetProps {
   /** Keeps the greatest height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
   children: ReactNode;
-}
+};
 
 /** A bottom sheet as tall as its content. Its children are mounted only while it is visible. */
 export function Sheet({

@@ -3,12 +3,12 @@ import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { radius, useTheme } from './theme';
 
-interface SkeletonProps {
+type SkeletonProps = {
   width?: DimensionValue;
   height?: DimensionValue;
   borderRadius?: number;
   style?: StyleProp<ViewStyle>;
-}
+};
 
 /** A pulsing block in the shape of content that is loading. Reanimated stops it under reduced motion. */
 export function Skeleton({ width, height, borderRadius = radius.tile, style }: SkeletonProps): ReactNode {

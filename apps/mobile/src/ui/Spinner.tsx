@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { type ColorName, useTheme } from './theme';
 
-interface SpinnerProps {
+type SpinnerProps = {
   size?: 'small' | 'large';
   color?: ColorName;
-}
+};
 
 export function Spinner({ size = 'small', color = 'accent' }: SpinnerProps): ReactNode {
   const { t } = useTranslation();

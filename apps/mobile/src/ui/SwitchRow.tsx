@@ -7,11 +7,11 @@ import { radius, useTheme } from './theme';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends Omit<RowContentProps, 'trailing' | 'value'> {
+type SwitchRowProps = {
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
   isDisabled?: boolean;
-}
+} & Omit<RowContentProps, 'trailing' | 'value'>;
 
 /** A labelled switch. The whole row toggles it, so that it works with gloves. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, fontFamilies, typography, useTheme } from './theme';
 
-interface TextProps extends NativeTextProps {
+type TextProps = {
   variant?: keyof typeof typography;
   color?: ColorName;
   weight?: 'regular' | 'medium' | 'semibold';
   align?: 'center' | 'right';
   /** Digits of equal width, for columns of numbers. */
   isTabular?: boolean;
-}
+} & NativeTextProps;
 
 export function Text({
   variant = 'body',

@@ -17,7 +17,7 @@ import { Text } from './Text';
 import { fontFamilies, radius, spacing, typography, useTheme } from './theme';
 import { useIosAnnouncement } from './useIosAnnouncement';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export type TextFieldProps = {
   label: string;
   /** Shows the label as the placeholder instead of above the field. */
   isLabelHidden?: boolean;
@@ -28,7 +28,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   errorText?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
-}
+} & Omit<TextInputProps, 'style'>;
 
 export function TextField({
   label,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+type TouchableProps = {
   style?: StyleProp<ViewStyle>;
-}
+} & Omit<PressableProps, 'style'>;
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {

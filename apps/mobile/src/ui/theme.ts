@@ -39,10 +39,10 @@ const lightColors: typeof darkColors = {
   dangerSoft: '#FBE3DF',
 };
 
-export interface Theme {
+export type Theme = {
   colors: typeof darkColors;
   isDark: boolean;
-}
+};
 
 export const darkTheme: Theme = { colors: darkColors, isDark: true };
 export const lightTheme: Theme = { colors: lightColors, isDark: false };

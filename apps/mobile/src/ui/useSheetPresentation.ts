@@ -3,10 +3,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { type RefObject, use, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-interface SheetPresentation {
+type SheetPresentation = {
   modalRef: RefObject<BottomSheetModal | null>;
   handleDismiss: () => void;
-}
+};
 
 /** Keeps the library's imperative modal in agreement with `isOpen`, and calls `onClose` when the user leaves it. */
 export function useSheetPresentation(isOpen: boolean, onClose: () => void): SheetPresentation {

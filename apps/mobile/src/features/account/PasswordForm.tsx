@@ -21,10 +21,10 @@ import { usePasswordProps } from '../auth/usePasswordProps';
 import { PasswordRecovery } from './PasswordRecovery';
 import { useChangePasswordMutation } from './accountApi';
 
-interface PasswordFormProps {
+type PasswordFormProps = {
   isCurrentPasswordRequired: boolean;
   isPasswordRevoked: boolean;
-}
+};
 
 function isPasswordWrong(error: unknown): boolean {
   return toApiError(error).code === 'wrong_password';

@@ -1,8 +1,8 @@
-export interface Credit {
+export type Credit = {
   name: string;
   licence: string;
   url: string;
-}
+};
 
 function createPackageCredit(name: string, packageName: string, licence = 'MIT'): Credit {
   return { name, licence, url: `https://www.npmjs.com/package/${packageName}` };

@@ -11,11 +11,11 @@ import { LocationPickerSheet } from '../locations/LocationPickerSheet';
 import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { PERIOD_DAY_COUNTS, YEAR_DAY_COUNT } from './activityQuery';
 
-interface ActivityFilterBarProps {
+type ActivityFilterBarProps = {
   query: ActivityQuery;
   locations: Location[];
   onChange: (query: ActivityQuery) => void;
-}
+};
 
 export function ActivityFilterBar({ query, locations, onChange }: ActivityFilterBarProps): ReactNode {
   const { t } = useTranslation('activity');

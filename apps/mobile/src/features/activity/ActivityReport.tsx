@@ -13,11 +13,11 @@ import { HoursCard } from './HoursCard';
 import { RankingRow } from './RankingRow';
 import { getNight } from './night';
 
-interface ActivityReportProps {
+type ActivityReportProps = {
   activity: Activity;
   query: ActivityQuery;
   locations: Location[];
-}
+};
 
 export function ActivityReport({ activity, query, locations }: ActivityReportProps): ReactNode {
   const { t } = useTranslation('activity');

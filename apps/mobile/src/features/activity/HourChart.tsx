@@ -14,11 +14,11 @@ const MIN_BAR_HEIGHT = 2;
 /** Keeps a single sequence from drawing a bar of full height. */
 const MIN_SCALE_COUNT = 4;
 
-interface HourChartProps {
+type HourChartProps = {
   sequenceCountByHour: number[];
   highlightedHours: number[];
   night: Night | undefined;
-}
+};
 
 function getAxisPercent(hour: number): number {
   return (((hour - FIRST_HOUR + HOURS_PER_DAY) % HOURS_PER_DAY) / HOURS_PER_DAY) * 100;

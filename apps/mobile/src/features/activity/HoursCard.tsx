@@ -12,11 +12,11 @@ import { findPeak, MIN_SEQUENCE_COUNT, PEAK_HOUR_COUNT } from './peakHours';
 /** Over a longer period the sun times move too far for one relation to hold. */
 const MAX_DAY_COUNT_FOR_SUN_RELATION = 31;
 
-interface HoursCardProps {
+type HoursCardProps = {
   activity: Activity;
   night: Night | undefined;
   onPress: () => void;
-}
+};
 
 export function HoursCard({ activity, night, onPress }: HoursCardProps): ReactNode {
   const { t } = useTranslation('activity');

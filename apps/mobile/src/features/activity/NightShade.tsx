@@ -8,11 +8,11 @@ import { formatHour, type Night } from './night';
 const MIN_PERCENT_FOR_INNER_LABELS = 48;
 const LABEL_WIDTH = 66;
 
-interface NightShadeProps {
+type NightShadeProps = {
   night: Night;
   startPercent: number;
   endPercent: number;
-}
+};
 
 export function NightShade({ night, startPercent, endPercent }: NightShadeProps): ReactNode {
   const { t } = useTranslation('activity');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { MIN_TOUCH_SIZE, radius, spacing, Text, Touchable, useTheme } from '../../ui';
 
-interface RankingRowProps {
+type RankingRowProps = {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -13,7 +13,7 @@ interface RankingRowProps {
   maxCount: number;
   isMuted?: boolean;
   onPress: () => void;
-}
+};
 
 export function RankingRow({
   title,

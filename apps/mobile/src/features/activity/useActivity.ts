@@ -4,12 +4,12 @@ import { api } from '../../api/api';
 import type { LoadState } from '../../offline/loadState';
 import { useLastResponse } from '../../offline/useLastResponse';
 
-interface ActivityState extends LoadState {
+type ActivityState = {
   /** The server's answer to the query, else its last answer to the same query. */
   activity: Activity | undefined;
   /** The latest request failed, so `activity` may be out of date. */
   isStale: boolean;
-}
+} & LoadState;
 
 const { useGetActivityQuery } = api.injectEndpoints({
   endpoints: (build) => ({

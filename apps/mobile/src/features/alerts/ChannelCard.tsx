@@ -11,13 +11,13 @@ import { useAlertSettingsActions } from './useAlertSettingsActions';
 
 const ICON_BY_CHANNEL = { push: Bell, email: Mail };
 
-interface ChannelCardProps {
+type ChannelCardProps = {
   channel: AlertChannel;
   rule: AlertRule;
   isDisabled: boolean;
   /** A `ChannelNotice`. It appears below the switch, so that the switch stays under the user's finger. */
   notice: ReactNode;
-}
+};
 
 export function ChannelCard({ channel, rule, isDisabled, notice }: ChannelCardProps): ReactNode {
   const { t } = useTranslation('alerts');

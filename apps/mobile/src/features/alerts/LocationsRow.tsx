@@ -5,12 +5,12 @@ import { ListRow } from '../../ui';
 import { LocationPickerSheet } from '../locations/LocationPickerSheet';
 import { summarizeNames } from './summarizeNames';
 
-interface LocationsRowProps {
+type LocationsRowProps = {
   /** Empty means all, including those added later. It can name locations that the user has since lost. */
   locationIds: string[];
   isDisabled: boolean;
   onChange: (locationIds: string[]) => unknown;
-}
+};
 
 export function LocationsRow({ locationIds, isDisabled, onChange }: LocationsRowProps): ReactNode {
   const { t } = useTranslation('alerts');

@@ -8,7 +8,7 @@ import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { applyGroupSelection, getAccompanyingGroupCodes } from './speciesSelection';
 import { summarizeNames } from './summarizeNames';
 
-interface SpeciesRowProps {
+type SpeciesRowProps = {
   title: string;
   /** What an empty list means here, as the row's value and as a sentence in the sheet. */
   emptyLabel: string;
@@ -17,7 +17,7 @@ interface SpeciesRowProps {
   isDisabled: boolean;
   /** Called once, when the sheet closes. */
   onChange: (speciesCodes: string[]) => unknown;
-}
+};
 
 export function SpeciesRow({
   title,

@@ -3,11 +3,11 @@ import type { LoadState } from '../../offline/loadState';
 import { useLastResponse } from '../../offline/useLastResponse';
 import { alertsApi } from './alertsApi';
 
-interface AlertSettingsState extends LoadState {
+type AlertSettingsState = {
   settings: AlertSettings | undefined;
   /** False while `settings` is only the stored copy, which another phone may have changed since. */
   isCurrent: boolean;
-}
+} & LoadState;
 
 export function useAlertSettings(): AlertSettingsState {
   const query = alertsApi.useGetAlertSettingsQuery();

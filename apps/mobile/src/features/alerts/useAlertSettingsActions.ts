@@ -3,10 +3,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { showErrorToast } from '../../ui';
 import { alertsApi } from './alertsApi';
 
-interface AlertSettingsActions {
+type AlertSettingsActions = {
   saveRule: (channel: AlertChannel, rule: AlertRule) => Promise<void>;
   savePrefs: (prefs: AlertPrefs) => Promise<void>;
-}
+};
 
 /** Each change shows at once. If the server does not accept it, it is undone and a toast says why. */
 export function useAlertSettingsActions(): AlertSettingsActions {

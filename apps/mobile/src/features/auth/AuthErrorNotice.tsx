@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
 import { getErrorText, Notice } from '../../ui';
 
-interface AuthErrorNoticeProps {
+type AuthErrorNoticeProps = {
   error: unknown;
   action?: ComponentProps<typeof Notice>['action'];
-}
+};
 
 export function AuthErrorNotice({ error, action }: AuthErrorNoticeProps): ReactNode {
   const { t } = useTranslation('auth');

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPicture from '../../../assets/signIn.jpg';
 import { MIN_TOUCH_SIZE, Screen, spacing, Text, Touchable, useTheme } from '../../ui';
 
-interface AuthLayoutProps {
+type AuthLayoutProps = {
   title: string;
   subtitle: string;
   /** The line that leads to the other of the two screens. */
   alternative: { question: string; label: string; onPress: () => void };
   children: ReactNode;
-}
+};
 
 /** The form sits at the bottom, within reach of the thumb, and the picture takes the remaining height. */
 export function AuthLayout({ title, subtitle, alternative, children }: AuthLayoutProps): ReactNode {

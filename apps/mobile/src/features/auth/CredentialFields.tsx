@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../ui';
 import { usePasswordProps } from './usePasswordProps';
 
-interface CredentialFieldsProps {
+type CredentialFieldsProps = {
   form: UseFormReturn<Credentials>;
   passwordKind: 'current' | 'new';
   onSubmit: () => unknown;
-}
+};
 
 export function CredentialFields({
   form: { control, setFocus },

@@ -2,14 +2,14 @@ import { getPhoneTimezone } from '../../i18n/phoneTimezone';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useSendMagicLinkMutation } from './authApi';
 
-interface MagicLinkRequestState {
+type MagicLinkRequestState = {
   sendLink: (email: string) => Promise<unknown>;
   isSending: boolean;
   /** The address of the link that was sent last. */
   recipient: string | undefined;
   error: unknown;
   reset: () => void;
-}
+};
 
 export function useMagicLinkRequest(): MagicLinkRequestState {
   const language = useLanguage();

@@ -3,11 +3,11 @@ import type { ApiError } from '../../api/apiError';
 import { type ApiRequest, type ApiResult, sendRequest } from '../../api/sendRequest';
 import { useAppSelector, useStoreDependencies } from '../../store/hooks';
 
-interface SessionEndingRequest<Data> {
+type SessionEndingRequest<Data> = {
   send: (request: ApiRequest) => Promise<ApiResult<Data>>;
   isSending: boolean;
   error: ApiError | undefined;
-}
+};
 
 /**
  * For a request that can make the server revoke the current session. The live connection may report that

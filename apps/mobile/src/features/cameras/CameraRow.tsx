@@ -16,11 +16,11 @@ import { StateLabel } from './StateLabel';
 import { getCameraWarnings, getWarningTone } from './cameraHealth';
 import { METRICS, useFormatMetric } from './metrics';
 
-interface CameraRowProps {
+type CameraRowProps = {
   camera: Camera;
   /** For a list that belongs to one location. */
   isLocationHidden?: boolean;
-}
+};
 
 /** A card with the camera's health that opens Camera detail. */
 export function CameraRow({ camera, isLocationHidden = false }: CameraRowProps): ReactNode {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup, Text } from '../../ui';
 
-interface LocationChoiceProps {
+type LocationChoiceProps = {
   locations: Location[];
   value: string;
   onChange: (locationId: string) => void;
   hint?: string;
-}
+};
 
 export function LocationChoice({ locations, value, onChange, hint }: LocationChoiceProps): ReactNode {
   const { t } = useTranslation('cameras');

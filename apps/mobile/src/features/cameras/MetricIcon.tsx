@@ -38,11 +38,11 @@ function SignalBars({ filledCount }: { filledCount: number }): ReactNode {
   );
 }
 
-interface MetricIconProps {
+type MetricIconProps = {
   metric: Metric;
   value: number | null;
   color: ColorName;
-}
+};
 
 export function MetricIcon({ metric, value, color }: MetricIconProps): ReactNode {
   if (metric === 'signal') {

@@ -7,10 +7,10 @@ import { MetricIcon } from './MetricIcon';
 import type { CameraWarning } from './cameraHealth';
 import { FIELD_BY_METRIC, hasMetricWarning, METRICS, useFormatMetric } from './metrics';
 
-interface MetricsLineProps {
+type MetricsLineProps = {
   camera: Camera;
   warnings: CameraWarning[];
-}
+};
 
 /** Battery, signal and SD card side by side. They wrap if large text leaves no room. */
 export function MetricsLine({ camera, warnings }: MetricsLineProps): ReactNode {

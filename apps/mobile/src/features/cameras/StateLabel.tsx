@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, Icon, type IconComponent, spacing, Text } from '../../ui';
 
-interface StateLabelProps {
+type StateLabelProps = {
   icon: IconComponent;
   text: string;
   color: ColorName;
-}
+};
 
 /** A state in words, with its icon. */
 export function StateLabel({ icon, text, color }: StateLabelProps): ReactNode {

@@ -12,12 +12,12 @@ const REPEAT_DELAY_MS = 2000;
 const CORNER_MARKS_PATH =
   'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78';
 
-interface QrScannerViewProps {
+type QrScannerViewProps = {
   /** Called once when a code comes into view. */
   onScan: (text: string) => void;
   /** Width by height. */
   aspectRatio?: number;
-}
+};
 
 /** The viewfinder with its frame, or the way to the system's settings if the permission was refused. */
 export function QrScannerView({ onScan, aspectRatio = 1 }: QrScannerViewProps): ReactNode {

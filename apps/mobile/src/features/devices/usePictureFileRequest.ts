@@ -6,13 +6,13 @@ import { showErrorToast } from '../../ui';
 import { useHasPermission } from '../cameras/usePermissions';
 import { useRequestPictureFileMutation } from './devicesApi';
 
-interface PictureFileRequest {
+type PictureFileRequest = {
   /** The camera that took the picture, if it is an own one and this user may ask it for files. */
   camera: Camera | undefined;
   isSending: boolean;
   /** Shows a refusal as a toast. */
   sendRequest: () => Promise<void>;
-}
+};
 
 export function usePictureFileRequest(picture: Picture, variant: 'hd' | 'video'): PictureFileRequest {
   const { camera } = useCamera(picture.cameraId);

@@ -17,9 +17,9 @@ const LIMITS = {
   maxMegapixels: MAX_IMAGE_PIXEL_COUNT / 1_000_000,
 };
 
-interface ImportProgressProps extends Omit<ImportState, 'phase'> {
+type ImportProgressProps = {
   phase: 'running' | 'stopped' | 'finished';
-}
+} & Omit<ImportState, 'phase'>;
 
 /** A locked phone suspends the app and its uploads. */
 function KeepAwake(): ReactNode {

@@ -6,12 +6,12 @@ import type { PickedFile } from '../../platform/filePicker';
 type SkipReason = 'tooLarge' | 'unreadable';
 export type FileOutcome = 'imported' | 'duplicate' | SkipReason;
 
-interface ImportRun {
+type ImportRun = {
   files: PickedFile[];
   upload: (file: PickedFile, bytes: ArrayBuffer) => Promise<ImportResult>;
   onOutcome: (file: PickedFile, outcome: FileOutcome) => void;
   signal: AbortSignal;
-}
+};
 
 // Keeps the connection busy while the next file is read, with few files in memory.
 const UPLOAD_CONCURRENCY = 3;

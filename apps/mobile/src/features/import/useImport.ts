@@ -7,21 +7,21 @@ import { showErrorToast } from '../../ui';
 import { importApi } from './importApi';
 import { type FileOutcome, runImport } from './runImport';
 
-export interface ImportState {
+export type ImportState = {
   /** `stopped` follows a cancellation, or the failure in `error`. */
   phase: 'idle' | 'picking' | 'running' | 'stopped' | 'finished';
   files: PickedFile[];
   outcomeByFile: ReadonlyMap<PickedFile, FileOutcome>;
   error?: unknown;
-}
+};
 
-interface ImportControls {
+type ImportControls = {
   state: ImportState;
   start: (origin: PictureOrigin) => Promise<void>;
   resume: () => Promise<void>;
   cancel: () => void;
   reset: () => void;
-}
+};
 
 const IDLE_STATE: ImportState = { phase: 'idle', files: [], outcomeByFile: new Map() };
 

@@ -11,10 +11,10 @@ import { IconBadge, lightTheme, radius, spacing, Text, useTheme } from '../../ui
 const QUIET_ZONE_SIZE = 20;
 const SHORT_WINDOW_HEIGHT = 720;
 
-interface InviteQrCodeProps {
+type InviteQrCodeProps = {
   invite: CreatedInvite | undefined;
   isClosed: boolean;
-}
+};
 
 /** Without an `invite`, an empty frame keeps the code's space. */
 export function InviteQrCode({ invite, isClosed }: InviteQrCodeProps): ReactNode {

@@ -3,7 +3,7 @@ import type { PartnerRole } from '@trail-camera/contract/locations';
 import { useState } from 'react';
 import { useCreateInviteMutation, useListInvitesQuery } from './invitesApi';
 
-interface RoleInvite {
+type RoleInvite = {
   /** The invite that this screen created for the role, while it is open. */
   invite: CreatedInvite | undefined;
   /** That invite has been used or revoked since. */
@@ -11,7 +11,7 @@ interface RoleInvite {
   isCreating: boolean;
   error: unknown;
   createInvite: () => Promise<void>;
-}
+};
 
 /** The server cannot show a link again, so each role's invite is kept while the user switches between them. */
 export function useRoleInvite(locationId: string, role: PartnerRole): RoleInvite {

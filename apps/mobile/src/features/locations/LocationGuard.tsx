@@ -9,11 +9,11 @@ import { LoadBoundary } from '../../offline/LoadBoundary';
 import { useLocation } from '../../offline/useLocations';
 import { EmptyState, Header, radius, Screen, Skeleton } from '../../ui';
 
-interface LocationGuardProps {
+type LocationGuardProps = {
   locationId: string;
   permission: Permission;
   children: (location: Location) => ReactNode;
-}
+};
 
 /** Renders `children` once the location is loaded and the user's role has `permission`, else the reason. */
 export function LocationGuard({ locationId, permission, children }: LocationGuardProps): ReactNode {

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useLocations } from '../../offline/useLocations';
 import { Button, Divider, OptionRow, Sheet } from '../../ui';
 
-interface LocationPickerSheetProps {
+type LocationPickerSheetProps = {
   isOpen: boolean;
   onClose: () => void;
   /** Empty means all locations. */
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
-}
+};
 
 export function LocationPickerSheet({
   isOpen,

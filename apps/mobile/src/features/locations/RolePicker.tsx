@@ -7,10 +7,10 @@ import { ROLE_ICONS } from './roleIcons';
 
 const ROLES = ['viewer', 'manager'] as const;
 
-interface RolePickerProps {
+type RolePickerProps = {
   role: PartnerRole;
   onChange: (role: PartnerRole) => unknown;
-}
+};
 
 export function RolePicker({ role, onChange }: RolePickerProps): ReactNode {
   const { t } = useTranslation('locations');

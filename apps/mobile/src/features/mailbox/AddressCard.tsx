@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, copyText, spacing, Text } from '../../ui';
 
-interface AddressCardProps {
+type AddressCardProps = {
   address: string;
   buttonVariant?: 'primary' | 'secondary';
-}
+};
 
 export function AddressCard({ address, buttonVariant }: AddressCardProps): ReactNode {
   const { t } = useTranslation('mailbox');

@@ -7,11 +7,11 @@ import { AddressCard } from './AddressCard';
 import { LoginList } from './LoginList';
 import { useGetMailboxQuery } from './mailboxApi';
 
-interface MailboxCredentialsProps {
+type MailboxCredentialsProps = {
   cameraId: string;
   isLoginShown: boolean;
   buttonVariant?: 'primary' | 'secondary';
-}
+};
 
 /** Loads and shows the camera's address, and below it the login. */
 export function MailboxCredentials({

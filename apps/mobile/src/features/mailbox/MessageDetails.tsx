@@ -11,10 +11,10 @@ import { copyText, ListRow, Notice, radius, spacing, Text, useTheme } from '../.
 import { getProblemTitle } from './messageOutcome';
 import { useMessageDownload } from './useMessageDownload';
 
-interface MessageDetailsProps {
+type MessageDetailsProps = {
   cameraId: string;
   entry: MessageLogEntry;
-}
+};
 
 function MessageActions({ cameraId, entry }: MessageDetailsProps): ReactNode {
   const { t } = useTranslation('mailbox');

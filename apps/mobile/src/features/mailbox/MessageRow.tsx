@@ -13,11 +13,11 @@ import { getMessageOutcome } from './messageOutcome';
 
 const BADGE_SIZE = 40;
 
-interface MessageRowProps {
+type MessageRowProps = {
   cameraId: string;
   entry: MessageLogEntry;
   isExpandedByDefault: boolean;
-}
+};
 
 export function MessageRow({ cameraId, entry, isExpandedByDefault }: MessageRowProps): ReactNode {
   const { t } = useTranslation('mailbox');

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Sheet } from '../../ui';
 import { LocationRow } from './LocationRow';
 
-interface ClusterSheetProps {
+type ClusterSheetProps = {
   isOpen: boolean;
   locations: Location[];
   onClose: () => void;
   onSelect: (location: Location) => void;
-}
+};
 
 export function ClusterSheet({ isOpen, locations, onClose, onSelect }: ClusterSheetProps): ReactNode {
   const { t } = useTranslation('map');

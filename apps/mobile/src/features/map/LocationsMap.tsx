@@ -21,11 +21,11 @@ import { fitViewport, LOCATION_ZOOM } from './viewport';
 const MAX_FIT_ZOOM = 17;
 const HEADER_HEIGHT = 60;
 
-interface LocationsMapProps {
+type LocationsMapProps = {
   locations: Location[];
   onOpenLocation: (location: Location) => void;
   onLoadError: () => void;
-}
+};
 
 export function LocationsMap({ locations, onOpenLocation, onLoadError }: LocationsMapProps): ReactNode {
   const { t } = useTranslation('map');

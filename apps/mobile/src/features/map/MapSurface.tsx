@@ -8,10 +8,10 @@ import { spacing, Text, useTheme } from '../../ui';
 const DARK_OVERLAY_COLOR = 'rgba(6, 20, 10, 0.7)';
 const LIGHT_OVERLAY_COLOR = 'rgba(0, 0, 0, 0)';
 
-interface MapSurfaceProps extends Omit<MapCanvasProps, 'overlayColor'> {
+type MapSurfaceProps = {
   /** Must give the map its size. */
   style: StyleProp<ViewStyle>;
-}
+} & Omit<MapCanvasProps, 'overlayColor'>;
 
 /** The map in the current theme, with the provider's attribution. */
 export function MapSurface({ style, ...canvasProps }: MapSurfaceProps): ReactNode {

@@ -4,12 +4,12 @@ import { useServices } from '../../platform/services';
 
 export type PositionStatus = 'idle' | 'locating' | 'found' | 'refused' | 'unavailable';
 
-interface CurrentPosition {
+type CurrentPosition = {
   status: PositionStatus;
   /** Resolves to undefined if there is no position; `status` then says why. */
   requestPosition: () => Promise<Coordinates | undefined>;
   resetStatus: () => void;
-}
+};
 
 export function useCurrentPosition(): CurrentPosition {
   const { geolocation } = useServices();

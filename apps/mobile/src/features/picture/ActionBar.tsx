@@ -13,13 +13,13 @@ import { VideoAction } from '../devices/VideoAction';
 import { ActionBarButton } from './ActionBarButton';
 import { ShareAction } from './sharing/ShareAction';
 
-interface ActionBarProps {
+type ActionBarProps = {
   picture: Picture;
   location: Location | undefined;
   isDeleting: boolean;
   /** Called after the user has confirmed. */
   onDelete: () => unknown;
-}
+};
 
 export function ActionBar({ picture, location, isDeleting, onDelete }: ActionBarProps): ReactNode {
   const { t } = useTranslation(['picture', 'common']);

@@ -4,7 +4,7 @@ import { type ColorName, Icon, type IconComponent, spacing, Spinner, Text, Touch
 
 const ICON_SIZE = 24;
 
-interface ActionBarButtonProps {
+type ActionBarButtonProps = {
   icon: IconComponent;
   label: string;
   onPress: () => unknown;
@@ -15,7 +15,7 @@ interface ActionBarButtonProps {
   /** Shows a spinner instead of the icon. The button stays pressable. */
   isBusy?: boolean;
   isDisabled?: boolean;
-}
+};
 
 /** One of the equally wide buttons below a picture. */
 export function ActionBarButton({

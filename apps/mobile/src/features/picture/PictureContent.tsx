@@ -11,12 +11,12 @@ import { usePages } from './usePages';
 import type { PictureDeletion } from './usePictureDeletion';
 import { PictureViewer } from './viewer/PictureViewer';
 
-interface PictureContentProps {
+type PictureContentProps = {
   picture: Picture;
   filter: Partial<PictureFilter> | undefined;
   deletion: PictureDeletion;
   onSelect: (pictureId: string) => void;
-}
+};
 
 export function PictureContent({ picture, filter, deletion, onSelect }: PictureContentProps): ReactNode {
   const navigation = useNavigation();

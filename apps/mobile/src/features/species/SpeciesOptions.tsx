@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { OptionRow, Text } from '../../ui';
 
-interface SpeciesOptionsProps {
+type SpeciesOptionsProps = {
   heading?: string;
   speciesCodes: readonly string[];
   selectedCodes: readonly string[];
@@ -12,7 +12,7 @@ interface SpeciesOptionsProps {
   /** Shows the German and the hunters' name, which explains why a search found the row. */
   hasOtherNames?: boolean;
   onPress: (speciesCode: string) => void;
-}
+};
 
 export function SpeciesOptions({
   heading,

@@ -3,11 +3,11 @@ import { AppState } from 'react-native';
 import type { PushPermission } from '../../../platform/push';
 import { useServices } from '../../../platform/services';
 
-interface PushPermissionHandle {
+type PushPermissionHandle = {
   /** Undefined until the system has answered. */
   permission: PushPermission | undefined;
   requestPermission: () => Promise<void>;
-}
+};
 
 /** Reads the permission again when the app returns, because the user may have changed it in the settings. */
 export function usePushPermission(): PushPermissionHandle {

@@ -8,10 +8,10 @@ import { LocationChoice } from '../LocationChoice';
 import { DeviceFields } from './DeviceFields';
 import type { AddCameraValues } from './addCameraSchema';
 
-interface AddCameraFieldsProps {
+type AddCameraFieldsProps = {
   control: Control<AddCameraValues>;
   locations: Location[];
-}
+};
 
 export function AddCameraFields({ control, locations }: AddCameraFieldsProps): ReactNode {
   const { t } = useTranslation('cameras');

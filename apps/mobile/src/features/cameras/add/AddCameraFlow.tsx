@@ -14,10 +14,10 @@ import { CameraAddedStep } from './CameraAddedStep';
 import { addCameraSchema, type AddCameraValues } from './addCameraSchema';
 import { useAddCamera } from './useAddCamera';
 
-interface AddCameraFlowProps {
+type AddCameraFlowProps = {
   locations: Location[];
   initialLocationId: string;
-}
+};
 
 /** Owns the form through all steps, so that its input survives a pairing that fails. */
 export function AddCameraFlow({ locations, initialLocationId }: AddCameraFlowProps): ReactNode {

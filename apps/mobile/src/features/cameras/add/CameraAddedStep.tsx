@@ -10,10 +10,10 @@ import { Button, Card, EmptyState, Screen, spacing } from '../../../ui';
 import { MailboxSetup } from '../../mailbox/MailboxSetup';
 import { MetricsLine } from '../MetricsLine';
 
-interface CameraAddedStepProps {
+type CameraAddedStepProps = {
   header: ReactNode;
   camera: Camera;
-}
+};
 
 export function CameraAddedStep({ header, camera: addedCamera }: CameraAddedStepProps): ReactNode {
   const { t } = useTranslation(['cameras', 'common']);

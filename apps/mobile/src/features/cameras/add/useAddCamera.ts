@@ -3,14 +3,14 @@ import { type PairingProgress, usePairing } from '../../devices/pairing/usePairi
 import { useCreateCameraMutation } from '../camerasApi';
 import type { AddCameraValues } from './addCameraSchema';
 
-interface AddCameraState {
+type AddCameraState = {
   /** Rejects with the server's refusal. For an own camera it resolves when pairing has begun. */
   addCamera: (values: AddCameraValues) => Promise<unknown>;
   /** A camera of another brand or without a modem, once it exists. */
   createdCamera: Camera | undefined;
   pairing: PairingProgress | undefined;
   cancelPairing: () => void;
-}
+};
 
 export function useAddCamera(): AddCameraState {
   const [createCamera, { data: createdCamera }] = useCreateCameraMutation();

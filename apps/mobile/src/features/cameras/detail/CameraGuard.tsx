@@ -8,10 +8,10 @@ import { useCamera } from '../../../offline/useCameras';
 import { EmptyState, Header, Screen } from '../../../ui';
 import { CameraDetailSkeleton } from '../CameraSkeletons';
 
-interface CameraGuardProps {
+type CameraGuardProps = {
   cameraId: string;
   children: (camera: Camera) => ReactNode;
-}
+};
 
 /** Renders the screen of a camera, or one that says why there is none. */
 export function CameraGuard({ cameraId, children }: CameraGuardProps): ReactNode {

@@ -14,10 +14,10 @@ import { useOpenGallery } from '../../gallery/useOpenGallery';
 const MAX_PICTURE_COUNT = 8;
 const TILE_WIDTH = 160;
 
-interface RecentPicturesProps {
+type RecentPicturesProps = {
   filter: { cameraId: string } | { locationIds: string[] };
   emptyMessage: string;
-}
+};
 
 export function RecentPictures({ filter: partialFilter, emptyMessage }: RecentPicturesProps): ReactNode {
   const { t } = useTranslation('cameras');

@@ -10,7 +10,7 @@ const LABEL_HEIGHT = 18;
 /** The plot with its axis labels. */
 export const CHART_HEIGHT = PLOT_HEIGHT + spacing.xs + LABEL_HEIGHT;
 
-interface HistoryChartProps {
+type HistoryChartProps = {
   /** Oldest first. */
   samples: Sample[];
   /** The time at the right edge. A silent camera's line ends before it. */
@@ -24,7 +24,7 @@ interface HistoryChartProps {
   endLabel: string;
   /** What a screen reader announces instead of the drawing. */
   summary: string;
-}
+};
 
 export function HistoryChart({
   samples,

@@ -9,14 +9,14 @@ import { CARD_FULL_RATIO } from '../cameraHealth';
 import { FIELD_BY_METRIC, MAX_SIGNAL_BARS, type Metric, useFormatMetric } from '../metrics';
 import { CHART_HEIGHT, HistoryChart } from './HistoryChart';
 
-interface MetricHistoryProps {
+type MetricHistoryProps = {
   camera: Camera;
   metric: Metric;
   /** Oldest first; each holds a value for `metric`. */
   reports: StatusReport[];
   lowBatteryPct: number;
   hasWarning: boolean;
-}
+};
 
 export function MetricHistory({
   camera,

@@ -9,11 +9,11 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
-interface CountdownRingProps {
+type CountdownRingProps = {
   /** From 0 to 1. */
   elapsedRatio: number;
   label: string;
-}
+};
 
 export function CountdownRing({ elapsedRatio, label }: CountdownRingProps): ReactNode {
   const { colors } = useTheme();

@@ -10,13 +10,13 @@ import type { PairingProgress } from './usePairing';
 
 const TICK_MS = 100;
 
-interface PairingStepProps {
+type PairingStepProps = {
   header: ReactNode;
   progress: PairingProgress;
   isRetrying: boolean;
   onRetry: () => unknown;
   onEdit: () => void;
-}
+};
 
 export function PairingStep({ header, progress, isRetrying, onRetry, onEdit }: PairingStepProps): ReactNode {
   const { t } = useTranslation(['devices', 'common']);

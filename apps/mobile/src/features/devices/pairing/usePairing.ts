@@ -8,13 +8,13 @@ const POLLING_INTERVAL_MS = 1000;
 
 export type PairingProgress = Pick<Pairing, 'state' | 'camera'> & { deviceId: string; startedAtMs: number };
 
-interface PairingControls {
+type PairingControls = {
   /** Undefined before the first attempt, and after one that the server refused. */
   progress: PairingProgress | undefined;
   /** Rejects with the server's refusal. */
   startPairing: (request: PairingRequest) => Promise<void>;
   cancelPairing: () => void;
-}
+};
 
 export function usePairing(): PairingControls {
   const [sendPairingRequest] = useStartPairingMutation();

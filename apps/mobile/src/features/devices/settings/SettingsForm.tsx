@@ -21,10 +21,10 @@ import { useSaveCameraSettingsMutation } from '../devicesApi';
 import { settingsFormSchema, SUGGESTED_SETTINGS, toFormInput } from './settingsFormSchema';
 import { useSettingsChoices } from './useSettingsChoices';
 
-interface SettingsFormProps {
+type SettingsFormProps = {
   cameraId: string;
   settings: CameraSettings | null;
-}
+};
 
 export function SettingsForm({ cameraId, settings }: SettingsFormProps): ReactNode {
   const { t } = useTranslation('devices');

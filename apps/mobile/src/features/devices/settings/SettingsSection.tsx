@@ -21,10 +21,10 @@ const APPEARANCE_BY_STATE = {
   failed: { icon: TriangleAlert, color: 'danger' },
 } as const;
 
-interface SettingsSectionProps {
+type SettingsSectionProps = {
   cameraId: string;
   isReadOnly: boolean;
-}
+};
 
 function FailureNotice({ settings }: { settings: CameraSettings }): ReactNode {
   const { t } = useTranslation('devices');

@@ -1,11 +1,11 @@
 import { settingsValuesSchema } from '@trail-camera/contract/devices';
 import { useTranslation } from 'react-i18next';
 
-export interface SettingsChoice {
+export type SettingsChoice = {
   name: 'mode' | 'sensitivity' | 'imageSizeMp';
   label: string;
   options: { value: string | number; label: string }[];
-}
+};
 
 /** The settings that are picked from a list, in the user's words. */
 export function useSettingsChoices(): SettingsChoice[] {

@@ -7,10 +7,10 @@ import { PictureImage } from '../../../offline/media/PictureImage';
 import { Button, radius, spacing, Spinner, Text, useTheme } from '../../../ui';
 import { usePictureFileRequest } from '../usePictureFileRequest';
 
-interface VideoStatusProps {
+type VideoStatusProps = {
   picture: Picture;
   videoState: Exclude<VideoState, 'available'>;
-}
+};
 
 /** Takes the player's place while there is no video. */
 export function VideoStatus({ picture, videoState }: VideoStatusProps): ReactNode {

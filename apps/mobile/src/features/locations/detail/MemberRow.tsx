@@ -7,11 +7,11 @@ import { Avatar, Button, ListRow, Sheet, Text } from '../../../ui';
 import { RolePicker } from '../RolePicker';
 import { useMemberActions } from './useMemberActions';
 
-interface MemberRowProps {
+type MemberRowProps = {
   locationId: string;
   member: Member;
   canManage: boolean;
-}
+};
 
 /** For the owner, a partner's row opens a sheet that changes the role or revokes the membership. */
 export function MemberRow({ locationId, member, canManage }: MemberRowProps): ReactNode {

@@ -5,10 +5,10 @@ import { showErrorToast, showToast, useConfirm } from '../../../ui';
 import { useRegenerateMailboxMutation } from '../../mailbox/mailboxApi';
 import { useRevokeMemberMutation, useSetMemberRoleMutation } from '../locationsApi';
 
-interface MemberActions {
+type MemberActions = {
   changeRole: (role: PartnerRole) => Promise<void>;
   revokeMembership: () => Promise<void>;
-}
+};
 
 /** Each action shows its outcome as a toast and never rejects. */
 export function useMemberActions(

@@ -12,11 +12,11 @@ import { PositionField } from './PositionField';
 import { TimezoneField } from './TimezoneField';
 import { locationFormSchema } from './locationFormSchema';
 
-interface LocationFormProps {
+type LocationFormProps = {
   /** Undefined for a new location. */
   location?: Location;
   onSaved: (location: Location) => void;
-}
+};
 
 export function LocationForm({ location, onSaved }: LocationFormProps): ReactNode {
   const { t } = useTranslation('locations');

@@ -22,10 +22,10 @@ const FIT_SIZE = { width: 260, height: 170 };
 const MIN_PRECISE_ZOOM = 11;
 const TAP_ZOOM_STEP = 3;
 
-interface PositionFieldProps {
+type PositionFieldProps = {
   field: ControllerRenderProps<z.input<typeof locationFormSchema>, 'coordinates'>;
   errorType: string | undefined;
-}
+};
 
 /** Sets the coordinates by a tap on the map, from the current position, or as text. */
 export function PositionField({

@@ -8,11 +8,11 @@ import { getTimezoneCity, searchTimezones } from './timezones';
 
 const MAX_ROW_COUNT = 60;
 
-interface TimezoneFieldProps {
+type TimezoneFieldProps = {
   timezone: string;
   isInvalid: boolean;
   onChange: (timezone: string) => void;
-}
+};
 
 export function TimezoneField({ timezone, isInvalid, onChange }: TimezoneFieldProps): ReactNode {
   const { t } = useTranslation('locations');

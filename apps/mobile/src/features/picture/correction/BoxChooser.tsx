@@ -10,13 +10,13 @@ import { BoxCrop } from './BoxCrop';
 
 const CROP_SIZE = 56;
 
-interface BoxOptionProps {
+type BoxOptionProps = {
   label: string;
   caption: string;
   isSelected: boolean;
   onPress: () => void;
   children: ReactNode;
-}
+};
 
 function BoxOption({ label, caption, isSelected, onPress, children }: BoxOptionProps): ReactNode {
   const { colors } = useTheme();
@@ -43,12 +43,12 @@ function BoxOption({ label, caption, isSelected, onPress, children }: BoxOptionP
   );
 }
 
-interface BoxChooserProps {
+type BoxChooserProps = {
   picture: Picture;
   /** Undefined selects all boxes. */
   selectedId: string | undefined;
   onSelect: (detectionId: string | undefined) => void;
-}
+};
 
 /** Shows the content of each box, from left to right as in the picture. */
 export function BoxChooser({ picture, selectedId, onSelect }: BoxChooserProps): ReactNode {

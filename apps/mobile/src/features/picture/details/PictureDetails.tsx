@@ -13,11 +13,11 @@ import { PictureHeading } from './PictureHeading';
 import { PictureNotices } from './PictureNotices';
 import { SequenceStrip } from './SequenceStrip';
 
-interface PictureDetailsProps {
+type PictureDetailsProps = {
   picture: Picture;
   location: Location | undefined;
   onSelect: (pictureId: string) => void;
-}
+};
 
 export function PictureDetails({ picture, location, onSelect }: PictureDetailsProps): ReactNode {
   const sequence = useSequence(picture);

@@ -30,11 +30,11 @@ function Fact({ icon, value, label }: { icon: IconComponent; value: string; labe
   );
 }
 
-interface PictureFactsProps {
+type PictureFactsProps = {
   picture: Picture;
   /** Undefined until the picture's location is loaded. */
   coordinates: Coordinates | undefined;
-}
+};
 
 /** The conditions at the time of capture. */
 export function PictureFacts({ picture, coordinates }: PictureFactsProps): ReactNode {

@@ -11,11 +11,11 @@ const BORDER_WIDTH = 2;
 /** Keeps this many pictures in view before the current one. */
 const LEADING_ITEM_COUNT = 2;
 
-interface SequenceStripProps {
+type SequenceStripProps = {
   picture: Picture;
   sequence: Picture[];
   onSelect: (pictureId: string) => void;
-}
+};
 
 export function SequenceStrip({ picture, sequence, onSelect }: SequenceStripProps): ReactNode {
   const { t } = useTranslation('picture');

@@ -25,12 +25,12 @@ import { useListMembersQuery } from '../../locations/locationsApi';
 import { RecipientList } from './RecipientList';
 import { useSharePictureMutation } from './sharingApi';
 
-interface PartnerShareSheetProps {
+type PartnerShareSheetProps = {
   isOpen: boolean;
   onClose: () => void;
   picture: Picture;
   location: Location;
-}
+};
 
 /** The form's state lives outside the sheet, so that closing it by accident loses no text. */
 export function PartnerShareSheet({ isOpen, onClose, picture, location }: PartnerShareSheetProps): ReactNode {

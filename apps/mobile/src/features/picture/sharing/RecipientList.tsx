@@ -5,11 +5,11 @@ import { Avatar, OptionRow, toggleValue } from '../../../ui';
 
 const AVATAR_SIZE = 36;
 
-interface RecipientListProps {
+type RecipientListProps = {
   partners: Member[];
   selectedIds: string[];
   onChange: (userIds: string[]) => void;
-}
+};
 
 export function RecipientList({ partners, selectedIds, onChange }: RecipientListProps): ReactNode {
   return (

@@ -8,13 +8,13 @@ import { Text, useTheme } from '../../../ui';
 import { getBoxLabels } from './boxLabels';
 import { layOutLabels, type Size } from './labelLayout';
 
-interface DetectionOverlayProps {
+type DetectionOverlayProps = {
   picture: Picture;
   /** The size of the picture on screen before any zoom. */
   size: Size;
   /** The zoom that is applied to the parent, or null while it has none. */
   zoomScale: SharedValue<number> | null;
-}
+};
 
 function toPercent(fraction: number): DimensionValue {
   return `${fraction * 100}%`;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePictureTitle } from '../../species/pictureTitle';
 
-interface PictureAccessibilityTargetProps {
+type PictureAccessibilityTargetProps = {
   picture: Picture;
   pictures: Picture[];
   onSelect: (pictureId: string) => void;
-}
+};
 
 /** Describes the picture to a screen reader, whose adjust gesture replaces the swipe between pictures. */
 export function PictureAccessibilityTarget({

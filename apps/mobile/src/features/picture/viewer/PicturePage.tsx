@@ -9,13 +9,13 @@ import { DetectionOverlay } from './DetectionOverlay';
 import type { Size } from './labelLayout';
 import type { ViewerImage } from './useViewerImage';
 
-interface PicturePageProps {
+type PicturePageProps = {
   picture: Picture;
   maxSize: Size;
   hasBoxes: boolean;
   /** Set for the page in view: its zoom, and the file that the viewer loads for it. */
   current: { zoomScale: SharedValue<number>; image: ViewerImage } | null;
-}
+};
 
 export function PicturePage({ picture, maxSize, hasBoxes, current }: PicturePageProps): ReactNode {
   const preview = useImageUri(picture, 'preview');

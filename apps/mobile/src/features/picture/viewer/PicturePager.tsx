@@ -7,7 +7,7 @@ import { ZoomGallery } from './ZoomGallery';
 import type { Size } from './labelLayout';
 import type { ViewerImage } from './useViewerImage';
 
-interface PicturePagerProps {
+type PicturePagerProps = {
   galleryRef: RefObject<GalleryRefType | null>;
   pictures: Picture[];
   currentIndex: number;
@@ -18,7 +18,7 @@ interface PicturePagerProps {
   onTap: () => void;
   onSwipe: (direction: SwipeDirection) => void;
   onZoomChange: (isZoomed: boolean) => void;
-}
+};
 
 /** Makes the index-based gallery follow `currentIndex`, which also changes when the list does. */
 export function PicturePager({

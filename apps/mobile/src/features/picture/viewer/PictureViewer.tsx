@@ -20,7 +20,7 @@ const MAX_STAGE_HEIGHT_FRACTION = 0.45;
 const ESTIMATED_HEADER_HEIGHT = 52;
 const TRANSITION = { duration: 220 };
 
-interface PictureViewerProps {
+type PictureViewerProps = {
   picture: Picture;
   /** The pages, which include `picture`. */
   pictures: Picture[];
@@ -28,7 +28,7 @@ interface PictureViewerProps {
   header: ReactNode;
   /** Fills the screen below the picture. */
   children: ReactNode;
-}
+};
 
 /**
  * The pager always has the size of the screen, because resizing it would reset its zoom. It is shifted up

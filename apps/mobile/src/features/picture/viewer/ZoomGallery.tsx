@@ -7,20 +7,20 @@ import { spacing } from '../../../ui';
 const MAX_ZOOM_SCALE = 4;
 const MOUNTED_PAGE_COUNT = 3;
 
-interface GalleryHandlers {
+type GalleryHandlers = {
   onIndexChange: (index: number) => void;
   onTap: () => void;
   onSwipe: (direction: SwipeDirection) => void;
   onZoomChange: (isZoomed: boolean) => void;
-}
+};
 
-interface FixedProps {
+type FixedProps = {
   galleryRef: RefObject<GalleryRefType | null>;
   pageIds: string[];
   initialIndex: number;
   /** Receives the scale of the page in view. */
   zoomScale: SharedValue<number>;
-}
+};
 
 type PageRenderer = (pageId: string) => ReactNode;
 
