@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Header, Icon, List, ListRow, Screen, Section, showErrorToast } from '../../ui';
-import { CONTENT_CREDITS, type Credit, SOFTWARE_CREDITS } from './credits';
+import { CONTENT_CREDITS, type Credit, MODEL_CREDITS, SOFTWARE_CREDITS } from './credits';
 
 function CreditList({ credits }: { credits: Credit[] }): ReactNode {
   return (
@@ -26,6 +26,9 @@ export function LicencesScreen(): ReactNode {
 
   return (
     <Screen header={<Header title={t('licences.title')} />}>
+      <Section title={t('licences.models')}>
+        <CreditList credits={MODEL_CREDITS} />
+      </Section>
       <Section title={t('licences.content')} footnote={t('licences.note')}>
         <CreditList credits={CONTENT_CREDITS} />
       </Section>

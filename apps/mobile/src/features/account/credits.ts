@@ -8,6 +8,14 @@ function createPackageCredit(name: string, packageName: string, licence = 'MIT')
   return { name, licence, url: `https://www.npmjs.com/package/${packageName}` };
 }
 
+const MODEL_ARCHIVE_URL = 'https://zenodo.org/records/24790698';
+
+/** The server's production models. DeepFaune's licence requires this credit. */
+export const MODEL_CREDITS: Credit[] = [
+  { name: 'DeepFaune', licence: '© CNRS, CC BY-SA 4.0', url: MODEL_ARCHIVE_URL },
+  { name: 'MegaDetector', licence: 'Apache-2.0', url: MODEL_ARCHIVE_URL },
+];
+
 export const CONTENT_CREDITS: Credit[] = [
   { name: 'basemap.de', licence: '© GeoBasis-DE / BKG, CC BY 4.0', url: 'https://basemap.de' },
   createPackageCredit('Fraunces', '@expo-google-fonts/fraunces', 'SIL Open Font License 1.1'),

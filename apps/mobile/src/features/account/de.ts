@@ -87,6 +87,7 @@ export const de: typeof en = {
   },
   licences: {
     title: 'Lizenzen und Quellen',
+    models: 'Wilderkennung',
     content: 'Karten, Schrift und Grafik',
     software: 'Open-Source-Software',
     note: 'Die Bilder auf den Startseiten sind am Computer erzeugt. Jede Zeile öffnet die Projektseite mit der vollständigen Lizenz.',

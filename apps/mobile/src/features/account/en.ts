@@ -82,6 +82,7 @@ export const en = {
   },
   licences: {
     title: 'Licences and credits',
+    models: 'Animal recognition',
     content: 'Maps, type and art',
     software: 'Open-source software',
     note: 'The pictures on the welcome screens are computer-rendered. A row opens the project’s page with the full licence.',
