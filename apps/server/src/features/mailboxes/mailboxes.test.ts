@@ -19,8 +19,8 @@ function sendWithLogin(server, { address, smtp }) {
 test('gives a camera an address and a password without confusable characters', async () => {
   const { mailbox } = await createFixture();
 
-  expect(mailbox.address).toMatch(/^cam-[a-hjkmnp-z2-9]{8}@in\.trailcam\.example$/);
-  expect(mailbox.smtp.password).toMatch(/^[a-hjkmnp-z2-9]{12}$/);
+  expect(mailbox.address).toMatch(/^cam-[a-hjkmnp-wyz2-9]{8}@in\.trailcam\.example$/);
+  expect(mailbox.smtp.password).toMatch(/^[a-hjkmnp-wyz2-9]{12}$/);
 });
 
 test('withholds the mailbox from a viewer', async () => {

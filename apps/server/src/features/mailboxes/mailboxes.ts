@@ -5,8 +5,9 @@ import type { Database } from '../../database/connection';
 import type { Settings } from '../../settings';
 import type { MailboxRow } from './queries';
 
-// Without 0, 1, i, l and o, which are confused on a camera's display.
-const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
+// Without 0, 1, i, l and o, which are confused on a camera's display, and without x, which the
+// app's font draws as a multiplication sign between digits.
+const ALPHABET = 'abcdefghjkmnpqrstuvwyz23456789';
 
 function generateCode(length: number): string {
   return Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
