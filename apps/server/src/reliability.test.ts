@@ -1,5 +1,5 @@
 import { createCameraFixture, ingestDemoPicture } from '@trail-camera/test/server/factories';
-import { runDelayedJobs, runPendingJobs, runSweeps } from '@trail-camera/test/server/jobs';
+import { exhaustJobs, runDelayedJobs, runPendingJobs, runSweeps } from '@trail-camera/test/server/jobs';
 import { sendPictureMail } from '@trail-camera/test/server/mailFactories';
 import { createHangingDetector } from '@trail-camera/test/server/onnxGraphs';
 import { FULL_FRAME_ROW, startTinyRecognizer } from '@trail-camera/test/server/recognitionFactories';
@@ -74,9 +74,7 @@ test('an analysis that was killed during its last attempt is set to failed', asy
   const server = await createTestServer();
   const { camera, fetchPictures } = await createHunter(server);
   await ingestDemoPicture(server, camera);
-  await server.pool.query(`
-    select graphile_worker.reschedule_jobs(array[id], attempts => max_attempts)
-    from graphile_worker.jobs where task_identifier = 'analyzePicture'`);
+  await exhaustJobs(server, 'analyzePicture');
 
   await runSweeps(server);
 

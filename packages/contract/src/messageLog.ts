@@ -20,6 +20,7 @@ export const messageProblemSchema = z.object({
     'link_failed',
     'message_too_large',
     'message_unreadable',
+    'processing_failed',
   ]),
   /** The file name or host, and the value that exceeded the limit. */
   detail: z.string(),

@@ -102,5 +102,9 @@ export const de: typeof en = {
       title: 'Nachricht nicht ganz lesbar',
       advice: 'Sie hatte zu viele Teile. Lass die Kamera weniger Dateien pro Nachricht senden.',
     },
+    processing_failed: {
+      title: 'Nachricht nicht verarbeitet',
+      advice: 'Bei uns ist etwas schiefgegangen. Lade das Original herunter, um fehlende Bilder zu sehen.',
+    },
   },
 };

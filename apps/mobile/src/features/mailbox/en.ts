@@ -98,5 +98,9 @@ export const en = {
       title: 'Message not fully readable',
       advice: 'It had too many parts. Let the camera send fewer files per message.',
     },
+    processing_failed: {
+      title: 'Message could not be processed',
+      advice: 'Something went wrong on our side. Download the original message to see any missing pictures.',
+    },
   },
 };

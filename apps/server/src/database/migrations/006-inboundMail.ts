@@ -14,7 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       location_id uuid not null references locations on delete cascade,
       -- The row outlives its camera, so that the retention sweep still finds its files.
       camera_id uuid references cameras on delete set null,
-      state text not null check (state in ('receiving', 'queued', 'processed', 'refused')),
+      state text not null check (state in ('receiving', 'queued', 'processed', 'failed', 'refused')),
       received_at timestamptz not null,
       sender text not null,
       summary jsonb

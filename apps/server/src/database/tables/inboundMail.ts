@@ -13,8 +13,8 @@ export type InboundMailTables = {
     id: Generated<string>;
     locationId: string;
     cameraId: string | null;
-    /** The raw message exists in the states `queued` and `processed`. */
-    state: 'receiving' | 'queued' | 'processed' | 'refused';
+    /** The raw message exists in the states `queued`, `processed` and `failed`. */
+    state: 'receiving' | 'queued' | 'processed' | 'failed' | 'refused';
     receivedAt: Date;
     sender: string;
     summary: MessageSummary | null;

@@ -1,10 +1,11 @@
 import { EXPORT_RETENTION_DAYS, type ExportStatus } from '@trail-camera/contract/exports';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import { DateTime } from 'luxon';
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
+import { getJobKey, listExhaustedRowIds } from '../../jobs/exhaustedJobs';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { deleteDirectoryJob } from '../../jobs/sharedJobs';
 import { createSignedUrl } from '../../security/signedUrls';
@@ -75,8 +76,8 @@ export async function getExportStatus(
   };
 }
 
-async function discardFiles(transaction: Database, deletedExports: ExportIdentity[]): Promise<void> {
-  for (const identity of deletedExports) {
+async function discardFiles(transaction: Database, identities: ExportIdentity[]): Promise<void> {
+  for (const identity of identities) {
     await enqueueJob(transaction, deleteDirectoryJob, { directory: getExportDirectory(identity) });
     await publishExportChange(transaction, identity.userId);
   }
@@ -103,9 +104,26 @@ export function requestExport(
       .returning(['id', 'userId'])
       .executeTakeFirst();
     if (created) {
-      await enqueueJob(transaction, buildExportJob, created);
+      await enqueueJob(transaction, buildExportJob, created, {
+        jobKey: getJobKey(buildExportJob, created.id),
+      });
       await publishExportChange(transaction, userId);
     }
+  });
+}
+
+/** Fails the exports in preparation whose job has no attempt left. */
+export function failAbandonedExports(database: Database): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const exportIds = await listExhaustedRowIds(transaction, [buildExportJob]);
+    const failedExports = await transaction
+      .updateTable('exports')
+      .set({ state: 'failed' })
+      .where('id', '=', sql<string>`any(${exportIds})`)
+      .where('state', '=', 'preparing')
+      .returning(['id', 'userId'])
+      .execute();
+    await discardFiles(transaction, failedExports);
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature';
 import { createJobHandler } from '../../jobs/job';
+import { failAbandonedMessages } from './failAbandonedMessages';
 import { processMessageJob, processSlowMessageJob } from './jobs';
 import { processMessage } from './processMessage';
 import { deleteExpiredMessages, deleteMessagesOfDeletedPictures } from './retention';
@@ -16,6 +17,11 @@ export const inboundMailFeature: Feature = {
     ),
   ],
   createSweeps: (dependencies) => [
+    {
+      name: 'failAbandonedMessages',
+      intervalMinutes: 1,
+      run: () => failAbandonedMessages(dependencies.database),
+    },
     {
       name: 'deleteMessagesOfDeletedPictures',
       intervalMinutes: 1,

@@ -3,6 +3,7 @@ import type { MessageProblem } from '@trail-camera/contract/messageLog';
 import type { Database } from '../../database/connection';
 import type { MessageSummary } from '../../database/tables/inboundMail';
 import type { Dependencies } from '../../dependencies';
+import { getJobKey } from '../../jobs/exhaustedJobs';
 import { enqueueJob } from '../../jobs/job';
 import { recordCameraReport } from '../cameras';
 import { downloadLinkedPictures } from './downloadLinkedPictures';
@@ -58,7 +59,7 @@ export async function processMessage(
       database,
       processSlowMessageJob,
       { messageId },
-      { priority, jobKey: `download ${messageId}` },
+      { priority, jobKey: getJobKey(processSlowMessageJob, messageId) },
     );
     return;
   }

@@ -60,7 +60,7 @@ export function findQueuedMessage(database: Database, messageId: string): Promis
       'locations.timezone',
     ])
     .where('messages.id', '=', messageId)
-    .where('messages.state', '=', 'queued')
+    .where('messages.state', 'in', ['queued', 'failed'])
     .executeTakeFirst();
 }
 

@@ -26,7 +26,7 @@ export async function deleteMessagesOfDeletedPictures(dependencies: RetentionDep
     .innerJoin('inboundMessages', 'inboundMessages.id', 'messagePictures.messageId')
     .select(['id', 'locationId'])
     .where('pictureId', 'is', null)
-    .where('state', '=', 'processed')
+    .where('state', 'in', ['processed', 'failed'])
     .execute();
   await deleteMessages(dependencies, messages);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
+import { EXHAUSTED_JOBS } from '../../jobs/exhaustedJobs';
 
 const RETENTION_DAYS = 14;
 
@@ -8,14 +9,13 @@ export async function pruneExhaustedJobs({
   database,
   logger,
 }: Dependencies<'database' | 'logger'>): Promise<void> {
-  const exhaustedJobs = sql`graphile_worker.jobs where attempts >= max_attempts and locked_at is null`;
   await sql`
     select from graphile_worker.complete_jobs(array(
-      select id from ${exhaustedJobs} and run_at < now() - make_interval(days => ${RETENTION_DAYS})
+      select id from ${EXHAUSTED_JOBS} and run_at < now() - make_interval(days => ${RETENTION_DAYS})
     ))
   `.execute(database);
   const { rows } = await sql<{ jobName: string; jobCount: number }>`
-    select task_identifier as job_name, count(*)::integer as job_count from ${exhaustedJobs} group by 1
+    select task_identifier as job_name, count(*)::integer as job_count from ${EXHAUSTED_JOBS} group by 1
   `.execute(database);
   for (const row of rows) {
     logger.error(row, 'jobs failed on all attempts');

@@ -4,7 +4,7 @@ import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { scheduleFallbackAlerts } from '../../jobs/alertJobs';
-import { getAnalysisJobKey } from '../../jobs/analysisJobKey';
+import { getJobKey } from '../../jobs/exhaustedJobs';
 import { enqueueJob } from '../../jobs/job';
 import { analyzePictureJob } from '../../jobs/sharedJobs';
 import { getEffectiveCapturedAt } from './captureTime';
@@ -73,7 +73,7 @@ async function insertUnlessDuplicate(transaction: Database, picture: NewPicture)
     transaction,
     analyzePictureJob,
     { pictureId: id },
-    { priority, jobKey: getAnalysisJobKey(id) },
+    { priority, jobKey: getJobKey(analyzePictureJob, id) },
   );
   await enqueueJob(transaction, createPreviewJob, { id, locationId }, { priority });
   if (picture.source !== 'import') {

@@ -3,6 +3,7 @@ import { BYTES_PER_MEGABYTE } from '@trail-camera/contract/limits';
 import { MAX_MESSAGE_BYTES } from '@trail-camera/contract/messageLog';
 import type { SMTPServerDataStream, SMTPServerSession } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
+import { getJobKey } from '../../../jobs/exhaustedJobs';
 import { enqueueJob } from '../../../jobs/job';
 import { findBounceUserId, handleBounceMessage } from '../../alerts';
 import { getMessageDirectory, getRawMessageKey, type MessageIdentity } from '../fileKeys';
@@ -75,7 +76,8 @@ function queueMessages(
         await fileStore.deleteDirectory(getMessageDirectory(message));
         throw new SmtpError(451, 'a recipient was deleted during the delivery');
       }
-      await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.priority });
+      const jobKey = getJobKey(job, message.id);
+      await enqueueJob(transaction, job, { messageId: message.id }, { priority: message.priority, jobKey });
     }
   });
 }
