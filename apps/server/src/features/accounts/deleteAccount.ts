@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { deleteDirectoryJob } from '../../jobs/sharedJobs';
+import { cancelUserPairings } from '../devices';
 import { getUserExportDirectory } from '../exports';
 import { deleteLocation, removeMember } from '../locations';
 import { revokeSessions } from './sessions';
@@ -66,6 +67,7 @@ export function deleteAccount(
       .where('id', '=', userId)
       .execute();
     await revokeSessions(transaction, userId);
+    await cancelUserPairings(transaction, userId);
     await endMemberships(transaction, userId);
     await enqueueJob(transaction, purgeAccountJob, { userId });
   });

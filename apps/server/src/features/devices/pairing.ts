@@ -3,6 +3,8 @@ import { type Pairing, PAIRING_TIMEOUT_MS, type PairingInput } from '@trail-came
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../http/apiError';
+import { enqueueJob } from '../../jobs/job';
+import { unpairDeviceJob } from '../../jobs/sharedJobs';
 import { findCameraByDeviceId, findCameraView, insertCamera } from '../cameras';
 import type { ViewDependencies } from '../pictures';
 import { trySendCommand } from './gatewayCommands';
@@ -39,6 +41,10 @@ export async function startPairing(
     await deletePairing(database, id);
     throw refusal;
   }
+  // If the pairing was cancelled meanwhile, its `unpair` may have overtaken `pair`. The job spares a paired device.
+  if (!(await findOpenPairing(database, deviceId, now))) {
+    await enqueueJob(database, unpairDeviceJob, { deviceId });
+  }
   return id;
 }
 
@@ -50,11 +56,11 @@ export async function resolveCameraId(transaction: Database, deviceId: string, n
     return camera.id;
   }
   const pairing = await findOpenPairing(transaction, deviceId, now);
-  if (!pairing) {
+  // The deletion fails if the pairing's location or user is deleted at the same time.
+  if (!pairing || !(await deletePairing(transaction, pairing.id))) {
     throw new ApiError('device_unknown', `deviceId "${deviceId}" is not paired`);
   }
   const { id, locationId, name, simType } = pairing;
-  await deletePairing(transaction, id);
   return insertCamera(transaction, { id, locationId, name, simType, deviceId, kind: 'own' }, now);
 }
 

@@ -22,6 +22,11 @@ export function findOpenPairing(
     .executeTakeFirst();
 }
 
-export async function deletePairing(database: Database, pairingId: string): Promise<void> {
-  await database.deleteFrom('pairings').where('id', '=', pairingId).execute();
+/** Resolves to false if the pairing was already deleted. */
+export async function deletePairing(database: Database, pairingId: string): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('pairings')
+    .where('id', '=', pairingId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
 import { unpairDeviceJob } from '../../jobs/sharedJobs';
@@ -29,15 +31,28 @@ export function unpairDevice(
 }
 
 /** The device backend accepted these pairings, so it is told that they did not complete. */
+async function cancelPairings(
+  transaction: Database,
+  condition: ExpressionOrFactory<Tables, 'pairings', SqlBool>,
+): Promise<void> {
+  const pairings = await transaction.deleteFrom('pairings').where(condition).returning('deviceId').execute();
+  for (const { deviceId } of pairings) {
+    await enqueueJob(transaction, unpairDeviceJob, { deviceId });
+  }
+}
+
 export function deleteExpiredPairings(database: Database, now: Date): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const pairings = await transaction
-      .deleteFrom('pairings')
-      .where('expiresAt', '<=', now)
-      .returning('deviceId')
-      .execute();
-    for (const { deviceId } of pairings) {
-      await enqueueJob(transaction, unpairDeviceJob, { deviceId });
-    }
-  });
+  return database
+    .transaction()
+    .execute((transaction) => cancelPairings(transaction, (where) => where('expiresAt', '<=', now)));
+}
+
+/** Call this before removing the location's cameras, so that those include a pairing that is just completing. */
+export function cancelLocationPairings(transaction: Database, locationId: string): Promise<void> {
+  return cancelPairings(transaction, (where) => where('locationId', '=', locationId));
+}
+
+/** Call this before deleting a user, who may be pairing a device at a partner's location. */
+export function cancelUserPairings(transaction: Database, userId: string): Promise<void> {
+  return cancelPairings(transaction, (where) => where('userId', '=', userId));
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { deleteDirectoryJob } from '../../jobs/sharedJobs';
 import { removeLocationCameras } from '../cameras';
+import { cancelLocationPairings } from '../devices';
 import { getLocationDirectory } from '../pictures';
 
 export const purgeLocationJob: Job<{ locationId: string }> = {
@@ -23,6 +24,7 @@ export async function deleteLocation(transaction: Database, locationId: string):
   for (const { userId } of members) {
     await publishChange(transaction, { userId }, { type: 'location', id: locationId });
   }
+  await cancelLocationPairings(transaction, locationId);
   await removeLocationCameras(transaction, locationId);
   await enqueueJob(transaction, purgeLocationJob, { locationId });
 }

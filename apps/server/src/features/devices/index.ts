@@ -1,0 +1,1 @@
+export { cancelLocationPairings, cancelUserPairings } from './unpairing';
