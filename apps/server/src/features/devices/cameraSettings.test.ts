@@ -159,3 +159,114 @@ test('an acknowledgement without requestId never applies settings that were not 
 
   expect(await fetchSettings()).toMatchObject({ state: 'failed' });
 });
+
+describe('without requestId', () => {
+  const getSentIntervals = () => server.backend.receivedCommands.map(({ settings }) => settings.intervalSec);
+
+  async function saveUnansweredSettings(overrides) {
+    await saveSettings(overrides);
+    await passTime({ hours: 24 });
+  }
+
+  describe('after settings were acknowledged and newer ones sent', () => {
+    beforeEach(async () => {
+      await saveSettings({ intervalSec: 10 });
+      await saveSettings({ intervalSec: 20 });
+      await acknowledge({ battery: 80 });
+    });
+
+    test('an identical acknowledgement leaves the newer ones pending', async () => {
+      await acknowledge({ battery: 80 });
+
+      expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'pending' });
+    });
+
+    test('an identical acknowledgement sends the newer ones again', async () => {
+      await acknowledge({ battery: 80 });
+
+      expect(getSentIntervals()).toEqual([10, 20, 20]);
+    });
+
+    test('the acknowledgement of the repeated command applies them', async () => {
+      await acknowledge({ battery: 80 });
+
+      await acknowledge({ battery: 80 });
+
+      expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'applied' });
+    });
+
+    test.each([{ battery: 79 }, { battery: 80, messageId: 'second' }])(
+      'an acknowledgement with %j applies them at once',
+      async (fields) => {
+        await acknowledge(fields);
+
+        expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'applied' });
+      },
+    );
+
+    test('an identical acknowledgement does not replace settings that wait', async () => {
+      await saveSettings({ intervalSec: 30 });
+
+      await acknowledge({ battery: 80 });
+
+      expect(getSentIntervals()).toEqual([10, 20, 30]);
+    });
+  });
+
+  describe('after settings timed out and newer ones were sent', () => {
+    beforeEach(async () => {
+      await saveUnansweredSettings({ intervalSec: 10 });
+      await saveSettings({ intervalSec: 20 });
+    });
+
+    test('the first acknowledgement leaves the newer ones pending', async () => {
+      await acknowledge({ messageId: 'first' });
+
+      expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'pending' });
+    });
+
+    test('the first acknowledgement sends the newer ones again', async () => {
+      await acknowledge({ messageId: 'first' });
+
+      expect(getSentIntervals()).toEqual([10, 20, 20]);
+    });
+
+    test('the second acknowledgement applies them', async () => {
+      await acknowledge({ messageId: 'first' });
+
+      await acknowledge({ messageId: 'second' });
+
+      expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'applied' });
+    });
+  });
+
+  test('late acknowledgements of two older settings leave newer ones pending', async () => {
+    await saveUnansweredSettings({ intervalSec: 20 });
+    await saveUnansweredSettings({ intervalSec: 10 });
+    await saveSettings({ intervalSec: 20 });
+
+    await acknowledge({ messageId: 'first' });
+    await acknowledge({ messageId: 'second' });
+
+    expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'pending' });
+  });
+
+  test('the first acknowledgement applies a retry of the same settings', async () => {
+    await saveUnansweredSettings({ intervalSec: 10 });
+    await saveSettings({ intervalSec: 10 });
+
+    await acknowledge();
+
+    expect(await fetchSettings()).toMatchObject({ state: 'applied' });
+  });
+});
+
+test('an acknowledgement with requestId applies its settings although older ones timed out', async () => {
+  await saveSettings({ intervalSec: 10 });
+  await passTime({ hours: 24 });
+  await saveSettings({ intervalSec: 20 });
+
+  await answerLastCommand(server);
+
+  expect(await fetchSettings()).toMatchObject({ intervalSec: 20, state: 'applied' });
+});

@@ -19,7 +19,7 @@ export async function findCameraSettings(
   return settings ? { ...settings, requestedAt: settings.requestedAt.toISOString() } : null;
 }
 
-async function queueSettings(
+export async function queueSettings(
   transaction: Database,
   { id: cameraId, locationId }: CameraRow,
   settings: SettingsValues,
