@@ -5,6 +5,7 @@ import type { SMTPServerOptions } from 'smtp-server';
 import type { Dependencies } from '../../../dependencies';
 import { authenticateCamera } from './authenticateCamera';
 import { CameraSmtpServer } from './cameraSmtpServer';
+import { createConnectionLimit } from './connectionLimit';
 import { receiveMessage } from './receiveMessage';
 import { checkRecipient } from './recipients';
 import { SmtpError } from './smtpError';
@@ -77,7 +78,11 @@ export async function startSmtpServer(
   const implicitTlsPorts = tls?.implicitTlsPorts ?? [];
   const servers = await Promise.all(
     [...ports, ...implicitTlsPorts].map(async (port) => {
-      const server = new CameraSmtpServer({ ...options, secure: implicitTlsPorts.includes(port) });
+      const server = new CameraSmtpServer({
+        ...options,
+        ...createConnectionLimit(),
+        secure: implicitTlsPorts.includes(port),
+      });
       server.on('error', (error) =>
         dependencies.logger.info({ reason: error.message }, 'SMTP socket failed'),
       );
