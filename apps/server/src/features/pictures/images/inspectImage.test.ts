@@ -23,6 +23,31 @@ test.each([
   await expect(inspectImage(bytes)).rejects.toMatchObject({ code: 'image_invalid' });
 });
 
+describe('a PNG', () => {
+  const createPng = (progressive: boolean) => createBlankImage().png({ progressive }).toBuffer();
+
+  test('is accepted if it is interlaced and intact', async () => {
+    expect(await inspectImage(await createPng(true))).toMatchObject({ format: 'png' });
+  });
+
+  test('is accepted if it is truncated but not interlaced', async () => {
+    expect(await inspectImage((await createPng(false)).subarray(0, -40))).toMatchObject({ format: 'png' });
+  });
+
+  test.each([
+    ['truncated', (bytes: Buffer) => bytes.subarray(0, -40)],
+    ['truncated and padded', (bytes: Buffer) => bytes.fill(0, bytes.length - 40)],
+    [
+      'overwritten in its pixel data',
+      (bytes: Buffer) => bytes.fill(85, bytes.length - 40, bytes.length - 30),
+    ],
+  ])('is refused if it is interlaced and %s', async (_description, damage) => {
+    await expect(inspectImage(damage(await createPng(true)))).rejects.toMatchObject({
+      code: 'image_invalid',
+    });
+  });
+});
+
 test('names the size of a file above 15 MB', async () => {
   await expect(inspectImage(Buffer.alloc(MAX_IMAGE_BYTES + 1))).rejects.toMatchObject({
     code: 'payload_too_large',

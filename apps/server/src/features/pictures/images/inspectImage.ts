@@ -1,6 +1,7 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXEL_COUNT } from '@trail-camera/contract/limits';
 import sharp from 'sharp';
 import { ApiError } from '../../../http/apiError';
+import { isIntactPng, PNG_SIGNATURE } from './isIntactPng';
 
 export type ImageFormat = 'jpeg' | 'png';
 
@@ -8,7 +9,6 @@ export type ImageFormat = 'jpeg' | 'png';
 export type ImageInfo = { format: ImageFormat; width: number; height: number; exif?: Buffer };
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 
 /** Reads the file signature, because cameras state wrong MIME types and extensions. */
 export function detectImageFormat(bytes: Buffer): ImageFormat | undefined {
@@ -19,7 +19,8 @@ export function detectImageFormat(bytes: Buffer): ImageFormat | undefined {
 }
 
 /**
- * Reads the header without decoding pixels. A file that is truncated after its header is accepted.
+ * Reads the header without decoding pixels. A file that is truncated after its header is accepted,
+ * except an interlaced PNG, which sharp decodes only as a whole.
  * Rejects with an `ApiError`: `payload_too_large` past a limit, else `image_invalid`.
  */
 export async function inspectImage(bytes: Buffer): Promise<ImageInfo> {
@@ -36,7 +37,7 @@ export async function inspectImage(bytes: Buffer): Promise<ImageInfo> {
       `image must start with a JPEG or PNG signature, received "${bytes.toString('hex', 0, 8)}"`,
     );
   }
-  const { autoOrient, exif } = await sharp(bytes, { failOn: 'none', limitInputPixels: false })
+  const { autoOrient, exif, isProgressive } = await sharp(bytes, { failOn: 'none', limitInputPixels: false })
     .metadata()
     .catch(() => {
       throw new ApiError('image_invalid', `${format} image of ${bytes.length} bytes has no readable header`);
@@ -46,6 +47,12 @@ export async function inspectImage(bytes: Buffer): Promise<ImageInfo> {
     throw new ApiError(
       'payload_too_large',
       `image must have at most ${MAX_IMAGE_PIXEL_COUNT} pixels, received ${width} x ${height}`,
+    );
+  }
+  if (format === 'png' && isProgressive && !isIntactPng(bytes)) {
+    throw new ApiError(
+      'image_invalid',
+      `interlaced png image of ${bytes.length} bytes is truncated or damaged`,
     );
   }
   return { format, width, height, exif };
