@@ -12,8 +12,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table inbound_messages (
       id uuid primary key default gen_random_uuid(),
       location_id uuid not null references locations on delete cascade,
-      -- The row outlives its camera, so that the retention sweep still finds its files.
-      camera_id uuid references cameras on delete set null,
+      -- No foreign key: the row outlives its camera, so that the retention sweep still finds its files.
+      camera_id uuid not null,
       state text not null check (state in ('receiving', 'queued', 'processed', 'failed', 'refused')),
       received_at timestamptz not null,
       sender text not null,

@@ -12,7 +12,7 @@ export type InboundMailTables = {
   inboundMessages: {
     id: Generated<string>;
     locationId: string;
-    cameraId: string | null;
+    cameraId: string;
     /** The raw message exists in the states `queued`, `processed` and `failed`. */
     state: 'receiving' | 'queued' | 'processed' | 'failed' | 'refused';
     receivedAt: Date;
