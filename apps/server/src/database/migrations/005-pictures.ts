@@ -71,22 +71,67 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       picture_id uuid not null references pictures on delete cascade,
       user_id uuid not null references users on delete cascade,
       location_id uuid not null,
+      camera_id uuid not null,
       effective_captured_at timestamptz(3) not null,
       primary key (picture_id, user_id)
     );
     create index on favourites (user_id, location_id, effective_captured_at, picture_id);
+    create index on favourites (user_id, camera_id, location_id, effective_captured_at, picture_id);
 
+    -- No foreign key to the membership: deleting a location would cascade to its shares within the request.
     create table picture_shares (
       picture_id uuid not null references pictures on delete cascade,
-      user_id uuid not null,
+      user_id uuid not null references users on delete cascade,
       sender_id uuid not null references users on delete cascade,
       note text,
       location_id uuid not null,
+      camera_id uuid not null,
       effective_captured_at timestamptz(3) not null,
-      primary key (picture_id, user_id),
-      foreign key (location_id, user_id) references memberships (location_id, user_id) on delete cascade
+      primary key (picture_id, user_id)
     );
     create index on picture_shares (user_id, location_id, effective_captured_at, picture_id);
+    create index on picture_shares (user_id, camera_id, location_id, effective_captured_at, picture_id);
     create index on picture_shares (sender_id);
+
+    -- This table and the next repeat picture_species for each favourite and each share.
+    create table favourite_species (
+      user_id uuid not null,
+      like picture_species,
+      primary key (picture_id, user_id, species_code),
+      foreign key (picture_id, user_id) references favourites on delete cascade
+    );
+    create index on favourite_species (user_id, location_id, species_code, effective_captured_at, picture_id);
+    create index on favourite_species
+      (user_id, camera_id, location_id, species_code, effective_captured_at, picture_id);
+
+    create table share_species (
+      user_id uuid not null,
+      like picture_species,
+      primary key (picture_id, user_id, species_code),
+      foreign key (picture_id, user_id) references picture_shares on delete cascade
+    );
+    create index on share_species (user_id, location_id, species_code, effective_captured_at, picture_id);
+    create index on share_species
+      (user_id, camera_id, location_id, species_code, effective_captured_at, picture_id);
+
+    -- Counts one camera's sequences that began in one week, per species. It holds only whole sequences.
+    create table activity_summaries (
+      location_id uuid not null references locations on delete cascade,
+      camera_id uuid not null,
+      first_captured_at timestamptz not null,
+      last_captured_at timestamptz not null,
+      species_code text not null,
+      sequence_count integer not null,
+      sequence_count_by_hour integer[] not null
+    );
+    create index on activity_summaries (location_id, last_captured_at);
+
+    -- What activity_summaries does not reflect yet. No foreign key, so that an analysis locks no location.
+    create table activity_changes (
+      location_id uuid not null,
+      camera_id uuid,
+      captured_at timestamptz
+    );
+    create index on activity_changes (location_id);
   `.execute(database);
 }

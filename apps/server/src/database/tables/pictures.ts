@@ -2,7 +2,7 @@ import type { AnalysisState, Box } from '@trail-camera/contract/detections';
 import type { HdState, PictureSource, VideoState } from '@trail-camera/contract/pictures';
 import type { ColumnType, Generated } from 'kysely';
 
-type PictureSortKey = { pictureId: string; locationId: string; effectiveCapturedAt: Date };
+type PictureSortKey = { pictureId: string; locationId: string; cameraId: string; effectiveCapturedAt: Date };
 
 export type PicturesTables = {
   pictures: {
@@ -47,8 +47,12 @@ export type PicturesTables = {
     isCorrected: Generated<boolean>;
     correctedBy: string | null;
   };
-  pictureSpecies: PictureSortKey & { speciesCode: string; cameraId: string };
+  pictureSpecies: PictureSortKey & { speciesCode: string };
   favourites: PictureSortKey & { userId: string };
   /** `userId` is the recipient. */
   pictureShares: PictureSortKey & { userId: string; senderId: string; note: string | null };
+  favouriteSpecies: PictureSortKey & { userId: string; speciesCode: string };
+  shareSpecies: PictureSortKey & { userId: string; speciesCode: string };
+  /** A row without `cameraId` and `capturedAt` outdates every summary of its location. */
+  activityChanges: { locationId: string; cameraId: string | null; capturedAt: Date | null };
 };

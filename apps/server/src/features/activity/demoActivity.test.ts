@@ -1,5 +1,6 @@
 import { DEMO_PICTURES } from '@trail-camera/dev/demoPictures';
 import { seedDemo } from '@trail-camera/dev/seed/seedDemo';
+import { runSweeps } from '@trail-camera/test/server/jobs';
 import { fetchBody } from '@trail-camera/test/server/requests';
 import { createTestServer } from '@trail-camera/test/server/testServer';
 
@@ -59,6 +60,7 @@ test(
     server.clock.setTime('2026-10-31T12:00:00Z');
     const { owner, pictures } = await seedDemo(server, { pictureCount: PICTURE_COUNT });
     const sequences = formSequences(pictures);
+    await runSweeps(server);
 
     const activity = await fetchBody(server, owner, 'GET', '/api/activity?dayCount=90');
 

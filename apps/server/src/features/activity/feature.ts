@@ -1,6 +1,7 @@
 import { activityQuerySchema, activitySchema } from '@trail-camera/contract/activity';
 import type { Feature } from '../../feature';
 import { getActivity } from './getActivity';
+import { updateActivitySummaries } from './updateSummaries';
 
 export const activityFeature: Feature = {
   registerRoutes: (api, dependencies) => {
@@ -10,4 +11,7 @@ export const activityFeature: Feature = {
       (request) => getActivity(dependencies, request.userId, request.query),
     );
   },
+  createSweeps: ({ database }) => [
+    { name: 'updateActivitySummaries', intervalMinutes: 5, run: () => updateActivitySummaries(database) },
+  ],
 };

@@ -8,13 +8,11 @@ import { DateTime } from 'luxon';
 import { listMemberLocationIds } from '../access';
 import { getPictureViewsById, type ViewDependencies } from '../pictures';
 import { listLatestPictureIds } from './latestPictureIds';
-import { listSequenceGroups, type SequenceGroup } from './sequenceGroups';
+import { ANY_ANIMAL_CODE } from './selectSummaries';
+import { listSequenceCounts, type SequenceCounts } from './sequenceCounts';
 
-function countSequences(
-  groups: SequenceGroup[],
-  isMatch: (group: SequenceGroup) => boolean = () => true,
-): number {
-  return groups.filter(isMatch).reduce((sum, group) => sum + group.sequenceCount, 0);
+function countSequences(rows: SequenceCounts[]): number {
+  return rows.reduce((sum, row) => sum + row.sequenceCount, 0);
 }
 
 function rankByCount<Entry extends { sequenceCount: number }>(entries: Entry[]): Entry[] {
@@ -37,32 +35,35 @@ export async function getActivity(
   );
   const scope = { locationIds, from, to };
   const speciesCodes = query.speciesCode ? [query.speciesCode] : ANIMAL_SPECIES_CODES;
+  const selectedCode = query.speciesCode ?? ANY_ANIMAL_CODE;
 
-  const [allGroups, latestPictureIds] = await Promise.all([
-    listSequenceGroups(database, scope),
+  const [allCounts, latestPictureIds] = await Promise.all([
+    listSequenceCounts(database, scope, selectedCode),
     listLatestPictureIds(database, scope, speciesCodes),
   ]);
   const latestPictureById = await getPictureViewsById(dependencies, userId, latestPictureIds);
-  const groups = allGroups.filter((group) => group.speciesCodes.some((code) => speciesCodes.includes(code)));
+  const selectedCounts = allCounts.filter((row) => row.speciesCode === selectedCode);
 
   return {
     from: from.toISOString(),
     to: to.toISOString(),
-    sequenceCount: countSequences(groups),
+    sequenceCount: countSequences(selectedCounts),
     sequenceCountByHour: Array.from({ length: HOURS_PER_DAY }, (_, hour) =>
-      countSequences(groups, (group) => group.hour === hour),
+      selectedCounts.reduce((sum, row) => sum + (row.sequenceCountByHour?.[hour] ?? 0), 0),
     ),
     locations: rankByCount(
       [...latestPictureById.values()].map((latestPicture) => ({
         locationId: latestPicture.locationId,
-        sequenceCount: countSequences(groups, (group) => group.locationId === latestPicture.locationId),
+        sequenceCount: countSequences(
+          selectedCounts.filter((row) => row.locationId === latestPicture.locationId),
+        ),
         latestPicture,
       })),
     ),
     species: rankByCount(
       ANIMAL_SPECIES_CODES.map((speciesCode) => ({
         speciesCode,
-        sequenceCount: countSequences(allGroups, (group) => group.speciesCodes.includes(speciesCode)),
+        sequenceCount: countSequences(allCounts.filter((row) => row.speciesCode === speciesCode)),
       })),
     ),
   };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { ActivityScope } from './sequenceGroups';
+import type { ActivityScope } from './sequenceCounts';
 
 /** Returns, for each location in `scope`, the id of its newest picture that shows one of `speciesCodes`. */
 export async function listLatestPictureIds(

@@ -22,15 +22,6 @@ function selectCountsByLocation(criteria: MatchCriteria, locationIds: string[]):
 }
 
 function selectCountsBySpecies(criteria: MatchCriteria): CountQuery {
-  // Favourites and shares are not indexed by species, so one pass over them replaces a pass per species.
-  if (criteria.favouritesOnly || criteria.sharedWithMeOnly) {
-    return sql`
-      select species_code as key, least(count(*), ${COUNT_CAP})::integer as count
-      from (${selectMatches({ ...criteria, speciesCodes: null }, null)}) as matches
-      join picture_species using (picture_id)
-      group by species_code
-    `;
-  }
   // With one species no picture repeats, so the scans can stop as soon as the cap is reached.
   const matches = selectMatches({ ...criteria, speciesCodes: sql`array[key]` }, COUNT_CAP);
   return sql`

@@ -33,6 +33,7 @@ export async function deleteLocation(transaction: Database, locationId: string):
 export function purgeLocation(database: Database, locationId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('locations').where('id', '=', locationId).execute();
+    await transaction.deleteFrom('activityChanges').where('locationId', '=', locationId).execute();
     await enqueueJob(transaction, deleteDirectoryJob, { directory: getLocationDirectory(locationId) });
   });
 }

@@ -82,5 +82,10 @@ export async function removeMember(transaction: Database, locationId: string, us
     .where('role', '!=', 'owner')
     .returning('userId')
     .executeTakeFirstOrThrow(createNotFoundError);
+  await transaction
+    .deleteFrom('pictureShares')
+    .where('locationId', '=', locationId)
+    .where('userId', '=', userId)
+    .execute();
   await publishMembershipChange(transaction, locationId, userId);
 }

@@ -5,11 +5,13 @@ import { deleteDirectoryJob } from '../../jobs/sharedJobs';
 import { getPictureDirectory, type PictureIdentity } from './fileKeys';
 import { publishSummaryChanges } from './latestPictures';
 import { findPicture, type PictureRow } from './queries';
+import { propagateSpeciesChange } from './speciesChanges';
 
 export async function deletePicture(database: Database, picture: PictureRow): Promise<void> {
   const { id, locationId } = picture;
   await database.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('pictures').where('id', '=', id).execute();
+    await propagateSpeciesChange(transaction, picture);
     await enqueueJob(transaction, deleteDirectoryJob, { directory: getPictureDirectory(picture) });
     await publishChange(transaction, { locationId }, { type: 'picture', id });
     await publishSummaryChanges(transaction, picture);

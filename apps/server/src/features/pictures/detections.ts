@@ -8,6 +8,7 @@ import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 import { createThumbnailJob, getBasePriority } from './jobs';
 import { type PictureRow, updatePicture } from './queries';
+import { propagateSpeciesChange } from './speciesChanges';
 
 export type DetectionRow = Detection & { correctedBy: string | null };
 
@@ -37,6 +38,7 @@ export async function propagateDetections(
       })),
     )
     .execute();
+  await propagateSpeciesChange(transaction, picture);
   await updatePicture(transaction, id, { ...changes, isEmpty: speciesCodes.includes(EMPTY_SPECIES_CODE) });
   await enqueueJob(
     transaction,

@@ -1,15 +1,23 @@
 import { publishChange } from '../../changes/publishChange';
 import type { Database } from '../../database/connection';
-import type { PictureRow } from './queries';
+import { createNotFoundError } from '../../http/apiError';
+import { lockPicture, type PictureRow } from './queries';
+import { copySpeciesToList } from './speciesChanges';
 
 export async function addFavourite(database: Database, userId: string, picture: PictureRow): Promise<void> {
-  const { id, locationId, effectiveCapturedAt } = picture;
-  await database
-    .insertInto('favourites')
-    .values({ pictureId: id, userId, locationId, effectiveCapturedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await publishChange(database, { userId }, { type: 'picture', id });
+  const { id, locationId, cameraId, effectiveCapturedAt } = picture;
+  await database.transaction().execute(async (transaction) => {
+    if (!(await lockPicture(transaction, id))) {
+      throw createNotFoundError();
+    }
+    await transaction
+      .insertInto('favourites')
+      .values({ pictureId: id, userId, locationId, cameraId, effectiveCapturedAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await copySpeciesToList(transaction, 'favourites', id);
+    await publishChange(transaction, { userId }, { type: 'picture', id });
+  });
 }
 
 export async function removeFavourite(database: Database, userId: string, { id }: PictureRow): Promise<void> {

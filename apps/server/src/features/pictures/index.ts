@@ -7,5 +7,13 @@ export { openImage } from './images/openImage';
 export { type IncomingPicture, ingestPicture, type IngestResult } from './ingestPicture';
 export { getLatestPictureViews } from './latestPictures';
 export { findPictureView, getPictureView, getPictureViewsById, type ViewDependencies } from './pictureViews';
-export { findPicture, getPermittedPicture, getPicture, type PictureRow, updatePicture } from './queries';
+export {
+  findPicture,
+  getPermittedPicture,
+  getPicture,
+  lockPicture,
+  type PictureRow,
+  updatePicture,
+} from './queries';
 export { type Analysis, type ModelDetection, saveAnalysis } from './saveAnalysis';
+export { copySpeciesToList } from './speciesChanges';

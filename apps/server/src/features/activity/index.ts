@@ -1,0 +1,1 @@
+export { updateActivitySummaries } from './updateSummaries';
