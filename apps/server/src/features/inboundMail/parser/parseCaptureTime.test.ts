@@ -48,6 +48,16 @@ test.each([
   'Date: 06.12.2026\nStart time: 06:00\nTime: 15:29:46',
   'Von: Kamera 1\nDatum: 06.12.2026 15:29:46',
   'Am 06.12.2026 um 15:31 schrieb cam:\n> Aufnahme 06.12.2026 15:29:46',
+  'Foto 06.12.26, 15 29 46.jpg',
+  'Photo Dec 06, 3 29 46 PM (1).jpg',
+  '06-12-2026_152946.JPG',
+  '2026-12-06 15h29m46s.png',
+  '20261206_032946PM.jpg',
+  '12-06-2026_03_29_46_PM.jpg',
+  'Date:12/06/2026Time:03:29:46PMSignal:4',
+  '2026-12-06T14:29:46.123456Z',
+  'Date -> 06.12.2026\nBattery -> 75%\nTime -> 15:29:46',
+  '| Date | 06.12.2026 |\n| Battery | 75% |\n| Time | 15:29:46 |',
 ])('reads %j', (text) => {
   expect(parse(text)).toBe('2026-12-06 15:29:46');
 });
@@ -60,6 +70,10 @@ test.each([
   ['6.12.2026, 15.29 Uhr', '2026-12-06 15:29:00'],
   ['PICT_20261206_0631.jpg', '2026-12-06 06:31:00'],
   ['01/01/2020 00:03:10', '2020-01-01 00:03:10'],
+  ['Dec 6 15:29:46 2048x1536', '2026-12-06 15:29:46'],
+  ['Mon Nov 3 18:31:07 CET 2025', '2025-11-03 18:31:07'],
+  ['20261206_123107_am_Hochsitz.jpg', '2026-12-06 12:31:07'],
+  ['20261206_123107 am Hochsitz.jpg', '2026-12-06 12:31:07'],
 ])('reads %j as %s', (text, expected) => {
   expect(parse(text)).toBe(expected);
 });
@@ -74,6 +88,8 @@ test.each([
   'Send Mode:Instant[3/20]. Timer 18:00',
   'Signal: 3/5\nTime: 15:29',
   'SD Free Space: 12.25GB/ 14.75GB',
+  '06.12.2026 12 20 30',
+  '06.12.2026_000123.jpg',
 ])('finds no time in %j', (text) => {
   expect(parse(text)).toBeNull();
 });
@@ -97,6 +113,11 @@ test('reads back any time in the common formats', () => {
     'd. MMMM yyyy, HH:mm:ss',
     'yyyyMMdd_HHmmss',
     'MM/dd HH:mm:ss',
+    "'Foto' dd.MM.yy, HH mm ss'.jpg'",
+    "'Photo' MMM dd yyyy, h mm ss a'.jpg'",
+    "MM-dd-yyyy_hh_mm_ss_a'.jpg'",
+    "yyyyMMdd_hhmmssa'.jpg'",
+    'EEE MMM d HH:mm:ss yyyy',
   ];
   const anyTime = fc.date({ min: new Date('2020-01-01'), max: new Date('2040-01-01'), noInvalidDate: true });
 
@@ -106,7 +127,7 @@ test('reads back any time in the common formats', () => {
       const text = time.toFormat(format, { locale });
       expect(parseCaptureTime([text], { receivedAt: date, timezone: TIMEZONE })).toEqual(time.toJSDate());
     }),
-    { numRuns: 500 },
+    { numRuns: 1000 },
   );
 });
 

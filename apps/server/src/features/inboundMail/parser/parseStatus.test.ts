@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { normalizeText } from './normalizeText';
 import { parseStatus, parseTemperature } from './parseStatus';
 import { readHtml } from './readHtml';
-import { STATUS_PATTERNS } from './statusPatterns';
+import { OTHER_VALUE_PATTERN, STATUS_PATTERNS } from './statusPatterns';
 
 test.each(STATUS_PATTERNS)('the $field pattern matches its example "$example"', ({ pattern, example }) => {
   expect(normalizeText(example)).toMatch(pattern);
@@ -40,6 +40,21 @@ test.each([
   ['Low battery alarm: on', null],
   ['Combat: 50%', null],
   ['Warn at battery 20%\nBattery: 70%', 70],
+  ['Battery -> 75%', 75],
+  ['Battery;75%', 75],
+  ['Batt.Level:75%', 75],
+  ['Batterieanzeige: 75%', 75],
+  ['Battery (Alkaline): 75%', 75],
+  ['Power Level: 75%', 75],
+  ['Signal:4GBattery:75%', 75],
+  ['Ext. Battery: 0% Int. Battery: 80%', 80],
+  ['Solar battery: 100%', null],
+  ['Power: Solar Battery: 80%', 80],
+  ['Signal Battery\n60 % 75 %', 75],
+  ['Signal|Status\n60%|Low battery', 10],
+  ['Signal/Battery: 60%/75%', null],
+  ['Signal\tBattery\n60%\tOK', null],
+  ['| Battery | Low |\n| Signal | 80% |', 10],
 ])('reads the battery in %j as %s', (text, batteryPct) => {
   expect(parseStatus([text])).toMatchObject({ batteryPct });
 });
@@ -62,6 +77,13 @@ test.each([
   ['Signal:4G', null],
   ['Signal: -85 dBm', null],
   ['Signal: 7/5', null],
+  ['CSQ: 20%', 1],
+  ['Signal:4Mode:Photo', 4],
+  ['Signal:FullTemp:5C', 5],
+  ['WiFi Signal: 100%\nCell Signal: 40%', 2],
+  ['Signal:\n14 Dec 2026', null],
+  ['No signal. 3 pictures are waiting', null],
+  ['No signal, 3 pictures are waiting', null],
 ])('reads the signal in %j as %s', (text, signalBars) => {
   expect(parseStatus([text])).toMatchObject({ signalBars });
 });
@@ -98,6 +120,14 @@ test.each([
   ['SD: 40GB/32GB', null, null],
   ['SD: 412/9999', null, null],
   ['SD: 1GB/4GB Used pictures: 20', 3072, 4096],
+  ['SD: 1GB/4GB (25% used)', 1024, 4096],
+  ['SD: 3GB/4GB (25% used)', 1024, 4096],
+  ['SD: 1GB/4GB (75% free)', 1024, 4096],
+  ['SD Used:1GBSD Total:4GB', 1024, 4096],
+  ['SD Avail: 3GB/4GB', 1024, 4096],
+  ['Restspeicher: 3GB/4GB', 1024, 4096],
+  ['SD-Nutzung: 1GB/4GB', 1024, 4096],
+  ['SDHC: 3G/4G', 1024, 4096],
 ])('reads the card in %j as %s of %s MB used', (text, sdUsedMb, sdTotalMb) => {
   expect(parseStatus([text])).toMatchObject({ sdUsedMb, sdTotalMb });
 });
@@ -115,6 +145,18 @@ test.each([
   ['Oak 12/15 19:18 -3°C', -3],
   ['Temp: 300C', null],
   ['Attempt: 3 cameras', null],
+  ['Temp->-3C', -3],
+  ['Temp---3C', null],
+  ['Temp: 5Â°C', 5],
+  ['Temp: 5&deg;C', 5],
+  ['Temp: 5?C', 5],
+  ['Temp: 41oF', 5],
+  ['Temperatur: 5°', 5],
+  ['Temp: 41°', null],
+  ['CPU Temp: 45°C\nAmbient Temp: 5°C', 5],
+  ['Min Temp: -5C Max Temp: 9C Temp: 3C', 3],
+  ['Interval: 5 min Temp: 3C', 3],
+  ['Low battery Temp: 3C', 3],
 ])('reads the temperature in %j as %s', (text, temperatureC) => {
   expect(parseTemperature([text])).toBe(temperatureC);
 });
@@ -133,10 +175,82 @@ test.each([
   });
 });
 
+describe('any report', () => {
+  type Field = [label: string, value: string];
+
+  const joinFields = (separator: string, delimiter: string) => (fields: Field[]) =>
+    fields.map((field) => field.join(separator)).join(delimiter);
+  const transpose = (fields: Field[]) => [fields.map(([label]) => label), fields.map(([, value]) => value)];
+  const joinRows = (rows: string[][], delimiter: string) => rows.map((row) => row.join(delimiter)).join('\n');
+  const padCells = (rows: string[][]) => rows.map((row) => row.map((cell) => cell.padEnd(20)));
+  const drawTable = (rows: string[][], border: string, rule: string) =>
+    padCells(rows)
+      .map((row) => `${border} ${row.join(border)} ${border}`)
+      .join(`\n${rule}\n`);
+  const parseValues = (text: string) => ({ ...parseStatus([text]), temperatureC: parseTemperature([text]) });
+
+  const anyReport = fc
+    .record({
+      battery: fc.nat(100),
+      signal: fc.nat(5),
+      free: fc.nat(30_000),
+      degrees: fc.integer({ min: -30, max: 45 }),
+    })
+    .chain(({ battery, signal, free, degrees }) => {
+      const fields: Field[] = [
+        ['Battery', `${battery}%`],
+        ['Signal', `${signal}`],
+        ['SD', `${free}M/30000M`],
+        ['Temp', `${degrees}C`],
+      ];
+      const expected = {
+        batteryPct: battery,
+        signalBars: signal,
+        sdUsedMb: 30_000 - free,
+        sdTotalMb: 30_000,
+        temperatureC: degrees,
+      };
+      return fc.record({
+        fields: fc.shuffledSubarray(fields, { minLength: fields.length }),
+        expected: fc.constant(expected),
+      });
+    });
+  const anyCase = fc.constantFrom(
+    (text: string) => text,
+    (text: string) => text.toUpperCase(),
+    (text: string) => text.toLowerCase(),
+  );
+
+  test.each([
+    ['labelled lines', joinFields(': ', '\n')],
+    ['arrows', joinFields(' -> ', '\n')],
+    ['double arrows in one line', joinFields('=>', ', ')],
+    ['arrow characters', joinFields(' → ', '\n')],
+    ['dot leaders', joinFields(' .......... ', '\n')],
+    ['values that run together', joinFields(':', '')],
+    ['CSV with a row for each value', joinFields(';', '\n')],
+    ['a Markdown table with a row for each value', (fields) => drawTable(fields, '|', '|---|---|')],
+    [
+      'a Markdown table with a row of labels',
+      (fields) => drawTable(transpose(fields), '|', '|:--|--:|--|--|'),
+    ],
+    ['an ASCII table', (fields) => drawTable(transpose(fields), '|', '+====+====+====+====+')],
+    ['a box-drawing table', (fields) => drawTable(transpose(fields), '│', '├────┼────┼────┼────┤')],
+    ['aligned columns', (fields) => joinRows(padCells(transpose(fields)), '')],
+    ['columns between single spaces', (fields) => joinRows(transpose(fields), ' ')],
+  ])('is read from %s, in any order and case', (_layout, format) => {
+    fc.assert(
+      fc.property(anyReport, anyCase, ({ fields, expected }, changeCase) => {
+        expect(parseValues(changeCase(format(fields)))).toEqual(expected);
+      }),
+    );
+  });
+});
+
 describe('for any text', () => {
   const words = 'Battery Signal CSQ SD Temp free used total of low full GB M T % °C F'.split(' ');
   const unit = fc.oneof(
-    fc.constantFrom(...words, ...': / ~ - , . ( \n \t'.split(' '), ' '),
+    fc.constantFrom(...words, ...': / ~ - , . ( \n \t'.split(' '), ' ', '|', '->', '---'),
     fc.nat().map(String),
     fc.nat(120).map(String),
     fc.string({ unit: 'binary', maxLength: 2 }),
@@ -174,6 +288,9 @@ describe('for any text', () => {
 });
 
 // Without an unbounded repetition, the work at each position of the text has a constant limit.
-test.each(STATUS_PATTERNS)('the pattern for "$example" takes linear time', ({ pattern }) => {
-  expect(pattern.source.replace(/\[(?:\\.|[^\]])+\]/g, '')).not.toMatch(/[*+]|,\}/);
-});
+test.each([...STATUS_PATTERNS, { example: 'CPU Temp: 45C', pattern: OTHER_VALUE_PATTERN }])(
+  'the pattern for "$example" takes linear time',
+  ({ pattern }) => {
+    expect(pattern.source.replace(/\[(?:\\.|[^\]])+\]/g, '')).not.toMatch(/[*+]|,\}/);
+  },
+);

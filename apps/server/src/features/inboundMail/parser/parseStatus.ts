@@ -1,6 +1,6 @@
 import type { StatusValues } from '@trail-camera/contract/cameras';
 import { normalizeText } from './normalizeText';
-import { STATUS_PATTERNS, type StatusField } from './statusPatterns';
+import { OTHER_VALUE_PATTERN, STATUS_PATTERNS, type StatusField } from './statusPatterns';
 
 const MAX_CARD_MB = 2 * 1024 * 1024;
 
@@ -19,6 +19,10 @@ export function toFieldValue(field: StatusField, value: number): number | null {
   const scale = 10 ** decimalCount;
   // Adding 0 turns -0 into 0.
   return value >= min && value <= max ? Math.round(value * scale) / scale + 0 : null;
+}
+
+function normalizeStatusText(text: string): string {
+  return normalizeText(text).replace(OTHER_VALUE_PATTERN, '$<label>: n/a');
 }
 
 function findValue(field: StatusField, normalizedTexts: string[]): number | null {
@@ -47,7 +51,7 @@ function findCardSpace(texts: string[]): Pick<StatusValues, 'sdUsedMb' | 'sdTota
 
 /** Takes each value from the first of `texts` that states it. */
 export function parseStatus(texts: string[]): StatusValues {
-  const normalizedTexts = texts.map(normalizeText);
+  const normalizedTexts = texts.map(normalizeStatusText);
   return {
     batteryPct: findValue('batteryPct', normalizedTexts),
     signalBars: findValue('signalBars', normalizedTexts),
@@ -56,5 +60,5 @@ export function parseStatus(texts: string[]): StatusValues {
 }
 
 export function parseTemperature(texts: string[]): number | null {
-  return findValue('temperatureC', texts.map(normalizeText));
+  return findValue('temperatureC', texts.map(normalizeStatusText));
 }

@@ -4,6 +4,7 @@ import {
   convertRange,
   convertSignalNumber,
   convertSignalPercent,
+  pickUsedMegabytes,
   toMegabytes,
   toNumber,
 } from './statusUnits';
@@ -29,16 +30,19 @@ const PERCENT_HEADING = raw`(?:%|percent(?:age)?|prozent)[)\]]?${SEPARATOR}${NUM
 /** Tells "battery low" from the name of a setting, as in "battery low alarm: on". */
 const NOT_A_SETTING = raw`(?! (?:alarm|alert|warning|warnung|threshold) ?[:=]| ?[:=] ?(?:on|off|no|an|aus|nein))`;
 
+/** In "signal/battery: 60%/75%", the first value does not belong to the last label. */
+const NOT_SECOND_LABEL = '(?<!(?:signal|batter(?:y|ie)|akku) ?/ ?)';
+
 /** A label is one of `names`, and up to five of the words that cameras add to it. */
 function createLabel(names: string, qualifiers: string): string {
-  return raw`(?<!\p{L})(?:${names})(?:[ _-]?\(?(?:${qualifiers})\)?){0,5}${SEPARATOR}`;
+  return raw`(?<!\p{L})${NOT_SECOND_LABEL}(?:${names})(?:[ ._-]?\(?(?:${qualifiers})\)?){0,5}${SEPARATOR}`;
 }
 
 /** In "signal:low battery:ok", "low" is the value of the previous label. */
 const LOW_BATTERY = '(?!(?<=[:=] ?)low battery ?[:=])low battery';
 const BATTERY = createLabel(
   '(?<!(?<![:=] ?)low |(?:warn|alarm|alert) at |(?:warnung|alarm) bei )(?:batter(?:y|ies|ien?)|batt?|akku|ladezustand|bp)',
-  'level|lvl|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|in|(?:lade|füll|zu)?stand|ladung|kapazität|ist|bei',
+  'level|lvl|status|power|capacity|charge|life|remaining|left|percent(?:age)?|is|at|in|(?:lade|füll|zu)?stand|ladung|kapazität|anzeige|ist|bei|alkaline|lithium|nimh',
 );
 const RATING = 'low|weak|ok|good|medium|high|full|niedrig|schwach|gut|mittel|hoch|voll';
 const BATTERY_STATE = raw`(?:[\d.,]{1,5} ?m?v|${RATING})`;
@@ -49,12 +53,15 @@ const SIGNAL_LABEL = createLabel(
 );
 /** The network type, a rating or the power in dBm can stand before the value. */
 const SIGNAL = raw`${SIGNAL_LABEL}(?:(?:[2-5]g|lte|${RATING}|-\d{2,3} ?dbm)[ ,(]{1,2})?`;
+/** A number in the line below its label must stand alone, unlike in "signal:\n14 dec". */
+const NOT_A_TEXT_LINE = raw`(?!(?<=\n)\d\d? )`;
 const CSQ = createLabel(raw`csq\)?`, 'signal|value|wert');
 
-const CARD = '(?:micro)?sd|tf|card|memory|storage|speicher|karten?';
+const CARD = '(?:micro)?sd(?:hc|xc)?|tf|card|memory|storage|speicher|karten?';
 const CARD_WORDS = `${CARD}|space|platz|status|capacity|kapazität|on|the|auf|der`;
-const FREE = '(?:free|unused|available|remaining|left|(?:frei|verfügbar)(?:er)?)';
-const USED = '(?:used|usage|in use|occupied|belegung|(?:belegt|[bg]enutzt|verwendet|verbraucht)(?:er)?)';
+const FREE = '(?:free|unused|avail(?:able)?|remain(?:ing)?|left|rest|(?:frei|verfügbar)(?:er)?)';
+const USED =
+  '(?:used|usage|in use|occupied|belegung|nutzung|(?:belegt|[bg]enutzt|verwendet|verbraucht)(?:er)?)';
 const TOTAL = '(?:total|gesamt|capacity|kapazität)';
 /** A SIM's data volume is stated in the same words as card space. */
 const NOT_MOBILE_DATA = '(?<!(?:data|daten|sim|traffic|volumen)(?: plan| card|-karte)?[ :-]{0,2})';
@@ -81,9 +88,26 @@ const TEMPERATURE = createLabel(raw`temp(?:erature)?|\p{L}{0,12}temperatur`, 'is
 const DEGREES = raw`((?:[-+] ?)?\d{1,3}(?:[.,]\d{1,2})?) ?`;
 /** In "cam1-5°c" the dash is no minus. */
 const UNLABELLED_DEGREES = raw`(?<![\d.,+-])((?:(?<![\p{L}\d])[-+])?\d{1,3}(?:[.,]\d{1,2})?) ?° ?`;
-const DEGREE_SIGN = '(?:° ?|deg(?:rees?)? ?|grad )?';
+/** Cameras without the character, and wrong character sets, turn "°" into "o", "'" or "?". */
+const DEGREE_SIGN = "(?:[°o'?\ufffd] ?|deg(?:rees?)? ?|grad )?";
 const CELSIUS = `${DEGREE_SIGN}c(?:elsius)?${END}`;
 const FAHRENHEIT = `${DEGREE_SIGN}f(?:ahrenheit)?${END}`;
+
+const OTHER_LABELS = [
+  raw`(?:solar|ext(?:ern(?:al|e|er)?)?|backup)[ ._-]{0,2}(?:batter(?:y|ie)|batt?|akku)(?: level)?`,
+  raw`(?:wi-?fi|wlan|gps)[ _-]?signal(?: strength|stärke)?`,
+  '(?:no|kein) (?:signal|empfang|netz)',
+  raw`(?:cpu|modem|(?<!low |% )batter(?:y|ie)|akku|(?<!\d ?)min|max)[ ._-]{0,2}temp(?:erature?)?`,
+];
+
+/**
+ * Matches the number after a label that resembles one of ours, but names another part, an extreme or a fault.
+ * In "power: solar battery: 80%", "solar" is the value of the previous label.
+ */
+export const OTHER_VALUE_PATTERN = new RegExp(
+  raw`(?<!\p{L}|[:=] ?)(?<label>${OTHER_LABELS.join('|')})${SEPARATOR}-?${NUMBER}`,
+  'gu',
+);
 
 /** Each row has an example, a pattern and its conversion. A field's first row with a value in range wins. */
 const TABLE: Record<StatusField, [example: string, source: string, convert: Converter][]> = {
@@ -93,25 +117,34 @@ const TABLE: Record<StatusField, [example: string, source: string, convert: Conv
     ['Battery: 6.1V (80%)', `${BATTERY}${BATTERY_STATE}[ ,:(/[-]{1,3}${PERCENT}`, toNumber],
     ['Battery (%): 80', `${BATTERY}${PERCENT_HEADING}`, toNumber],
     ['Low battery: 15%', `${LOW_BATTERY}${SEPARATOR}${PERCENT}`, toNumber],
-    ['Power: 80%', raw`(?<![\p{L}-] ?)power${SEPARATOR}${PERCENT}`, toNumber],
+    ['Power: 80%', raw`(?<![\p{L}-] ?)(?:power|pwr)(?: level)?${SEPARATOR}${PERCENT}`, toNumber],
     ['80% battery', raw`(?<![\d.,]|[:=-] ?)${PERCENT} (?:batter(?:y|ie)|akku)(?! ?[:=\d])`, toNumber],
     ['Battery:Low', `${BATTERY}(?:very |sehr )?(?:low|niedrig|schwach)${END}${NOT_A_SETTING}`, () => 10],
     ['Low battery', `(?:${LOW_BATTERY}|niedriger (?:batterie|akku)stand)${END}${NOT_A_SETTING}`, () => 10],
   ],
   signalBars: [
-    ['Signal:80%', `${SIGNAL}${PERCENT}`, convertSignalPercent],
+    ['Signal:80%', `(?:${SIGNAL}|${CSQ})${PERCENT}`, convertSignalPercent],
     ['Signal (%): 80', `${SIGNAL_LABEL}${PERCENT_HEADING}`, convertSignalPercent],
     ['Signal: 3/5', `${SIGNAL}${INTEGER}(?:${OUT_OF}5${END}| ?bars?| ?balken)`, toNumber],
     ['Signal: 25/31', `${SIGNAL}${INTEGER}${OUT_OF}31${END}`, convertCsq],
     ['CSQ:31', raw`${CSQ}(\d{1,2})(?!\d)`, convertCsq],
     ['Signal:full', `${SIGNAL}(?:full|voll)${END}`, () => 5],
-    ['Signal: 25', `${SIGNAL_LABEL}${INTEGER}${END}(?! ?(?:[%/:]|db|of|von|g${END}))`, convertSignalNumber],
+    [
+      'Signal: 25',
+      `${SIGNAL_LABEL}${NOT_A_TEXT_LINE}${INTEGER}${END}(?! ?(?:[%/:]|db|of|von|g${END}))`,
+      convertSignalNumber,
+    ],
   ],
   sdUsedMb: [
     [
       'SD: 3 of 32 GB used',
       raw`${SD}${EARLIER_VALUES}${FIRST_SIZE}(?:${UP_TO_TOTAL}${AMOUNT})?${UNIT} ?\(?(?:${USED}|full|voll)${NO_NUMBER_FOLLOWS}`,
       toMegabytes,
+    ],
+    [
+      'SD: 8GB/32GB (25% used)',
+      raw`${SD}${FIRST_SIZE}${UP_TO_TOTAL}${SIZE}[ ,(]{1,2}${PERCENT} (?:${USED}|(${FREE}))${NO_NUMBER_FOLLOWS}`,
+      pickUsedMegabytes,
     ],
     ['SD used: 3GB/32GB', `${SD_USED}${FIRST_SIZE}`, toMegabytes],
   ],
@@ -145,7 +178,9 @@ const TABLE: Record<StatusField, [example: string, source: string, convert: Conv
     ['Temp:23F', `${TEMPERATURE}${DEGREES}${FAHRENHEIT}`, convertFahrenheit],
     ['Temp (°F): 41', raw`${TEMPERATURE}°?f[)\]]?${SEPARATOR}${DEGREES}`, convertFahrenheit],
     ['41°F', `${UNLABELLED_DEGREES}f${END}`, convertFahrenheit],
-    ['Temperatur: 5 Grad', `${TEMPERATURE}${DEGREES}(?:°|grad)(?! ?f)`, toNumber],
+    ['Temperatur: 5 Grad', `${TEMPERATURE}${DEGREES}grad(?! ?f)`, toNumber],
+    // After an English label, a degree sign alone can also mean Fahrenheit.
+    ['Temperatur: 5°', `temperatur${SEPARATOR}${DEGREES}°(?! ?f)`, toNumber],
   ],
 };
 

@@ -14,6 +14,22 @@ export function toMegabytes(amount: string, unit: string): number {
   return toNumber(isGrouped ? amount.replace(/[.,]/, '') : amount) * megabytesPerUnit;
 }
 
+/** In "8gb/32gb (25% used)", the percentage tells whether the first amount is used or free space. */
+export function pickUsedMegabytes(
+  amount: string,
+  unit: string,
+  totalAmount: string,
+  totalUnit: string,
+  percent: string,
+  freeWord?: string,
+): number {
+  const firstMb = toMegabytes(amount, unit);
+  const totalMb = toMegabytes(totalAmount, totalUnit);
+  const usedPercent = freeWord ? 100 - toNumber(percent) : toNumber(percent);
+  const isFirstUsed = firstMb > totalMb / 2 === usedPercent > 50;
+  return isFirstUsed ? firstMb : totalMb - firstMb;
+}
+
 export function convertRange(low: string, high: string): number {
   return (toNumber(low) + toNumber(high)) / 2;
 }
