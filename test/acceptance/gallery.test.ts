@@ -1,6 +1,13 @@
 import { expectCount, expectHidden, expectVisible } from '../browser/expectations';
-import { getTile, getTiles, getTilesWithImage, scrollGallery } from '../browser/gallery';
-import { disableAirplaneMode, enableAirplaneMode, openPhone } from '../browser/phone';
+import {
+  getRecordedTileOffsets,
+  getTile,
+  getTiles,
+  getTilesWithImage,
+  recordTileOffsets,
+  scrollGallery,
+} from '../browser/gallery';
+import { disableAirplaneMode, enableAirplaneMode, openPhone, restartApp } from '../browser/phone';
 import { createPreviewServer } from '../browser/previewServer';
 import { createCameraFixture, createPicture } from '../server/factories';
 import { createAnalyzedPicture, fetchPicture } from '../server/pictureFactories';
@@ -54,7 +61,7 @@ test('acceptance check 12: in airplane mode the Gallery shows cached previews wi
   await expectCount(getTilesWithImage(page), 2);
 
   await enableAirplaneMode(page);
-  await page.reload();
+  await restartApp(page);
 
   await expectVisible(page.getByText(OFFLINE_TEXT));
   await expectCount(getTilesWithImage(page), 2);
@@ -67,13 +74,23 @@ test('a star set in airplane mode reaches the server after a restart', async () 
   await enableAirplaneMode(page);
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await page.getByRole('button', { name: 'Offline. 1 change will be sent later.' }).click();
-  await page.reload();
+  await page.waitForURL(/pending/);
+  await restartApp(page);
   await expectVisible(page.getByText('Waiting to be sent'));
 
   await disableAirplaneMode(page);
 
   await expectVisible(page.getByText('Everything is sent'));
   expect(await fetchPicture(server, owner, pictureIds[0])).toMatchObject({ isFavourite: true });
+});
+
+test('the tiles do not move while the Gallery opens', async () => {
+  const { server, owner } = await createGallery(['badger-night-01.jpg']);
+
+  const page = await openPhone(server, { user: owner, prepare: recordTileOffsets });
+
+  await expectVisible(getTilesWithImage(page));
+  expect(await getRecordedTileOffsets(page)).toHaveLength(1);
 });
 
 test('a live arrival does not move the tiles of a scrolled Gallery', async () => {

@@ -43,7 +43,7 @@ function isAppFile(url: URL) {
   return url.protocol === 'http:' && !/^\/(api|map)\//.test(url.pathname);
 }
 
-/** Cuts the network. The app's own files still load, as they do on a phone, so `page.reload()` is a cold start. */
+/** Cuts the network. The app's own files still load, as they do on a phone, so `restartApp` works. */
 export async function enableAirplaneMode(page: Page) {
   await page.context().route(isAppFile, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.context().setOffline(true);
@@ -52,4 +52,17 @@ export async function enableAirplaneMode(page: Page) {
 export async function disableAirplaneMode(page: Page) {
   await page.context().setOffline(false);
   await page.context().unroute(isAppFile);
+}
+
+/** A cold start. Unlike a phone, the preview saves its database asynchronously, which a reload would abort. */
+export async function restartApp(page: Page) {
+  await page.evaluate(async () => {
+    // This timer fires after the one that starts a save, and a read waits for every earlier write.
+    await new Promise((resolve) => setTimeout(resolve));
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const count = request.result.transaction('keyval').objectStore('keyval').count();
+    await new Promise((resolve) => count.addEventListener('success', resolve));
+  });
+  await page.reload();
 }

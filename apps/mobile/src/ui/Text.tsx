@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, fontFamilies, typography, useTheme } from './theme';
+import { type ColorName, fontFamilies, MAX_FONT_SCALE, typography, useTheme } from './theme';
 
 type TextProps = {
   variant?: keyof typeof typography;
@@ -25,7 +25,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? 1.4 : 2}
+      maxFontSizeMultiplier={isTitle ? 1.4 : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -32,10 +32,12 @@ export {
   darkTheme,
   fontFamilies,
   lightTheme,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
   spacing,
   ThemeOverride,
+  typography,
   useTheme,
 } from './theme';
 export { toggleValue } from './toggleValue';

@@ -50,6 +50,8 @@ export const lightTheme: Theme = { colors: lightColors, isDark: false };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { tile: 10, control: 14, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+/** Text follows the system's font size up to this factor. */
+export const MAX_FONT_SCALE = 2;
 
 export const fontFamilies = {
   title: 'Fraunces_600SemiBold',

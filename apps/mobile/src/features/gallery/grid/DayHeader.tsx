@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing, Text } from '../../../ui';
 import type { DayHeaderItem } from './galleryItems';
-import { CELL_PADDING } from './gridLayout';
+import { CELL_PADDING, DAY_HEADER_PADDING } from './gridLayout';
 
-export function DayHeader({ item }: { item: DayHeaderItem }): ReactNode {
+export function DayHeader({ item, height }: { item: DayHeaderItem; height: number }): ReactNode {
   const { t } = useTranslation('gallery');
   const { formatDay } = useFormat();
   const { dayStartMs, pictureCount, newCount, isIncomplete } = item;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { height }]}>
       <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
         {formatDay(dayStartMs)}
       </Text>
@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     gap: spacing.md,
     paddingHorizontal: spacing.lg - CELL_PADDING,
-    paddingTop: spacing.md,
-    paddingBottom: 6,
+    ...DAY_HEADER_PADDING,
   },
   title: { flex: 1 },
 });

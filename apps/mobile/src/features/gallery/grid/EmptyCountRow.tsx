@@ -4,13 +4,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, MIN_TOUCH_SIZE, radius, spacing, Text, Touchable, useTheme } from '../../../ui';
+import { Icon, radius, spacing, Text, Touchable, useTheme } from '../../../ui';
 import type { EmptyCountItem } from './galleryItems';
-import { CELL_PADDING } from './gridLayout';
+import { CELL_PADDING, EMPTY_COUNT_LINE_COUNT } from './gridLayout';
 
-type Props = { item: EmptyCountItem; onToggle: (dayStartMs: number) => void };
+type Props = { item: EmptyCountItem; height: number; onToggle: (dayStartMs: number) => void };
 
-export function EmptyCountRow({ item, onToggle }: Props): ReactNode {
+export function EmptyCountRow({ item, height, onToggle }: Props): ReactNode {
   const { t } = useTranslation('gallery');
   const { colors } = useTheme();
 
@@ -18,10 +18,16 @@ export function EmptyCountRow({ item, onToggle }: Props): ReactNode {
     <Touchable
       aria-expanded={item.isExpanded}
       onPress={() => onToggle(item.dayStartMs)}
-      style={[styles.row, { backgroundColor: colors.surface }]}
+      style={[styles.row, { height: height - 2 * CELL_PADDING, backgroundColor: colors.surface }]}
     >
       <Icon icon={EyeOff} size={16} color="textMuted" />
-      <Text variant="caption" weight="medium" color="textMuted" style={styles.label}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color="textMuted"
+        numberOfLines={EMPTY_COUNT_LINE_COUNT}
+        style={styles.label}
+      >
         {t('emptyCount', { count: item.emptyCount })}
       </Text>
       <Icon icon={item.isExpanded ? ChevronUp : ChevronDown} size={16} color="textMuted" />
@@ -31,7 +37,6 @@ export function EmptyCountRow({ item, onToggle }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

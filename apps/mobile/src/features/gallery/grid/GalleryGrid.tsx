@@ -14,7 +14,7 @@ import { EmptyCountRow } from './EmptyCountRow';
 import { GridFooter } from './GridFooter';
 import { NewPicturesButton } from './NewPicturesButton';
 import { areItemsEqual, buildGalleryItems, type GalleryItem } from './galleryItems';
-import { CELL_PADDING, COLUMN_COUNT, getCellHeight } from './gridLayout';
+import { CELL_PADDING, COLUMN_COUNT, getItemHeights } from './gridLayout';
 import { useHeldArrivals } from './useHeldArrivals';
 
 /** Up to this scroll offset the user counts as watching the top, where arrivals appear at once. */
@@ -43,7 +43,8 @@ export function GalleryGrid({
   todayStartMs,
   onOpenPicture,
 }: Props): ReactNode {
-  const cellHeight = getCellHeight(useWindowDimensions().width);
+  const { width, fontScale } = useWindowDimensions();
+  const itemHeights = useMemo(() => getItemHeights({ width, fontScale }), [width, fontScale]);
   const listRef = useRef<LegendListRef>(null);
   const [isAtTop, setIsAtTop] = useState(true);
   const refreshControl = useRefreshControl(list.refresh);
@@ -66,8 +67,8 @@ export function GalleryGrid({
     [shownPictures, stacksSequences, hidesEmptyPictures, expandedDayStartsMs, lastVisitMs, hasMore],
   );
   const extraData = useMemo(
-    () => ({ selectedIds, todayStartMs, cellHeight, onOpenPicture }),
-    [selectedIds, todayStartMs, cellHeight, onOpenPicture],
+    () => ({ selectedIds, todayStartMs, itemHeights, onOpenPicture }),
+    [selectedIds, todayStartMs, itemHeights, onOpenPicture],
   );
 
   // A page of hidden or stacked pictures may add no height, and the list reports its end only once.
@@ -77,11 +78,12 @@ export function GalleryGrid({
   function renderItem({ item }: { item: GalleryItem }): ReactNode {
     switch (item.type) {
       case 'dayHeader':
-        return <DayHeader item={item} />;
+        return <DayHeader item={item} height={itemHeights.dayHeader} />;
       case 'emptyCount':
         return (
           <EmptyCountRow
             item={item}
+            height={itemHeights.emptyCount}
             onToggle={(day) => setExpandedDayStartsMs((days) => toggleValue(days, day))}
           />
         );
@@ -115,8 +117,8 @@ export function GalleryGrid({
         overrideItemLayout={(layout, item) => {
           layout.span = item.type === 'tile' ? 1 : COLUMN_COUNT;
         }}
-        estimatedItemSize={cellHeight}
-        getFixedItemSize={(item) => (item.type === 'tile' ? cellHeight : undefined)}
+        estimatedItemSize={itemHeights.tile}
+        getFixedItemSize={(item) => itemHeights[item.type]}
         itemLayoutAnimation={ITEM_TRANSITION}
         recycleItems
         showImmediately
