@@ -10,7 +10,7 @@ export function OpenInvitesSection({ locationId }: { locationId: string }): Reac
   const { t } = useTranslation('invites');
   const { formatDate } = useFormat();
   const confirm = useConfirm();
-  const { data: invites = [] } = useListInvitesQuery(locationId);
+  const invites = useListInvitesQuery(locationId).data?.invites ?? [];
   const [revokeInvite] = useRevokeInviteMutation();
 
   async function confirmAndRevoke(inviteId: string): Promise<void> {

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildLocation, getTimestamp } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { emitEvent, pressByRole } from '@trail-camera/test/app/gallery';
 import { expectToast, renderApp } from '@trail-camera/test/app/renderApp';
-import { errorResponse } from '@trail-camera/test/app/responses';
+import { errorResponse, neverRespond } from '@trail-camera/test/app/responses';
 
 const LOCATION = buildLocation();
 const INVITE_URL = 'https://app.example.com/invite/Ab3_x-9';
@@ -48,6 +48,27 @@ describe('creating an invite', () => {
     await pressByRole('button', 'Share link');
 
     expect(services.systemShare.sharedTexts).toEqual([expect.stringContaining(INVITE_URL)]);
+  });
+
+  test('keeps the code when a list from before its creation arrives late', async () => {
+    const { server } = await renderInviteScreen();
+    let answerStaleRequest;
+    server.on(
+      'GET',
+      '/locations/:locationId/invites',
+      () => new Promise((resolve) => (answerStaleRequest = resolve)),
+    );
+    await emitEvent(server, { type: 'resource.changed', resource: 'invites' });
+    await pressByRole('button', 'Create invite');
+    await screen.findByLabelText('QR code of the invite');
+    server.on('GET', '/locations/:locationId/invites', neverRespond);
+
+    answerStaleRequest([]);
+
+    await waitFor(() =>
+      expect(server.findRequests('GET', `/locations/${LOCATION.id}/invites`)).toHaveLength(3),
+    );
+    expect(await screen.findByLabelText('QR code of the invite')).toBeOnTheScreen();
   });
 
   test('removes the code once it is used', async () => {

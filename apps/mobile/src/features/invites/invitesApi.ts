@@ -1,12 +1,22 @@
 import type { CreatedInvite, Invite, InvitePreview } from '@trail-camera/contract/invites';
 import type { Location, PartnerRole } from '@trail-camera/contract/locations';
-import { api } from '../../api/api';
+import { api, requestApi } from '../../api/api';
 import { storeLocation, updateCacheOnSuccess } from '../../offline/cacheActions';
+
+type InviteList = {
+  invites: Invite[];
+  /** An invite that was created after this time may be missing, however late the response arrived. */
+  requestedAtMs: number;
+};
 
 const invitesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listInvites: build.query<Invite[], string>({
-      query: (locationId) => `/locations/${locationId}/invites`,
+    listInvites: build.query<InviteList, string>({
+      queryFn: async (locationId, queryApi) => {
+        const requestedAtMs = Date.now();
+        const result = await requestApi<Invite[]>({ url: `/locations/${locationId}/invites` }, queryApi);
+        return result.error ? result : { data: { invites: result.data, requestedAtMs } };
+      },
       providesTags: ['invites'],
     }),
     createInvite: build.mutation<CreatedInvite, { locationId: string; role: PartnerRole }>({

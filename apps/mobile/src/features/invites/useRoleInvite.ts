@@ -19,13 +19,13 @@ export function useRoleInvite(locationId: string, role: PartnerRole): RoleInvite
     Partial<Record<PartnerRole, { invite: CreatedInvite; completedAtMs: number }>>
   >({});
   const [sendInvite, { error, isLoading }] = useCreateInviteMutation();
-  const { data: openInvites = [], fulfilledTimeStamp = 0 } = useListInvitesQuery(locationId);
+  const { data: list } = useListInvitesQuery(locationId);
   const creation = creationByRole[role];
-  // A list from before the creation cannot contain the invite.
   const isClosed =
     creation !== undefined &&
-    fulfilledTimeStamp > creation.completedAtMs &&
-    !openInvites.some(({ id }) => id === creation.invite.id);
+    list !== undefined &&
+    list.requestedAtMs > creation.completedAtMs &&
+    !list.invites.some(({ id }) => id === creation.invite.id);
 
   async function createInvite(): Promise<void> {
     const { data: invite } = await sendInvite({ locationId, role });
