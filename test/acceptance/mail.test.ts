@@ -1,5 +1,5 @@
 import { readDemoFile } from '@trail-camera/dev/demoPictures';
-import { expectVisible } from '../browser/expectations';
+import { expectInViewport, expectVisible } from '../browser/expectations';
 import { openPhone } from '../browser/phone';
 import { createPreviewServer } from '../browser/previewServer';
 import { createLocation, createUser } from '../server/factories';
@@ -22,6 +22,14 @@ test('acceptance check 2: a foreign camera shows its inbound address and waits f
 
   expect(address).toMatch(/^cam-[a-z\d]{8}@in\.trailcam\.example$/);
   await expectVisible(page.getByText('Waiting for first picture'));
+});
+
+test('a small phone shows without scrolling that the first picture is awaited', async () => {
+  const { page } = await addForeignCamera();
+
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await expectInViewport(page.getByText('Waiting for first picture'));
 });
 
 test('acceptance check 3: a mailed boar appears with a "Wild boar" box, and the camera turns online', async () => {

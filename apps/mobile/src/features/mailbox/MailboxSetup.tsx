@@ -1,39 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Camera } from '@trail-camera/contract/cameras';
 import type { Picture } from '@trail-camera/contract/pictures';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useCachedPicture } from '../../offline/usePicture';
-import { Introduction, Notice, spacing } from '../../ui';
+import { Introduction, spacing } from '../../ui';
 import { PictureTile } from '../gallery/PictureTile';
 import { MailboxCredentials } from './MailboxCredentials';
-import { useGetMessageLogQuery } from './mailboxApi';
-import { getMessageOutcome } from './messageOutcome';
-
-function WaitingNotice({ cameraId }: { cameraId: string }): ReactNode {
-  const { t } = useTranslation('mailbox');
-  const navigation = useNavigation();
-  const latestEntry = useGetMessageLogQuery(cameraId).currentData?.[0];
-  if (!latestEntry?.isProcessed || latestEntry.pictureIds.length > 0) {
-    return <Notice isBusy title={t('setup.waitingTitle')} message={t('setup.waitingMessage')} />;
-  }
-  const hasProblem = latestEntry.problems.length > 0;
-  return (
-    <Notice
-      tone={hasProblem ? 'warning' : 'accent'}
-      icon={hasProblem ? undefined : Mail}
-      title={t('setup.noPictureTitle')}
-      message={getMessageOutcome(t, latestEntry).title}
-      action={{
-        label: t('setup.showMessage'),
-        onPress: () => navigation.navigate('MessageLog', { cameraId }),
-      }}
-    />
-  );
-}
 
 function FirstPicture({ cameraName, picture }: { cameraName: string; picture: Picture }): ReactNode {
   const { t } = useTranslation('mailbox');
@@ -63,7 +38,6 @@ export function MailboxSetup({ camera }: { camera: Camera }): ReactNode {
     <View style={styles.content}>
       <Introduction title={t('setup.title')} message={t('setup.message')} />
       <MailboxCredentials isLoginShown cameraId={camera.id} />
-      <WaitingNotice cameraId={camera.id} />
     </View>
   );
 }

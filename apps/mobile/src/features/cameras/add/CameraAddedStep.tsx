@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCamera } from '../../../offline/useCameras';
 import { Button, Card, EmptyState, Screen, spacing } from '../../../ui';
 import { MailboxSetup } from '../../mailbox/MailboxSetup';
+import { WaitingNotice } from '../../mailbox/WaitingNotice';
 import { MetricsLine } from '../MetricsLine';
 
 type CameraAddedStepProps = {
@@ -25,7 +26,7 @@ export function CameraAddedStep({ header, camera: addedCamera }: CameraAddedStep
   if (camera.kind === 'foreign') {
     const variant = camera.status === 'waiting' ? 'secondary' : 'primary';
     return (
-      <Screen header={header}>
+      <Screen header={header} footer={!camera.latestPicture && <WaitingNotice cameraId={camera.id} />}>
         <MailboxSetup camera={camera} />
         <Button variant={variant} label={t('openCamera')} onPress={() => replaceScreen('Camera')} />
       </Screen>
