@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getTimezoneCity } from '../../i18n/timezoneCity';
+import { useLanguage } from '../../i18n/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/useSession';
 import {
@@ -25,6 +27,7 @@ import { useUpdateAccountMutation } from './accountApi';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);
+  const language = useLanguage();
   const { user } = useSession();
   const [updateAccount, { isLoading, error }] = useUpdateAccountMutation();
   const { control, handleSubmit, formState } = useForm({
@@ -71,7 +74,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
             subtitle={user.email}
             value={t(user.isEmailVerified ? 'profile.verified' : 'profile.unverified')}
           />
-          <ListRow title={t('profile.timezone')} value={user.timezone} />
+          <ListRow title={t('profile.timezone')} value={getTimezoneCity(user.timezone, language)} />
         </List>
       </Section>
       {!user.isEmailVerified && <VerificationNotice />}

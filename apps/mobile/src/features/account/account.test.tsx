@@ -19,6 +19,14 @@ function renderAccount(path: string, data = {}) {
 }
 
 describe('Profile', () => {
+  test('names the time zone by its city', async () => {
+    const server = installFakeServer({ user: buildUser({ timezone: 'Europe/Isle_of_Man' }) });
+
+    await renderApp({ server, path: 'account/profile' });
+
+    expect(await screen.findByText('Isle of Man')).toBeOnTheScreen();
+  });
+
   test('shows a saved name on the Account tab', async () => {
     await renderAccount('account');
     await pressButton(/^Profile/);

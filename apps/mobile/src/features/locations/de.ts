@@ -42,7 +42,7 @@ export const de: typeof en = {
     title: 'Zeitzone',
     hint: 'Die Zeitzone, auf die die Uhren der Kameras hier gestellt sind.',
     search: 'Stadt suchen',
-    noMatch: 'Keine Zeitzone heißt so. Versuche es mit dem englischen Namen der Hauptstadt, etwa Vienna.',
+    noMatch: 'Keine Zeitzone heißt so. Versuche es mit der Hauptstadt, außerhalb Europas auf Englisch.',
     invalid: 'Bitte wähle eine andere Zeitzone.',
   },
   detail: {

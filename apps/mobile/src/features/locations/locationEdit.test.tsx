@@ -125,6 +125,16 @@ test('saves a time zone that was found by its city', async () => {
   ]);
 });
 
+test('finds and shows a time zone by its German name', async () => {
+  await renderApp({ path: `edit-location/${buildLocation().id}`, phoneLanguage: 'de' });
+  await pressByRole('button', /Zeitzone/);
+  await fillField('Stadt suchen', 'Wien');
+
+  await pressByRole('radio', /Wien/);
+
+  expect(await screen.findByRole('button', { name: /Zeitzone/ })).toHaveTextContent(/Wien/);
+});
+
 test('shows a manager no form', async () => {
   const location = buildLocation({ role: 'manager' });
 

@@ -3,8 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getTimezoneCity } from '../../../i18n/timezoneCity';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { List, ListRow, Notice, OptionRow, Section, Sheet, Text, TextField } from '../../../ui';
-import { getTimezoneCity, searchTimezones } from './timezones';
+import { searchTimezones } from './timezones';
 
 const MAX_ROW_COUNT = 60;
 
@@ -16,9 +18,10 @@ type TimezoneFieldProps = {
 
 export function TimezoneField({ timezone, isInvalid, onChange }: TimezoneFieldProps): ReactNode {
   const { t } = useTranslation('locations');
+  const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const options = searchTimezones(searchText, timezone).slice(0, MAX_ROW_COUNT);
+  const options = searchTimezones(searchText, timezone, language).slice(0, MAX_ROW_COUNT);
 
   function openSheet(): void {
     setSearchText('');
@@ -36,7 +39,7 @@ export function TimezoneField({ timezone, isInvalid, onChange }: TimezoneFieldPr
         <ListRow
           icon={Clock}
           title={t('timezone.title')}
-          value={getTimezoneCity(timezone)}
+          value={getTimezoneCity(timezone, language)}
           onPress={openSheet}
         />
       </List>
@@ -61,7 +64,7 @@ export function TimezoneField({ timezone, isInvalid, onChange }: TimezoneFieldPr
             <OptionRow
               key={option}
               role="radio"
-              title={getTimezoneCity(option)}
+              title={getTimezoneCity(option, language)}
               subtitle={option}
               isSelected={option === timezone}
               onPress={() => selectTimezone(option)}

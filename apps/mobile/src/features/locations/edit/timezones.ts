@@ -1,26 +1,30 @@
+import { type Language, languageSchema } from '@trail-camera/contract/language';
 import { timeZonesNames } from '@vvo/tzdb';
+import { normalizeSearchText } from '../../../i18n/normalizeSearchText';
+import { getTimezoneCity } from '../../../i18n/timezoneCity';
 
 const DEFAULT_REGION = 'Europe/';
 
-/** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. */
-export function getTimezoneCity(timezone: string): string {
-  return timezone.replace(/^.*\//, '').replaceAll('_', ' ');
+function getSearchTerms(timezone: string): string[] {
+  const cities = languageSchema.options.map((language) => getTimezoneCity(timezone, language));
+  return [timezone, ...cities].map(normalizeSearchText);
 }
 
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '');
-}
-
-/** Without a search text, returns `selectedTimezone` and then the European zones. */
-export function searchTimezones(searchText: string, selectedTimezone: string): string[] {
-  const timezones = [...new Set([selectedTimezone, ...timeZonesNames])];
-  const normalizedText = normalizeName(searchText);
-  return timezones.filter((timezone) =>
+/**
+ * Returns the zones whose identifier or city, in any language, contains `searchText`; without one, the
+ * European zones. `selectedTimezone` comes first, and the others are sorted by their city in `language`.
+ */
+export function searchTimezones(searchText: string, selectedTimezone: string, language: Language): string[] {
+  const normalizedText = normalizeSearchText(searchText);
+  const isMatch = (timezone: string): boolean =>
     normalizedText === ''
       ? timezone === selectedTimezone || timezone.startsWith(DEFAULT_REGION)
-      : normalizeName(timezone).includes(normalizedText),
-  );
+      : getSearchTerms(timezone).some((term) => term.includes(normalizedText));
+  const collator = new Intl.Collator(language);
+  const otherMatches = timeZonesNames
+    .filter((timezone) => timezone !== selectedTimezone && isMatch(timezone))
+    .sort((first, second) =>
+      collator.compare(getTimezoneCity(first, language), getTimezoneCity(second, language)),
+    );
+  return isMatch(selectedTimezone) ? [selectedTimezone, ...otherMatches] : otherMatches;
 }
