@@ -24,10 +24,7 @@ export type DevicesTables = {
     previewPixelCount: number | null;
     type: CameraRequest['type'];
     parameters: CameraRequest;
-    /**
-     * `timedOut`: the command was sent and is no longer awaited, but its reply can still come.
-     * `failed`: the device backend refused the command, or its reply was unusable.
-     */
+    /** `failed`: the device backend refused the command, or its reply was unusable. */
     state: 'queued' | 'sent' | 'answered' | 'timedOut' | 'failed';
     /** The file that answered the command. */
     replyUrl: string | null;

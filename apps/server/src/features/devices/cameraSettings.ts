@@ -19,7 +19,7 @@ export async function findCameraSettings(
   return settings ? { ...settings, requestedAt: settings.requestedAt.toISOString() } : null;
 }
 
-export async function queueSettings(
+async function queueSettings(
   transaction: Database,
   { id: cameraId, locationId }: CameraRow,
   settings: SettingsValues,

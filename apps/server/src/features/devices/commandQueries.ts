@@ -35,14 +35,6 @@ export async function queueCommand(transaction: Database, command: NewCommand, n
   return id;
 }
 
-export async function setCommandState(
-  transaction: Database,
-  commandId: string,
-  state: CommandRow['state'],
-): Promise<void> {
-  await transaction.updateTable('deviceCommands').set({ state }).where('id', '=', commandId).execute();
-}
-
 export function findCommand(database: Database, commandId: string): Promise<CommandRow | undefined> {
   return database.selectFrom('deviceCommands').selectAll().where('id', '=', commandId).executeTakeFirst();
 }

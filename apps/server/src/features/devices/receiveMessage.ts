@@ -3,14 +3,43 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/job';
+import { hashToken } from '../../security/tokens';
 import { recordCameraReport } from '../cameras';
 import { updatePicture } from '../pictures';
+import { completeCommand } from './commandOutcomes';
 import { findAnsweredCommand, findRequestedPicture } from './commandQueries';
 import { downloadImageJob, downloadVideoJob } from './jobs';
-import { claimMessageKey, type ReceivedMessage } from './messageKeys';
 import { getDeclaredVariant, getMessageKey, getStatusValues } from './messageRules';
 import { resolveCameraId } from './pairing';
-import { handleSettingsAck } from './settingsAcks';
+
+type ReceivedMessage = DeviceMessage & { cameraId: string; receivedAt: Date };
+
+/** Resolves to false if the message was accepted before. */
+async function claimMessage(transaction: Database, message: ReceivedMessage): Promise<boolean> {
+  const key = getMessageKey(message);
+  if (!key) {
+    return true;
+  }
+  const insertedRow = await transaction
+    .insertInto('deviceMessages')
+    .values({ cameraId: message.cameraId, messageKey: hashToken(key), receivedAt: message.receivedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('cameraId')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+async function handleSettingsAck(transaction: Database, message: ReceivedMessage): Promise<void> {
+  const command = await findAnsweredCommand(
+    transaction,
+    message.cameraId,
+    'applySettings',
+    message.requestId,
+  );
+  if (command) {
+    await completeCommand(transaction, command, null);
+  }
+}
 
 async function handlePicture(transaction: Database, message: ReceivedMessage): Promise<void> {
   const { cameraId, imageUrl, requestId, capturedAt, temperatureC } = message;
@@ -67,8 +96,7 @@ export async function receiveMessage(
   await database.transaction().execute(async (transaction) => {
     const cameraId = await resolveCameraId(transaction, message.deviceId, receivedAt);
     const receivedMessage = { ...message, cameraId, receivedAt };
-    const key = getMessageKey(message);
-    if (key && !(await claimMessageKey(transaction, receivedMessage, key))) {
+    if (!(await claimMessage(transaction, receivedMessage))) {
       return;
     }
     await recordCameraReport(transaction, {

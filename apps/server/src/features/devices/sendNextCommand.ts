@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import type { ApiError } from '../../http/apiError';
 import { lockCamera } from '../cameras';
 import { failCommand } from './commandOutcomes';
-import { type CommandRow, OPEN_STATES, setCommandState } from './commandQueries';
+import { type CommandRow, OPEN_STATES } from './commandQueries';
 import { trySendCommand } from './gatewayCommands';
 import type { CommandQueue } from './jobs';
 
@@ -34,7 +34,11 @@ async function claimNextCommand(
   if (!camera?.deviceId || command?.state !== 'queued') {
     return undefined;
   }
-  await setCommandState(transaction, command.id, 'sent');
+  await transaction
+    .updateTable('deviceCommands')
+    .set({ state: 'sent' })
+    .where('id', '=', command.id)
+    .execute();
   return { command, deviceId: camera.deviceId };
 }
 
