@@ -5,14 +5,21 @@ import {
   picturePageQuerySchema,
   type PictureFilter,
 } from '@trail-camera/contract/gallery';
+import type { Location } from '@trail-camera/contract/locations';
 import { correctionSchema, type Picture } from '@trail-camera/contract/pictures';
 import { applyMutation } from '@trail-camera/mobile/src/offline/queue/queuedMutation';
+import { DateTime } from 'luxon';
 import type { FakeRequest, FakeServer } from './fakeServer';
 import { errorResponse } from './responses';
 
-export function matchesFilter(picture: Picture, filter: Partial<PictureFilter>): boolean {
-  const { speciesCodes = [], locationIds = [], cameraId, from, to } = filter;
+export function matchesFilter(
+  picture: Picture,
+  filter: Partial<PictureFilter>,
+  locations: Location[],
+): boolean {
+  const { speciesCodes = [], locationIds = [], hours = [], cameraId, from, to } = filter;
   const capturedAtMs = Date.parse(picture.effectiveCapturedAt);
+  const zone = locations.find(({ id }) => id === picture.locationId)?.timezone;
   return (
     (speciesCodes.length === 0 ||
       getPictureSpeciesCodes(picture).some((code) => speciesCodes.includes(code))) &&
@@ -20,6 +27,7 @@ export function matchesFilter(picture: Picture, filter: Partial<PictureFilter>):
     (!cameraId || cameraId === picture.cameraId) &&
     (!from || capturedAtMs >= Date.parse(from)) &&
     (!to || capturedAtMs < Date.parse(to)) &&
+    (hours.length === 0 || hours.includes(DateTime.fromMillis(capturedAtMs, { zone }).hour)) &&
     (!filter.favouritesOnly || picture.isFavourite) &&
     (!filter.sharedWithMeOnly || picture.share !== null)
   );
@@ -40,7 +48,7 @@ function countValues(values: string[]): Record<string, number> {
 /** Serves the picture routes from `server.pictures`. */
 export function registerPictureRoutes(server: FakeServer): void {
   const listPictures = (filter: PictureFilter) =>
-    server.pictures.filter((picture) => matchesFilter(picture, filter));
+    server.pictures.filter((picture) => matchesFilter(picture, filter, server.locations));
 
   function withPicture(handle: (picture: Picture, request: FakeRequest) => unknown) {
     return (request: FakeRequest) => {

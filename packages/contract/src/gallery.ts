@@ -4,7 +4,7 @@ import { pictureSchema } from './pictures';
 import { speciesCodeSchema } from './species';
 
 /** A query string holds one value as a string and several as an array. */
-export function createListParameterSchema(itemSchema: z.ZodType<string>): z.ZodType<string[]> {
+export function createListParameterSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
   return z.preprocess((value) => [value].flat(), z.array(itemSchema).max(200)).default([]);
 }
 
@@ -15,6 +15,8 @@ export const pictureFilterSchema = z.object({
   cameraId: idSchema.optional(),
   from: timestampSchema.optional(),
   to: timestampSchema.optional(),
+  /** Hours of the day, on the clock of each picture's location. */
+  hours: createListParameterSchema(z.coerce.number().int().min(0).max(23)),
   favouritesOnly: z.stringbool().default(false),
   sharedWithMeOnly: z.stringbool().default(false),
 });

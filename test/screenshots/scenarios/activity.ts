@@ -42,6 +42,11 @@ export const report: Scenario = async ({ seedDemo, openPhone, t, language, captu
   await expectVisible(page.getByText(t('activity:peak.label')));
   await capture(page, 'one-species');
 
+  await page.getByRole('button', { name: t('activity:peak.label') }).click();
+  await expectVisible(page.getByTestId('pictureTile').first());
+  await capture(page, 'peak-in-gallery');
+  await page.getByRole('tab', { name: t('activity:title') }).click();
+
   await enableAirplaneMode(page);
   await page.reload();
   await expectVisible(page.getByText(t('activity:peak.label')));

@@ -31,7 +31,7 @@ export function ActivityReport({ activity, query, locations }: ActivityReportPro
   });
   const [topEntry] = locationRanking;
 
-  function showPictures(refinement: Partial<PictureFilter> = {}): void {
+  function showPictures(refinement: Partial<PictureFilter>): void {
     const speciesCodes = query.speciesCode ? [query.speciesCode] : [];
     openGallery({ speciesCodes, locationIds: query.locationIds, from: activity.from, ...refinement });
   }
@@ -41,7 +41,7 @@ export function ActivityReport({ activity, query, locations }: ActivityReportPro
       <HoursCard
         activity={activity}
         night={topEntry && getNight(new Date(activity.to), topEntry.location)}
-        onPress={() => showPictures()}
+        onPressHours={(hours) => showPictures({ hours })}
       />
       {topEntry && (
         <Section title={t('where')}>

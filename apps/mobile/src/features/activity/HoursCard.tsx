@@ -4,10 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatHourRange } from '../../i18n/clockHours';
 import { Card, Icon, Text, Touchable } from '../../ui';
 import { HourChart } from './HourChart';
-import { formatHour, getSunRelation, type Night } from './night';
-import { findPeak, MIN_SEQUENCE_COUNT, PEAK_HOUR_COUNT } from './peakHours';
+import { getSunRelation, type Night } from './night';
+import { findPeak, MIN_SEQUENCE_COUNT } from './peakHours';
 
 /** Over a longer period the sun times move too far for one relation to hold. */
 const MAX_DAY_COUNT_FOR_SUN_RELATION = 31;
@@ -15,10 +16,11 @@ const MAX_DAY_COUNT_FOR_SUN_RELATION = 31;
 type HoursCardProps = {
   activity: Activity;
   night: Night | undefined;
-  onPress: () => void;
+  /** `hours` are consecutive. An empty list means the whole day. */
+  onPressHours: (hours: number[]) => void;
 };
 
-export function HoursCard({ activity, night, onPress }: HoursCardProps): ReactNode {
+export function HoursCard({ activity, night, onPressHours }: HoursCardProps): ReactNode {
   const { t } = useTranslation('activity');
   const { sequenceCount: totalCount, sequenceCountByHour } = activity;
   const peak = findPeak(sequenceCountByHour);
@@ -40,34 +42,34 @@ export function HoursCard({ activity, night, onPress }: HoursCardProps): ReactNo
     }
     return {
       label: t('peak.label'),
-      headline: `${formatHour(peak.startHour)} – ${formatHour(peak.startHour + PEAK_HOUR_COUNT)}`,
+      headline: formatHourRange(peak.hours),
       detail: details.join(' · '),
     };
   }
   const { label, headline, detail } = getTexts();
+  const peakHours = peak?.hours ?? [];
 
   return (
-    <Touchable accessibilityHint={t('openGallery')} onPress={onPress}>
-      <Card>
-        <View>
-          <View style={styles.labelRow}>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-            <Icon icon={ChevronRight} size={18} color="textMuted" />
-          </View>
-          <Text variant="title">{headline}</Text>
+    <Card>
+      <Touchable accessibilityHint={t('openGallery')} onPress={() => onPressHours(peakHours)}>
+        <View style={styles.labelRow}>
           <Text variant="caption" color="textMuted">
-            {detail}
+            {label}
           </Text>
+          <Icon icon={ChevronRight} size={18} color="textMuted" />
         </View>
-        <HourChart
-          sequenceCountByHour={sequenceCountByHour}
-          highlightedHours={peak?.hours ?? []}
-          night={night}
-        />
-      </Card>
-    </Touchable>
+        <Text variant="title">{headline}</Text>
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      </Touchable>
+      <HourChart
+        sequenceCountByHour={sequenceCountByHour}
+        highlightedHours={peakHours}
+        night={night}
+        onPressHour={(hour) => onPressHours([hour])}
+      />
+    </Card>
   );
 }
 

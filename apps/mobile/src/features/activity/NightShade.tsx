@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatHour } from '../../i18n/clockHours';
 import { radius, Text, useTheme } from '../../ui';
-import { formatHour, type Night } from './night';
+import type { Night } from './night';
 
 /** Both times need about half of the chart's width. Beside a shorter night they stand outside of it. */
 const MIN_PERCENT_FOR_INNER_LABELS = 48;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildLocation, buildPicture, getTimestamp } from '@trail-camera/test/app/factories';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
-import { pressByRole } from '@trail-camera/test/app/gallery';
+import { expectNoTile, findTile, pressByRole } from '@trail-camera/test/app/gallery';
 import { renderApp } from '@trail-camera/test/app/renderApp';
 import { errorResponse } from '@trail-camera/test/app/responses';
 
@@ -68,6 +68,47 @@ test.each([
   await pressByRole('button', name);
 
   await expectLastQuery(server, '/pictures', { ...expectedQuery, from: activity.from });
+});
+
+describe('hours', () => {
+  // Berlin's clock shows 20:30 and 04:30.
+  const pictures = [
+    buildPicture({ capturedAt: '2026-01-05T19:30:00.000Z' }),
+    buildPicture({ capturedAt: '2026-01-05T03:30:00.000Z', speciesCodes: ['badger'] }),
+  ];
+
+  function renderWithPictures() {
+    const server = installFakeServer({ pictures });
+    const activity = buildActivity({ 20: 8, 21: 9, 22: 8, 4: 5 });
+    server.on('GET', '/activity', () => ({ ...activity, from: '2026-01-01T00:00:00.000Z' }));
+    return renderApp({ path: 'activity', server });
+  }
+
+  test('a bar opens the gallery with the pictures of its hour', async () => {
+    await renderWithPictures();
+
+    await pressByRole('button', '04:00 – 05:00, 5 series');
+
+    expect(await findTile('Badger')).toBeOnTheScreen();
+    await expectNoTile('Fox');
+  });
+
+  test('the most active hours open the gallery with all three', async () => {
+    const { server } = await renderWithPictures();
+
+    await pressByRole('button', /^Most active/);
+
+    await expectLastQuery(server, '/pictures', { hours: ['20', '21', '22'] });
+  });
+
+  test("the gallery's chip removes the hours", async () => {
+    await renderWithPictures();
+    await pressByRole('button', '04:00 – 05:00, 5 series');
+
+    await pressByRole('checkbox', '04:00 – 05:00');
+
+    expect(await findTile('Fox')).toBeOnTheScreen();
+  });
 });
 
 test('shows the last result after a restart without a connection', async () => {

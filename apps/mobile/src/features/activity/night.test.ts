@@ -1,5 +1,5 @@
 import { buildLocation } from '@trail-camera/test/app/factories';
-import { formatHour, getNight, getSunRelation } from './night';
+import { getNight, getSunRelation } from './night';
 
 const BERLIN = buildLocation({ lat: 52.52, lng: 13.4, timezone: 'Europe/Berlin' });
 
@@ -26,13 +26,6 @@ test.each([
   [10, 'afterSunrise', 2],
 ])('relates hour %i to the closer sun event as %s', (hour, key, hourCount) => {
   expect(getSunRelation(hour, { sunsetHour: 16.75, sunriseHour: 8.25 })).toEqual({ key, hourCount });
-});
-
-test.each([
-  [8.25, '08:15'],
-  [25, '01:00'],
-])('formats hour %d as %s', (hour, expectedText) => {
-  expect(formatHour(hour)).toBe(expectedText);
 });
 
 test('gives no night for a time zone that the phone does not know', () => {

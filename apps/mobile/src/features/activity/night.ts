@@ -1,34 +1,22 @@
 import { HOURS_PER_DAY } from '@trail-camera/contract/activity';
-import { timezoneSchema } from '@trail-camera/contract/fields';
 import type { Location } from '@trail-camera/contract/locations';
 import { getSunTimes } from '@trail-camera/contract/sunAndMoon';
+import { findLocalHour } from '../../i18n/clockHours';
 
 /** Fractional hours on the location's clock: 16.5 is 16:30. */
 export type Night = { sunsetHour: number; sunriseHour: number };
 
 export type SunRelation = { key: `${'before' | 'at' | 'after'}${'Sunset' | 'Sunrise'}`; hourCount: number };
 
-function getLocalHour(time: Date, timeZone: string): number {
-  const clockTime = time.toLocaleTimeString('en-GB', {
-    timeZone,
-    hourCycle: 'h23',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  const [hour = 0, minute = 0] = clockTime.split(':').map(Number);
-  return hour + minute / 60;
-}
-
 /** Returns undefined during polar day and polar night, and for a time zone that this phone does not know. */
 export function getNight(time: Date, location: Location): Night | undefined {
   const { sunrise, sunset } = getSunTimes(time, location);
-  if (!sunrise || !sunset || !timezoneSchema.safeParse(location.timezone).success) {
+  if (!sunrise || !sunset) {
     return undefined;
   }
-  return {
-    sunsetHour: getLocalHour(sunset, location.timezone),
-    sunriseHour: getLocalHour(sunrise, location.timezone),
-  };
+  const sunsetHour = findLocalHour(sunset, location.timezone);
+  const sunriseHour = findLocalHour(sunrise, location.timezone);
+  return sunsetHour === undefined || sunriseHour === undefined ? undefined : { sunsetHour, sunriseHour };
 }
 
 /** Returns the shorter way around the clock, negative if `hour` is before `referenceHour`. */
@@ -45,12 +33,4 @@ export function getSunRelation(hour: number, { sunsetHour, sunriseHour }: Night)
   const hourCount = Math.round(Math.abs(offset));
   const direction = offset < 0 ? 'before' : 'after';
   return { key: `${hourCount === 0 ? 'at' : direction}${event}`, hourCount };
-}
-
-/** Returns "16:30" for 16.5. */
-export function formatHour(hour: number): string {
-  const minuteOfDay = Math.round((hour % HOURS_PER_DAY) * 60);
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
 }

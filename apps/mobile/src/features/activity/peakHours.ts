@@ -1,7 +1,7 @@
 import { HOURS_PER_DAY } from '@trail-camera/contract/activity';
 
 /** About as long as a hunter sits. */
-export const PEAK_HOUR_COUNT = 3;
+const PEAK_HOUR_COUNT = 3;
 export const MIN_SEQUENCE_COUNT = 15;
 
 /** A day has 24 windows to choose from, so chance alone often lifts one of them by 2 standard deviations. */

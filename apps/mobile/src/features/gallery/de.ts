@@ -45,6 +45,7 @@ export const de: typeof en = {
     location: 'Standort',
     camera: 'Kamera',
     date: 'Datum',
+    hours: '{{range}} Uhr',
     favourites: 'Favoriten',
     favouritesOnly: 'Nur Favoriten',
     sharedWithMe: 'Mit mir geteilt',

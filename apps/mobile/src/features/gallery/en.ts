@@ -43,6 +43,7 @@ export const en = {
     location: 'Location',
     camera: 'Camera',
     date: 'Date',
+    hours: '{{range}}',
     favourites: 'Favourites',
     favouritesOnly: 'Favourites only',
     sharedWithMe: 'Shared with me',

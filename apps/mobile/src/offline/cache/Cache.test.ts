@@ -1,5 +1,5 @@
 import { getPictureSpeciesCodes } from '@trail-camera/contract/detections';
-import { buildPicture, buildPictures } from '@trail-camera/test/app/factories';
+import { buildLocation, buildPicture, buildPictures } from '@trail-camera/test/app/factories';
 import { matchesFilter, sortNewestFirst } from '@trail-camera/test/app/fakePictureRoutes';
 import { createFakeDatabases } from '@trail-camera/test/app/fakes/database';
 import fc from 'fast-check';
@@ -8,6 +8,14 @@ import { countPictures } from './countPictures';
 import { reconcilePicturePage } from './reconciliation';
 
 const NO_CHANGES = new Set<string>();
+const LOCATIONS = [
+  buildLocation({ id: 'a', timezone: 'Europe/Berlin' }),
+  buildLocation({ id: 'b', timezone: 'Asia/Kolkata' }),
+];
+
+function storeLocations(cache, locations) {
+  cache.write(() => locations.forEach((location) => cache.locations.upsert(location.id, location)));
+}
 
 function storePictures(cache, pictures) {
   cache.write(() => pictures.forEach((picture) => cache.pictures.upsert(picture)));
@@ -30,7 +38,7 @@ const buildQueuedStar = (picture) => buildQueuedMutation(picture, { type: 'favou
 const countFoxes = (pictures, filter) =>
   pictures.filter(
     (picture) =>
-      matchesFilter(picture, { ...filter, speciesCodes: [] }) &&
+      matchesFilter(picture, { ...filter, speciesCodes: [] }, LOCATIONS) &&
       getPictureSpeciesCodes(picture).includes('fox'),
   ).length;
 const getFoxCount = (cache, filter) => countPictures(cache, filter).countBySpeciesCode.fox ?? 0;
@@ -55,6 +63,7 @@ test('lists and counts what a plain filter over the same pictures gives', async 
       cameraId: fc.constantFrom('a', 'b'),
       from: timestampArbitrary,
       to: timestampArbitrary,
+      hours: fc.subarray([0, 1, 5, 6]),
       favouritesOnly: fc.boolean(),
       sharedWithMeOnly: fc.boolean(),
     },
@@ -67,10 +76,11 @@ test('lists and counts what a plain filter over the same pictures gives', async 
       filterArbitrary,
       (pictures, filter) => {
         cache.erase();
+        storeLocations(cache, LOCATIONS);
         storePictures(cache, pictures);
 
         expect(cache.pictures.list(filter)).toEqual(
-          sortNewestFirst(pictures.filter((picture) => matchesFilter(picture, filter))),
+          sortNewestFirst(pictures.filter((picture) => matchesFilter(picture, filter, LOCATIONS))),
         );
         expect(getFoxCount(cache, filter)).toBe(countFoxes(pictures, filter));
       },
@@ -88,6 +98,27 @@ test('a species filter sees a queued correction', async () => {
 
   expect(cache.pictures.listIds({ speciesCodes: ['badger'] })).toEqual([picture.id]);
   expect(cache.pictures.listIds({ speciesCodes: ['fox'] })).toEqual([]);
+});
+
+describe('the hour filter', () => {
+  const picture = buildPicture({ capturedAt: '2026-07-01T22:30:00.000Z' });
+
+  test('finds a picture that was stored before its location', async () => {
+    const cache = await createCache([picture]);
+
+    storeLocations(cache, [buildLocation({ timezone: 'Europe/Berlin' })]);
+
+    expect(cache.pictures.listIds({ hours: [0] })).toEqual([picture.id]);
+  });
+
+  test("follows a change of the location's time zone", async () => {
+    const cache = await createCache([picture]);
+    storeLocations(cache, [buildLocation({ timezone: 'Europe/Berlin' })]);
+
+    storeLocations(cache, [buildLocation({ timezone: 'Europe/London' })]);
+
+    expect(cache.pictures.listIds({ hours: [23] })).toEqual([picture.id]);
+  });
 });
 
 test('opening evicts the oldest picture that is not a favourite', async () => {

@@ -26,8 +26,8 @@ export class Cache {
     migrateCacheSchema(cacheDatabase);
     createQueueSchema(queueDatabase);
     this.database = cacheDatabase;
-    this.pictures = new PictureTable(cacheDatabase);
     this.locations = new JsonTable(cacheDatabase, 'locations');
+    this.pictures = new PictureTable(cacheDatabase, this.locations.list());
     this.cameras = new JsonTable(cacheDatabase, 'cameras');
     this.storedValues = new JsonTable(cacheDatabase, 'stored_values');
     this.queueByUserId = new JsonTable(queueDatabase, 'mutation_queues');
@@ -44,6 +44,7 @@ export class Cache {
     let result: Result | undefined;
     this.database.withTransactionSync(() => {
       result = task();
+      this.pictures.setLocations(this.locations.list());
     });
     this.revision += 1;
     this.listeners.forEach((listener) => listener());

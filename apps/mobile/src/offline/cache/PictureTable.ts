@@ -1,6 +1,8 @@
 import { getPictureSpeciesCodes } from '@trail-camera/contract/detections';
 import type { PictureFilter } from '@trail-camera/contract/gallery';
+import type { Location } from '@trail-camera/contract/locations';
 import type { Picture } from '@trail-camera/contract/pictures';
+import { findLocalHour } from '../../i18n/clockHours';
 import type { Database } from '../../platform/database';
 import { applyMutation, type QueuedMutation } from '../queue/queuedMutation';
 import { buildPictureCondition, type PictureRange } from './pictureConditions';
@@ -11,12 +13,23 @@ const NO_LIMIT = -1;
 /** `picture` is `serverPicture` with the queued mutations applied. */
 type Entry = { serverPicture: Picture; picture: Picture };
 
+function getTimezoneById(locations: Location[]): Map<string, string> {
+  return new Map(locations.map(({ id, timezone }) => [id, timezone]));
+}
+
 /** Pictures keep their identity until they change, so that one change re-renders one tile. */
 export class PictureTable {
   private readonly entryById = new Map<string, Entry>();
   private overlay: QueuedMutation[] = [];
+  private timezoneByLocationId: Map<string, string>;
 
-  constructor(private readonly database: Database) {}
+  /** `locations` are those that the stored rows were written with. */
+  constructor(
+    private readonly database: Database,
+    locations: Location[],
+  ) {
+    this.timezoneByLocationId = getTimezoneById(locations);
+  }
 
   find(id: string): Picture | undefined {
     return this.loadEntries([id])[0]?.picture;
@@ -69,6 +82,17 @@ export class PictureTable {
     );
   }
 
+  /** Rewrites the rows of each location that is new or has another time zone, so that the hour filter follows. */
+  setLocations(locations: Location[]): void {
+    const changedLocations = locations.filter(
+      ({ id, timezone }) => this.timezoneByLocationId.get(id) !== timezone,
+    );
+    this.timezoneByLocationId = getTimezoneById(locations);
+    changedLocations
+      .flatMap(({ id }) => this.loadEntries(this.listIds({ locationIds: [id] })))
+      .forEach((entry) => this.writeRow(entry.serverPicture));
+  }
+
   /** Keeps `maxRowCount` rows: favourites first, then the newest. */
   evict(maxRowCount: number): void {
     this.database.runSync(
@@ -104,13 +128,20 @@ export class PictureTable {
     return entry;
   }
 
+  private findHour({ locationId, effectiveCapturedAt }: Picture): number | null {
+    const timezone = this.timezoneByLocationId.get(locationId);
+    const hour = timezone ? findLocalHour(new Date(effectiveCapturedAt), timezone) : undefined;
+    return hour === undefined ? null : Math.floor(hour);
+  }
+
   private writeRow(serverPicture: Picture): void {
     const { picture } = this.createEntry(serverPicture);
-    this.database.runSync('INSERT OR REPLACE INTO pictures VALUES (?, ?, ?, ?, ?, ?, ?, ?)', [
+    this.database.runSync('INSERT OR REPLACE INTO pictures VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)', [
       picture.id,
       picture.locationId,
       picture.cameraId,
       Date.parse(picture.effectiveCapturedAt),
+      this.findHour(picture),
       Number(picture.isFavourite),
       Number(picture.share !== null),
       JSON.stringify(getPictureSpeciesCodes(picture)),

@@ -34,6 +34,9 @@ export function buildPictureCondition(filter: Partial<PictureFilter>, range: Pic
   if (filter.to) {
     addClause('captured_at_ms < ?', Date.parse(filter.to));
   }
+  if (filter.hours?.length) {
+    addClause('local_hour IN (SELECT value FROM json_each(?))', JSON.stringify(filter.hours));
+  }
   if (filter.favouritesOnly) {
     addClause('is_favourite');
   }

@@ -1,17 +1,19 @@
 import type { Database } from '../../platform/database';
 
 /** Increment it when a table or the JSON of a cached entity changes. The cache then reloads from the server. */
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 const CACHE_TABLES = ['pictures', 'locations', 'cameras', 'stored_values'];
 
 // In `pictures`, `json` is the server's version; the filter columns include the queued mutations.
+// `local_hour` is null until the picture's location is cached.
 const CREATE_TABLES = `
   CREATE TABLE pictures (
     id TEXT PRIMARY KEY,
     location_id TEXT NOT NULL,
     camera_id TEXT NOT NULL,
     captured_at_ms INTEGER NOT NULL,
+    local_hour INTEGER,
     is_favourite INTEGER NOT NULL,
     is_shared INTEGER NOT NULL,
     species_codes TEXT NOT NULL,

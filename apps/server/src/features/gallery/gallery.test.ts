@@ -79,6 +79,7 @@ describe('pages', () => {
   test.each([
     ['half a cursor', 'beforeCapturedAt=2026-10-03T00:00:00Z'],
     ['an unknown species', 'speciesCodes=dragon'],
+    ['the hour 24', 'hours=24'],
     ['a limit above 200', 'limit=201'],
   ])('refuse %s', async (_title, query) => {
     const response = await sendRequest(server, owner, 'GET', `/api/pictures?${query}`);
@@ -157,6 +158,49 @@ describe('filters', () => {
     await addPicture(['fox']);
 
     expect(await fetchPictureIds(server, owner, `locationIds=${stranger.location.id}`)).toEqual([]);
+  });
+});
+
+describe('hours', () => {
+  function addPictureAt(time: string, pictureCamera = camera) {
+    return createAnalyzedPicture(server, pictureCamera, ['fox'], { receivedAt: new Date(time) });
+  }
+
+  test.each(['', '&speciesCodes=fox', '&favouritesOnly=true'])(
+    'may cross midnight in "hours%s"',
+    async (suffix) => {
+      const [, earlierId, laterId] = await Promise.all(
+        [20, 21, 22, 23].map((hour) => addFavourite(['fox'], hour)),
+      );
+
+      expect(await fetchPictureIds(server, owner, `hours=23&hours=0${suffix}`)).toEqual([laterId, earlierId]);
+    },
+  );
+
+  test('follow the local clock across a daylight saving change', async () => {
+    const summerId = await addPictureAt('2026-10-24T18:30:00Z');
+    await addPictureAt('2026-10-25T18:30:00Z');
+    const winterId = await addPictureAt('2026-10-25T19:30:00Z');
+
+    expect(await fetchPictureIds(server, owner, 'hours=20')).toEqual([winterId, summerId]);
+  });
+
+  test("follow each location's own time zone", async () => {
+    const helsinki = await createLocation(server, owner, { timezone: 'Europe/Helsinki' });
+    const pictureId = await addPictureAt('2026-10-30T20:00:00Z', await createCamera(server, owner, helsinki));
+    await addPictureAt('2026-10-30T20:00:00Z');
+
+    expect(await fetchPictureIds(server, owner, 'hours=22')).toEqual([pictureId]);
+  });
+
+  test('restrict the counts', async () => {
+    await Promise.all([addPicture(['fox'], 18), addPicture(['hare'], 19)]);
+
+    expect(await fetchCounts('hours=20')).toEqual({
+      totalCount: 1,
+      countBySpeciesCode: { fox: 1 },
+      countByLocationId: { [location.id]: 1 },
+    });
   });
 });
 

@@ -25,8 +25,17 @@ function chooseSource({ speciesCodes, favouritesOnly, sharedWithMeOnly }: MatchC
   return speciesCodes ? source.bySpecies : source.byPicture;
 }
 
+/** Not indexed: a scan skips the index entries of other hours until it has enough matches. */
+function createHourCondition(hours: number[]): Fragment {
+  const timezone = sql`(select timezone from locations where id = scan_location.id)`;
+  const hour = sql`date_part('hour', effective_captured_at at time zone ${timezone})::integer`;
+  // With `= any`, the planner would expect few matches, and read and sort all of the location's pictures.
+  return sql`array_position(${hours}::integer[], ${hour}) is not null`;
+}
+
 function createCondition(criteria: MatchCriteria): Fragment {
-  const { userId, speciesCodes, cameraId, favouritesOnly, sharedWithMeOnly, from, to, before } = criteria;
+  const { userId, speciesCodes, cameraId, favouritesOnly, sharedWithMeOnly, from, to, hours, before } =
+    criteria;
   const conditions = [
     sql`location_id = scan_location.id`,
     speciesCodes && sql`species_code = scan_species.code`,
@@ -37,6 +46,7 @@ function createCondition(criteria: MatchCriteria): Fragment {
       sql`exists (select from favourites where picture_id = source.picture_id and user_id = ${userId})`,
     from && sql`effective_captured_at >= ${new Date(from)}`,
     to && sql`effective_captured_at < ${new Date(to)}`,
+    hours.length > 0 && createHourCondition(hours),
     before && sql`(effective_captured_at, picture_id) < (${new Date(before.capturedAt)}, ${before.id})`,
   ];
   return sql.join(conditions.filter(Boolean), sql` and `);

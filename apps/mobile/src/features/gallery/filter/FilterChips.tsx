@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatHourRange } from '../../../i18n/clockHours';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useCamera } from '../../../offline/useCameras';
@@ -56,6 +57,15 @@ export function FilterChips({ onOpenSheet }: { onOpenSheet: (scope: FilterScope)
           icon={X}
           label={camera?.name ?? t('filter.camera')}
           onPress={() => updateFilter({ cameraId: undefined })}
+        />
+      )}
+      {filter.hours.length > 0 && (
+        <Chip
+          role="checkbox"
+          isSelected
+          icon={X}
+          label={t('filter.hours', { range: formatHourRange(filter.hours) })}
+          onPress={() => updateFilter({ hours: [] })}
         />
       )}
       <Chip
