@@ -1,5 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { buildPictures, SERVER_URL } from '@trail-camera/test/app/factories';
+import { registerPictureRoutes } from '@trail-camera/test/app/fakePictureRoutes';
 import { installFakeServer } from '@trail-camera/test/app/fakeServer';
 import { createServicesWithCache, emitEvent, goOffline, goOnline } from '@trail-camera/test/app/gallery';
 import { DataProvider } from '../store/DataProvider';
@@ -51,6 +52,24 @@ test('rows that were reached offline are reconciled when the connection returns'
   await goOnline(list);
 
   await expectPictures(list.result, list.server.pictures);
+});
+
+test('a page that is asked for during a reload is loaded after it', async () => {
+  const pictures = buildPictures(2 * PAGE_SIZE);
+  const { server, result } = await renderList(pictures.slice(0, PAGE_SIZE));
+  server.pictures = pictures;
+  await act(() => result.current.refresh());
+  await waitFor(() => expect(result.current.hasMore).toBe(true));
+  let answerReload;
+  server.on('GET', '/pictures', () => new Promise((resolve) => (answerReload = resolve)));
+  await emitEvent(server, { type: 'ready' });
+  await waitFor(() => expect(answerReload).toBeDefined());
+  registerPictureRoutes(server);
+
+  await act(async () => result.current.loadMore());
+  answerReload({ pictures: pictures.slice(0, PAGE_SIZE), hasMore: true });
+
+  await expectPictures(result, pictures);
 });
 
 test('retained rows stay when a reload brings more than a page of newer pictures', async () => {

@@ -1,6 +1,6 @@
 import type { PictureFilter } from '@trail-camera/contract/gallery';
 import type { Picture } from '@trail-camera/contract/pictures';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector, useStoreDependencies } from '../store/hooks';
 import type { Cache } from './cache/Cache';
 import { isOlder, toCursor, type Cursor } from './cache/cursor';
@@ -68,12 +68,17 @@ export function usePictureList(pictureFilter: Partial<PictureFilter>): PictureLi
 
   const canRequestPage = isOnline && Boolean(loadedEnd) && !isFetching;
   const isWindowAhead = Boolean(loadedEnd && windowEnd && isOlder(windowEnd, loadedEnd));
-  // After scrolling offline, the server's pages catch up with the rows on screen.
+  // A query runs one request at a time, so a page that is asked for during a reload has to wait.
+  const [pageRequest, setPageRequest] = useState<{ filterKey: string; after: Cursor }>();
+  const isPageRequested = Boolean(
+    loadedEnd && pageRequest?.filterKey === filterKey && !isOlder(loadedEnd, pageRequest.after),
+  );
+  // After scrolling offline or during a reload, the server's pages catch up with the rows on screen.
   useEffect(() => {
-    if (canRequestPage && isWindowAhead && !isError) {
+    if (canRequestPage && (isWindowAhead || isPageRequested) && !isError) {
       void fetchNextPage();
     }
-  }, [canRequestPage, isWindowAhead, loadedEnd, isError, fetchNextPage]);
+  }, [canRequestPage, isWindowAhead, isPageRequested, loadedEnd, isError, fetchNextPage]);
 
   function extendWindow(lastPicture: Picture | undefined): void {
     if (lastPicture) {
@@ -82,7 +87,14 @@ export function usePictureList(pictureFilter: Partial<PictureFilter>): PictureLi
   }
 
   async function loadMore(): Promise<void> {
-    if (!hasMore || query.isFetchingNextPage) {
+    if (!hasMore) {
+      return;
+    }
+    const lastPicture = pictures.at(-1);
+    if (lastPicture) {
+      setPageRequest({ filterKey, after: toCursor(lastPicture) });
+    }
+    if (query.isFetchingNextPage) {
       return;
     }
     const hasLoadedPage = canRequestPage && (await fetchNextPage()).isSuccess;
