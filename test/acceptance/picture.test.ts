@@ -1,4 +1,4 @@
-import { expectCount, expectVisible } from '../browser/expectations';
+import { expectCount, expectInViewport, expectVisible } from '../browser/expectations';
 import { getTile } from '../browser/gallery';
 import { openPhone } from '../browser/phone';
 import { createPreviewServer } from '../browser/previewServer';
@@ -111,6 +111,17 @@ test('a box follows a double-tap zoom, which outlasts the arrival of the HD imag
   await waitUntil(async () => Math.round((await getBoxWidth(page)) / initialWidth) === 4);
 });
 
+test('a label stays on the screen when a zoom moves the corner of its box off it', async () => {
+  const page = await openPicture(await addPicture('fox-night-01.jpg'));
+  const { x, y, width, height } = await getCurrentBoxes(page).boundingBox();
+
+  await page.mouse.dblclick(x + 0.9 * width, y + height / 2);
+
+  await waitUntil(async () => (await getBoxWidth(page)) > 3.99 * width);
+  expect((await getCurrentBoxes(page).boundingBox()).x).toBeLessThan(0);
+  await expectInViewport(page.getByTestId('currentPage').getByText(/^Fox \d+\s%$/));
+});
+
 test('a pinch enlarges the picture with its box', async () => {
   const page = await openPicture(await addPicture('fox-night-01.jpg'));
   const initialWidth = await getBoxWidth(page);
@@ -118,7 +129,7 @@ test('a pinch enlarges the picture with its box', async () => {
   await pinchOpen(page);
 
   await expectVisible(page.getByRole('button', { name: 'Exit full screen' }));
-  expect(await getBoxWidth(page)).toBeGreaterThan(1.5 * initialWidth);
+  await waitUntil(async () => (await getBoxWidth(page)) > 1.5 * initialWidth);
 });
 
 test('a partner receives a shared picture with its note', async () => {

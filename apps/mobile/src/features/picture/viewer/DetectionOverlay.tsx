@@ -1,32 +1,56 @@
 import type { Picture } from '@trail-camera/contract/pictures';
 import type { ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { Text, useTheme } from '../../../ui';
+import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../../ui';
+import { DetectionLabel } from './DetectionLabel';
 import { getBoxLabels } from './boxLabels';
-import { layOutLabels, type Size } from './labelLayout';
+import { layOutLabels, type Rectangle, type Size } from './labelLayout';
+import { getZoomedLabelRectangles, NO_ZOOM, type Zoom } from './zoomedLabels';
+
+const FULL_SCREEN_BAR_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
+const SIDE_MARGIN = spacing.xs;
 
 type DetectionOverlayProps = {
   picture: Picture;
   /** The size of the picture on screen before any zoom. */
   size: Size;
   /** The zoom that is applied to the parent, or null while it has none. */
-  zoomScale: SharedValue<number> | null;
+  zoom: SharedValue<Zoom> | null;
 };
 
 function toPercent(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
 
-export function DetectionOverlay({ picture, size, zoomScale }: DetectionOverlayProps): ReactNode {
+/** Returns the screen between the full-screen buttons and the home bar, relative to a centred picture of `size`. */
+function useVisibleArea(size: Size): Rectangle {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const top = insets.top + FULL_SCREEN_BAR_HEIGHT;
+  return {
+    x: (size.width - frame.width) / 2 + SIDE_MARGIN,
+    y: (size.height - frame.height) / 2 + top,
+    width: frame.width - 2 * SIDE_MARGIN,
+    height: frame.height - top - insets.bottom,
+  };
+}
+
+export function DetectionOverlay({ picture, size, zoom }: DetectionOverlayProps): ReactNode {
   const { colors } = useTheme();
   const labels = getBoxLabels(picture, useLanguage(), useFormat().formatPercent);
+  const placedLabels = layOutLabels(labels, size);
+  const visibleArea = useVisibleArea(size);
+  const zoomedRectangles = useDerivedValue(() =>
+    getZoomedLabelRectangles(placedLabels, size, visibleArea, zoom?.get() ?? NO_ZOOM),
+  );
   const { width, height } = size;
   // The overlay grows by layout and undoes the parent's scale, so lines and text keep their size.
   const zoomStyle = useAnimatedStyle(() => {
-    const scale = zoomScale?.get() ?? 1;
+    const scale = zoom?.get().scale ?? 1;
     return {
       left: (width * (1 - scale)) / 2,
       top: (height * (1 - scale)) / 2,
@@ -55,33 +79,8 @@ export function DetectionOverlay({ picture, size, zoomScale }: DetectionOverlayP
           ]}
         />
       ))}
-      {layOutLabels(labels, size).map(({ id, text, rectangle, anchor }) => (
-        <View
-          key={id}
-          style={[
-            styles.label,
-            {
-              left: toPercent(anchor.x / width),
-              top: toPercent(anchor.y / height),
-              marginLeft: rectangle.x - anchor.x,
-              marginTop: rectangle.y - anchor.y,
-              width: rectangle.width,
-              height: rectangle.height,
-              backgroundColor: colors.accent,
-            },
-          ]}
-        >
-          <Text
-            variant="small"
-            weight="semibold"
-            color="onAccent"
-            align="center"
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            {text}
-          </Text>
-        </View>
+      {placedLabels.map((label, index) => (
+        <DetectionLabel key={label.id} label={label} zoomedRectangles={zoomedRectangles} index={index} />
       ))}
     </Animated.View>
   );
@@ -91,5 +90,4 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', pointerEvents: 'none' },
   // The dark outline keeps the line visible on snow and sunlit grass.
   box: { position: 'absolute', outlineStyle: 'solid', outlineWidth: 1, borderWidth: 1.5, borderRadius: 6 },
-  label: { position: 'absolute', justifyContent: 'center', borderRadius: 6 },
 });

@@ -8,13 +8,14 @@ import { useImageUri } from '../../../offline/media/useImageUri';
 import { DetectionOverlay } from './DetectionOverlay';
 import type { Size } from './labelLayout';
 import type { ViewerImage } from './useViewerImage';
+import type { Zoom } from './zoomedLabels';
 
 type PicturePageProps = {
   picture: Picture;
   maxSize: Size;
   hasBoxes: boolean;
   /** Set for the page in view: its zoom, and the file that the viewer loads for it. */
-  current: { zoomScale: SharedValue<number>; image: ViewerImage } | null;
+  current: { zoom: SharedValue<Zoom>; image: ViewerImage } | null;
 };
 
 export function PicturePage({ picture, maxSize, hasBoxes, current }: PicturePageProps): ReactNode {
@@ -34,7 +35,7 @@ export function PicturePage({ picture, maxSize, hasBoxes, current }: PicturePage
         style={StyleSheet.absoluteFill}
       />
       {hasBoxes && isLoaded && (
-        <DetectionOverlay picture={picture} size={size} zoomScale={current?.zoomScale ?? null} />
+        <DetectionOverlay picture={picture} size={size} zoom={current?.zoom ?? null} />
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { PicturePage } from './PicturePage';
 import { ZoomGallery } from './ZoomGallery';
 import type { Size } from './labelLayout';
 import type { ViewerImage } from './useViewerImage';
+import { NO_ZOOM } from './zoomedLabels';
 
 type PicturePagerProps = {
   galleryRef: RefObject<GalleryRefType | null>;
@@ -31,7 +32,7 @@ export function PicturePager({
   onSelect,
   ...handlers
 }: PicturePagerProps): ReactNode {
-  const zoomScale = useSharedValue(1);
+  const zoom = useSharedValue(NO_ZOOM);
   const shownIndexRef = useRef(currentIndex);
 
   useLayoutEffect(() => {
@@ -52,7 +53,7 @@ export function PicturePager({
 
   function renderPage(pictureId: string): ReactNode {
     const picture = pictures.find(({ id }) => id === pictureId);
-    const current = picture === pictures[currentIndex] ? { zoomScale, image: currentImage } : null;
+    const current = picture === pictures[currentIndex] ? { zoom, image: currentImage } : null;
     return (
       picture && <PicturePage picture={picture} maxSize={maxSize} hasBoxes={hasBoxes} current={current} />
     );
@@ -63,7 +64,7 @@ export function PicturePager({
       galleryRef={galleryRef}
       pageIds={pictures.map((picture) => picture.id)}
       initialIndex={currentIndex}
-      zoomScale={zoomScale}
+      zoom={zoom}
       renderPage={renderPage}
       handlers={{ ...handlers, onIndexChange: handleIndexChange }}
     />

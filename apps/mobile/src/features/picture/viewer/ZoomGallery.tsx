@@ -3,6 +3,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import { shallowEqual } from 'react-redux';
 import { spacing } from '../../../ui';
+import type { Zoom } from './zoomedLabels';
 
 const MAX_ZOOM_SCALE = 4;
 const MOUNTED_PAGE_COUNT = 3;
@@ -18,8 +19,8 @@ type FixedProps = {
   galleryRef: RefObject<GalleryRefType | null>;
   pageIds: string[];
   initialIndex: number;
-  /** Receives the scale of the page in view. */
-  zoomScale: SharedValue<number>;
+  /** Receives the zoom of the page in view. */
+  zoom: SharedValue<Zoom>;
 };
 
 type PageRenderer = (pageId: string) => ReactNode;
@@ -35,7 +36,7 @@ const MemoizedGallery = memo(
     galleryRef,
     pageIds,
     initialIndex,
-    zoomScale,
+    zoom,
     handlersRef,
   }: FixedProps & { handlersRef: RefObject<GalleryHandlers> }): ReactNode {
     return (
@@ -49,9 +50,9 @@ const MemoizedGallery = memo(
         maxScale={MAX_ZOOM_SCALE}
         gap={spacing.lg}
         tapOnEdgeToItem={false}
-        onUpdate={({ scale }) => {
+        onUpdate={({ scale, translateX, translateY }) => {
           'worklet';
-          zoomScale.set(scale);
+          zoom.set({ scale, translateX, translateY });
         }}
         onIndexChange={(index) => handlersRef.current.onIndexChange(index)}
         onTap={() => handlersRef.current.onTap()}

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { isOverlapping, layOutLabels } from './labelLayout';
+import { getZoomedLabelRectangles } from './zoomedLabels';
 
 const FRAME = { width: 400, height: 300 };
+const VISIBLE_AREA = { x: 4, y: -250, width: 392, height: 800 };
 
 const fraction = fc.double({ min: 0, max: 1, noNaN: true });
 const labelLists = fc.array(
@@ -11,6 +13,11 @@ const labelLists = fc.array(
     box: fc.record({ x: fraction, y: fraction, w: fraction, h: fraction }),
   }),
 );
+const zooms = fc.record({
+  scale: fc.integer({ min: 1, max: 5 }),
+  translateX: fc.integer({ min: -600, max: 600 }),
+  translateY: fc.integer({ min: -200, max: 200 }),
+});
 
 function buildLabel(box = {}) {
   return { id: 'a', text: 'Fox 90 %', box: { x: 0.25, y: 0.5, w: 0.25, h: 0.25, ...box } };
@@ -46,12 +53,8 @@ test('keeps every label inside the picture', () => {
 
 test('never lets two labels overlap, at any zoom', () => {
   fc.assert(
-    fc.property(labelLists, fc.integer({ min: 1, max: 5 }), (labels, scale) => {
-      const rectangles = layOutLabels(labels, FRAME).map(({ rectangle, anchor }) => ({
-        ...rectangle,
-        x: rectangle.x + anchor.x * (scale - 1),
-        y: rectangle.y + anchor.y * (scale - 1),
-      }));
+    fc.property(labelLists, zooms, (labels, zoom) => {
+      const rectangles = getZoomedLabelRectangles(layOutLabels(labels, FRAME), FRAME, VISIBLE_AREA, zoom);
 
       expect(
         rectangles.filter((first, index) =>

@@ -17,9 +17,10 @@ const LABEL_PADDING = 18;
 /** A generous average for 12-point Inter Semibold. Measuring the text would show the labels a frame late. */
 const CHARACTER_WIDTH = 6.7;
 const GAP = 2;
-const ROW_HEIGHT = LABEL_HEIGHT + GAP;
+export const ROW_HEIGHT = LABEL_HEIGHT + GAP;
 
 export function isOverlapping(first: Rectangle, second: Rectangle): boolean {
+  'worklet';
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -28,7 +29,8 @@ export function isOverlapping(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
-function scaleBox({ x, y, w, h }: Box, frame: Size): Rectangle {
+export function scaleBox({ x, y, w, h }: Box, frame: Size): Rectangle {
+  'worklet';
   return { x: x * frame.width, y: y * frame.height, width: w * frame.width, height: h * frame.height };
 }
 
