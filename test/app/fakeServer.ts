@@ -63,6 +63,14 @@ export class FakeServer implements FakeServerData {
 
   /** Sends a live event to the app. Call it inside `act`. */
   emit(event: LiveEvent): void {
+    // The app's prefetch reloads the pictures on a timer, so `pictures` must agree with the event.
+    if (event.type === 'picture.upserted') {
+      const index = this.pictures.findIndex(({ id }) => id === event.picture.id);
+      this.pictures =
+        index < 0 ? [...this.pictures, event.picture] : this.pictures.with(index, event.picture);
+    } else if (event.type === 'picture.deleted') {
+      this.pictures = this.pictures.filter(({ id }) => id !== event.pictureId);
+    }
     this.sockets.at(-1)?.onmessage?.({ data: JSON.stringify(event) });
   }
 
