@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Libraries whose native half does not exist under jest. The app's own modules are never mocked.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -17,6 +17,9 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// The library's own hook yields to the event loop before it unmounts, and a timer of the tab bar or a list
+// would then update state outside `act`. The `pure` entry point registers no hook, so this one runs first.
+afterEach(cleanupAsync);
 afterEach(() => jest.clearAllMocks());
 
 // RTK Query keeps a 60-second timer for each unused result, which would keep the jest worker alive.
