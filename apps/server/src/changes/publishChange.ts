@@ -16,10 +16,14 @@ export type Subject =
   | { type: 'resource'; resource: Resource }
   | { type: 'session' };
 
-export type Change = { audience: Audience; subject: Subject };
+export type Change = { audience: Audience; subjects: Subject[] };
 
 /** Inside a transaction, PostgreSQL delivers the change at commit, and not at all after a rollback. */
-export async function publishChange(database: Database, audience: Audience, subject: Subject): Promise<void> {
-  const change: Change = { audience, subject };
+export async function publishChange(
+  database: Database,
+  audience: Audience,
+  ...subjects: Subject[]
+): Promise<void> {
+  const change: Change = { audience, subjects };
   await sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(change)})`.execute(database);
 }

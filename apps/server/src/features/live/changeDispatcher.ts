@@ -49,14 +49,15 @@ export class ChangeDispatcher {
     (await subscription)?.stop();
   }
 
-  private async dispatchChange({ audience, subject }: Change): Promise<void> {
+  private async dispatchChange({ audience, subjects }: Change): Promise<void> {
     if (this.connectionsByUserId.size === 0) {
       return;
     }
     const recipients =
       'userId' in audience ? [audience] : await listMembers(this.dependencies.database, audience.locationId);
-    for (const { userId } of recipients) {
-      this.connectionsByUserId.get(userId)?.forEach((connection) => connection.enqueueSubject(subject));
+    const connections = recipients.flatMap(({ userId }) => [...(this.connectionsByUserId.get(userId) ?? [])]);
+    for (const connection of connections) {
+      subjects.forEach((subject) => connection.enqueueSubject(subject));
     }
   }
 

@@ -59,7 +59,11 @@ export async function publishSummaryChanges(
   database: Database,
   { locationId, cameraId }: PictureRow,
 ): Promise<void> {
-  await publishChange(database, { locationId }, { type: 'location', id: locationId });
-  await publishChange(database, { locationId }, { type: 'camera', id: cameraId });
-  await publishChange(database, { locationId }, { type: 'resource', resource: 'activity' });
+  await publishChange(
+    database,
+    { locationId },
+    { type: 'location', id: locationId },
+    { type: 'camera', id: cameraId },
+    { type: 'resource', resource: 'activity' },
+  );
 }
