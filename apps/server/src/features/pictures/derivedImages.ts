@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { EMPTY_SPECIES_CODE } from '@trail-camera/contract/species';
+import { publishChange } from '../../changes/publishChange';
 import type { Dependencies } from '../../dependencies';
 import { discardFilesIfDeleted } from './deletePicture';
 import { listDetections } from './detections';
@@ -7,7 +8,7 @@ import { getPictureFileKey, type PictureIdentity } from './fileKeys';
 import { detectNight } from './images/detectNight';
 import { renderPreview, renderThumbnail } from './images/renderImages';
 import { publishSummaryChanges } from './latestPictures';
-import { acquireAdvisoryLock, findPicture, updatePicture } from './queries';
+import { acquireAdvisoryLock, findPicture, type PictureRow, updatePicture } from './queries';
 
 type ImageDependencies = Dependencies<'database' | 'fileStore'>;
 
@@ -17,7 +18,7 @@ async function updateThumbnail({ database, fileStore }: ImageDependencies, pictu
   // Two runs must not overwrite each other out of order. A row lock would make the analysis wait.
   await acquireAdvisoryLock(database, `thumbnail ${pictureId}`);
   const picture = await findPicture(database, pictureId);
-  // Without a preview there is nothing to crop yet; `createPreview` comes here when it is done.
+  // Without a preview there is nothing to crop yet; `createPreview` calls this function when it is done.
   if (!picture?.previewKey) {
     return;
   }
@@ -50,18 +51,35 @@ export async function createThumbnail(
   await discardFilesIfDeleted(database, identity);
 }
 
-/** Creates the preview, `isNight` and a first thumbnail, without waiting for the analysis. */
+/** Resolves to the updated picture, or to undefined if it was deleted meanwhile. */
+async function storePreview(
+  { database, fileStore }: ImageDependencies,
+  picture: PictureRow,
+): Promise<PictureRow | undefined> {
+  const preview = await renderPreview(await fileStore.readFile(picture.originalKey));
+  const previewKey = getPictureFileKey(picture, 'preview.jpg');
+  await fileStore.writeFile(previewKey, preview);
+  return updatePicture(database, picture.id, { previewKey, isNight: await detectNight(preview) });
+}
+
+/** Creates the preview and `isNight`, without waiting for the analysis. */
 export async function createPreview(
   dependencies: ImageDependencies,
   identity: PictureIdentity,
 ): Promise<void> {
-  const { database, fileStore } = dependencies;
-  const picture = await findPicture(database, identity.id);
+  const { database } = dependencies;
+  let picture = await findPicture(database, identity.id);
   if (picture && !picture.previewKey) {
-    const preview = await renderPreview(await fileStore.readFile(picture.originalKey));
-    const previewKey = getPictureFileKey(picture, 'preview.jpg');
-    await fileStore.writeFile(previewKey, preview);
-    await updatePicture(database, picture.id, { previewKey, isNight: await detectNight(preview) });
+    picture = await storePreview(dependencies, picture);
   }
-  await createThumbnail(dependencies, identity);
+  if (picture?.analysisState === 'queued') {
+    // The analysis queues the thumbnail. Until then, the picture can be its camera's latest one.
+    await publishChange(
+      database,
+      { locationId: picture.locationId },
+      { type: 'camera', id: picture.cameraId },
+    );
+  } else {
+    await createThumbnail(dependencies, identity);
+  }
 }

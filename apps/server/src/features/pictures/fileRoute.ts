@@ -6,6 +6,7 @@ import { sendStoredFile } from '../../http/sendStoredFile';
 import { signedQuerySchema, verifySignedUrl } from '../../security/signedUrls';
 import { getContentType } from './fileKeys';
 import { findFileKey } from './fileUrls';
+import { renderThumbnail } from './images/renderImages';
 import { getPermittedPicture } from './queries';
 
 export function registerFileRoute(
@@ -25,10 +26,15 @@ export function registerFileRoute(
       // A URL stops working as soon as its user loses the membership.
       const picture = await getPermittedPicture(dependencies.database, userId, pictureId, 'location:read');
       const key = findFileKey(picture, variant);
-      if (!key) {
-        throw createNotFoundError();
+      if (key) {
+        return sendStoredFile(dependencies, reply, { key, contentType: getContentType(key) });
       }
-      return sendStoredFile(dependencies, reply, { key, contentType: getContentType(key) });
+      // The cropped thumbnail usually exists before anyone looks, so the uncropped one is never stored.
+      if (variant === 'thumbnail' && picture.previewKey) {
+        const preview = await dependencies.fileStore.readFile(picture.previewKey);
+        return reply.type('image/jpeg').send(await renderThumbnail(preview, []));
+      }
+      throw createNotFoundError();
     },
   );
 }

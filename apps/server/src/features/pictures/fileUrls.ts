@@ -17,6 +17,11 @@ function getFileVersion(picture: PictureRow, variant: FileVariant): string | num
   return versionByVariant[variant] ?? 1;
 }
 
+/** Until a thumbnail is stored, the file route renders one from the preview. */
+function isFileAvailable(picture: PictureRow, variant: FileVariant): boolean {
+  return findFileKey(picture, variant === 'thumbnail' ? 'preview' : variant) !== null;
+}
+
 /** Returns the file with a URL that is signed for `userId`, or null if the file does not exist. */
 export function createMediaFile(
   dependencies: UrlDependencies,
@@ -24,7 +29,7 @@ export function createMediaFile(
   picture: PictureRow,
   variant: FileVariant,
 ): MediaFile | null {
-  if (!findFileKey(picture, variant)) {
+  if (!isFileAvailable(picture, variant)) {
     return null;
   }
   return {

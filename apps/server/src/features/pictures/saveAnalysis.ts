@@ -40,7 +40,9 @@ async function replaceDetections(
   if (correction && (correction.box !== null || detections.length === 0)) {
     return;
   }
-  await transaction.deleteFrom('detections').where('pictureId', '=', pictureId).execute();
+  if (storedDetections.length > 0) {
+    await transaction.deleteFrom('detections').where('pictureId', '=', pictureId).execute();
+  }
   if (detections.length > 0) {
     await insertDetections(transaction, pictureId, detections, correction);
   }
