@@ -26,6 +26,8 @@ function fillInputValues(
 export async function loadOnnxModel(description: ModelDescription, threadCount: number): Promise<RunModel> {
   const session = await InferenceSession.create(description.file, {
     intraOpNumThreads: threadCount,
+    // The pattern reserves a second copy of the intermediate tensors' memory, and saves no time.
+    enableMemPattern: false,
     // By default idle threads busy-wait, on the cores that decoding and the API need.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

@@ -20,7 +20,8 @@ const MAX_DEFAULT_THREAD_COUNT = 4;
 /** Starts the recognizer processes. Rejects if a model is missing or does not fit the manifest. */
 export async function startOnnxRecognizer({
   processCount = 1,
-  threadCount = Math.min(MAX_DEFAULT_THREAD_COUNT, Math.ceil(availableParallelism() / processCount)),
+  // Not divided among the processes: a picture that arrives alone gets every core.
+  threadCount = Math.min(MAX_DEFAULT_THREAD_COUNT, availableParallelism()),
   timeoutMs = DEFAULT_TIMEOUT_MS,
   execArgv = process.execArgv,
   ...modelPaths
