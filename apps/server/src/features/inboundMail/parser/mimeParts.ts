@@ -1,5 +1,7 @@
-import { pipeline, type Readable, type Writable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { type MimeNode, Splitter, type SplitterChunk } from '@zone-eu/mailsplit';
+import { decode as decodeBase64 } from 'libbase64';
 
 /** One node of a MIME tree, with its transfer encoding removed. The first is the message itself. */
 export type MimePart = {
@@ -10,7 +12,7 @@ export type MimePart = {
   getHeader(name: string): string;
 };
 
-type OpenPart = { node: MimeNode; decoder: Writable; decodedChunks: Promise<Buffer[]> };
+type OpenPart = { node: MimeNode; chunks: Buffer[] };
 
 // "/9j/" and "iVBORw0KGgo" are the signatures of JPEG and PNG in base64.
 const BASE64_IMAGE_PATTERN = /^\s*(?:\/9j\/|iVBORw0KGgo)/;
@@ -21,17 +23,18 @@ function findHeaderParameter(header: string, name: string): string | undefined {
   return match?.[1] ?? match?.[2];
 }
 
-/** The body is decoded as it arrives: decoding megabytes at once would block the event loop. */
-function openPart(node: MimeNode): OpenPart {
-  const decoder = node.getDecoder();
-  return { node, decoder, decodedChunks: decoder.toArray() as Promise<Buffer[]> };
+async function decodeBody({ node, chunks }: OpenPart): Promise<Buffer> {
+  const encoded = Buffer.concat(chunks);
+  // The node's stream decoder takes four times as long for base64.
+  return node.encoding === 'base64'
+    ? decodeBase64(encoded.toString('latin1'))
+    : buffer(node.getDecoder().end(encoded));
 }
 
-async function readBody({ decoder, decodedChunks }: OpenPart): Promise<Buffer> {
-  decoder.end();
-  const bytes = Buffer.concat(await decodedChunks);
+async function readBody(part: OpenPart): Promise<Buffer> {
+  const bytes = await decodeBody(part);
   const isUndeclaredBase64 = BASE64_IMAGE_PATTERN.test(bytes.toString('latin1', 0, 16));
-  return isUndeclaredBase64 ? Buffer.from(bytes.toString('latin1'), 'base64') : bytes;
+  return isUndeclaredBase64 ? decodeBase64(bytes.toString('latin1')) : bytes;
 }
 
 function createPart(node: MimeNode, bytes: Buffer): MimePart {
@@ -63,9 +66,9 @@ export async function* readMimeParts(source: Readable): AsyncGenerator<MimePart>
         const isPreamble = item.parentNode === part.node;
         yield createPart(part.node, isPreamble ? Buffer.alloc(0) : await readBody(part));
       }
-      part = openPart(item);
+      part = { node: item, chunks: [] };
     } else if (item.node === part?.node) {
-      part.decoder.write(item.value);
+      part.chunks.push(item.value);
     }
   }
   if (part) {
