@@ -12,7 +12,8 @@ export type MimePart = {
   getHeader(name: string): string;
 };
 
-type OpenPart = { node: MimeNode; chunks: Buffer[] };
+/** `encodedBody` has one Latin-1 character for each byte. */
+type OpenPart = { node: MimeNode; encodedBody: string };
 
 // "/9j/" and "iVBORw0KGgo" are the signatures of JPEG and PNG in base64.
 const BASE64_IMAGE_PATTERN = /^\s*(?:\/9j\/|iVBORw0KGgo)/;
@@ -23,12 +24,11 @@ function findHeaderParameter(header: string, name: string): string | undefined {
   return match?.[1] ?? match?.[2];
 }
 
-async function decodeBody({ node, chunks }: OpenPart): Promise<Buffer> {
-  const encoded = Buffer.concat(chunks);
+async function decodeBody({ node, encodedBody }: OpenPart): Promise<Buffer> {
   // The node's stream decoder takes four times as long for base64.
   return node.encoding === 'base64'
-    ? decodeBase64(encoded.toString('latin1'))
-    : buffer(node.getDecoder().end(encoded));
+    ? decodeBase64(encodedBody)
+    : buffer(node.getDecoder().end(encodedBody, 'latin1'));
 }
 
 async function readBody(part: OpenPart): Promise<Buffer> {
@@ -66,9 +66,9 @@ export async function* readMimeParts(source: Readable): AsyncGenerator<MimePart>
         const isPreamble = item.parentNode === part.node;
         yield createPart(part.node, isPreamble ? Buffer.alloc(0) : await readBody(part));
       }
-      part = { node: item, chunks: [] };
+      part = { node: item, encodedBody: '' };
     } else if (item.node === part?.node) {
-      part.chunks.push(item.value);
+      part.encodedBody += item.value.toString('latin1');
     }
   }
   if (part) {
