@@ -12,10 +12,10 @@ async function syncDirectory(directory: string): Promise<void> {
 
 /** A new entry survives a power loss only once the directory that lists it has been synced. */
 async function syncDirectories(directory: string, topDirectory: string): Promise<void> {
-  await syncDirectory(directory);
-  if (directory !== topDirectory) {
-    await syncDirectories(path.dirname(directory), topDirectory);
-  }
+  await Promise.all([
+    syncDirectory(directory),
+    directory !== topDirectory && syncDirectories(path.dirname(directory), topDirectory),
+  ]);
 }
 
 async function writeFileDurably(filePath: string, content: Buffer | Readable): Promise<void> {
