@@ -1,5 +1,4 @@
 import { pipeline, type Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { type MimeNode, Splitter, type SplitterChunk } from '@zone-eu/mailsplit';
 import { decode as decodeBase64 } from 'libbase64';
 
@@ -12,8 +11,9 @@ export type MimePart = {
   getHeader(name: string): string;
 };
 
-/** `encodedBody` has one Latin-1 character for each byte. */
-type OpenPart = { node: MimeNode; encodedBody: string };
+type BodyDecoder = { addChunk(chunk: Buffer): void; getBytes(): Promise<Buffer> };
+
+type OpenPart = { node: MimeNode; decoder: BodyDecoder };
 
 // "/9j/" and "iVBORw0KGgo" are the signatures of JPEG and PNG in base64.
 const BASE64_IMAGE_PATTERN = /^\s*(?:\/9j\/|iVBORw0KGgo)/;
@@ -24,15 +24,36 @@ function findHeaderParameter(header: string, name: string): string | undefined {
   return match?.[1] ?? match?.[2];
 }
 
-async function decodeBody({ node, encodedBody }: OpenPart): Promise<Buffer> {
-  // The node's stream decoder takes four times as long for base64.
-  return node.encoding === 'base64'
-    ? decodeBase64(encodedBody)
-    : buffer(node.getDecoder().end(encodedBody, 'latin1'));
+/** Decodes in one native call, which is faster than the node's stream decoder. */
+function createBase64Decoder(): BodyDecoder {
+  // A string, because many large buffers make V8 start a full garbage collection.
+  let text = '';
+  return {
+    addChunk: (chunk) => (text += chunk.toString('latin1')),
+    // RFC 2045 ignores "-" and "_", which the decoder would read as digits of base64url.
+    getBytes: async () => decodeBase64(text.replaceAll('-', '').replaceAll('_', '')),
+  };
 }
 
-async function readBody(part: OpenPart): Promise<Buffer> {
-  const bytes = await decodeBody(part);
+/** Decodes each chunk as it arrives: megabytes of quoted-printable at once would block the event loop. */
+function createStreamDecoder(node: MimeNode): BodyDecoder {
+  const stream = node.getDecoder();
+  const decodedChunks = stream.toArray() as Promise<Buffer[]>;
+  return {
+    addChunk: (chunk) => stream.write(chunk),
+    getBytes: async () => {
+      stream.end();
+      return Buffer.concat(await decodedChunks);
+    },
+  };
+}
+
+function openPart(node: MimeNode): OpenPart {
+  return { node, decoder: node.encoding === 'base64' ? createBase64Decoder() : createStreamDecoder(node) };
+}
+
+async function readBody({ decoder }: OpenPart): Promise<Buffer> {
+  const bytes = await decoder.getBytes();
   const isUndeclaredBase64 = BASE64_IMAGE_PATTERN.test(bytes.toString('latin1', 0, 16));
   return isUndeclaredBase64 ? decodeBase64(bytes.toString('latin1')) : bytes;
 }
@@ -66,9 +87,9 @@ export async function* readMimeParts(source: Readable): AsyncGenerator<MimePart>
         const isPreamble = item.parentNode === part.node;
         yield createPart(part.node, isPreamble ? Buffer.alloc(0) : await readBody(part));
       }
-      part = { node: item, encodedBody: '' };
+      part = openPart(item);
     } else if (item.node === part?.node) {
-      part.encodedBody += item.value.toString('latin1');
+      part.decoder.addChunk(item.value);
     }
   }
   if (part) {

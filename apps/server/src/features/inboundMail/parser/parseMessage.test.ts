@@ -38,6 +38,7 @@ describe('finds a picture', () => {
   const BASE64 = 'Content-Transfer-Encoding: base64';
 
   test.each([
+    ['after a line of dashes', `${BASE64}\r\n\r\n--_--\r\nDATA`],
     ['declared as text', `Content-Type: text/plain\r\n${BASE64}\r\n\r\nDATA`],
     ['without a content type', `Subject: x\r\n${BASE64}\r\n\r\nDATA`],
     ['whose encoding is not declared', 'Content-Type: image/jpeg\r\n\r\nDATA'],
