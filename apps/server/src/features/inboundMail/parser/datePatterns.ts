@@ -34,7 +34,7 @@ const DATES = [
 const YEARLESS_DATE = raw`(?<first>\d\d?)(?<mark>[-/.])(?<!\d\k<mark>\d\d?.)(?<second>\d\d?)\.?`;
 
 /** In "123107_am_hochsitz", "am" is the German word. */
-const MERIDIEM = raw`(?:(?: |_(?!am_\p{L}))?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
+const MERIDIEM = raw`(?:(?: |_(?!am[ _-]\p{L}))?(?<meridiem>[ap])\.?m\.?(?!\p{L}))?`;
 /** As in "pm 06:31". A lookbehind, because the gap before a time takes the word. */
 const LEADING_MERIDIEM = raw`(?<=(?:(?<!\p{L})(?<leadingMeridiem>[ap])m ?)?)`;
 const ZONE = raw`(?: ?(?<zone>(?:utc|gmt)(?:[+-]\d\d?(?::?\d\d)?)?|(?<! )z|[+](?:0\d|1[0-4]):?[034][05]|(?<=:\d\d:\d\d ?)-(?:0\d|1[0-2]):?[03]0)(?![\p{L}\d]))?`;
@@ -42,11 +42,11 @@ const TIME = raw`${LEADING_MERIDIEM}(?<hour>\d\d?)(?::|[.h](?=\d\d ?uhr)|[-._](?
 // Between date and time stand punctuation and at most two words, such as "um" or "capture time".
 const GAP = raw`(?!\d)[^\p{L}\d]{0,5}(?:\p{L}{1,12}[^\p{L}\d]{0,4}){0,2}(?<!\d)`;
 
-const COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?:(?<seconds>\d\d)(?:\d{3})?)?(?:(?! am \p{L})${MERIDIEM})?`;
+const COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?:(?<seconds>\d\d)(?:\d{3})?)?(?:(?! am[ _-]\p{L})${MERIDIEM})?`;
 const FULL_COMPACT_TIME = raw`(?<hour>\d\d)(?<minute>\d\d)(?<seconds>\d\d)`;
 
-/** "18 31 07" or "183107" can be other values, so it counts only at the end of a file name. "000123" is a counter. */
-const FILE_NAME_TIME = raw`(?!000\d{3}|\d{3,5}(?!\d))(?<hour>\d\d?)[ h]?(?<minute>\d\d)[ m]?(?<seconds>\d\d)s?${MERIDIEM}(?: \(\d\d?\))?\.(?:jpe?g|png)`;
+/** "18 31 07" or "183107" can be other values, so it counts only at the end of a file name. "001234" is a counter. */
+const FILE_NAME_TIME = raw`(?!00\d{4}|\d{3,5}(?!\d))(?<hour>\d\d?)[ h]?(?<minute>\d\d)[ m]?(?<seconds>\d\d)s?${MERIDIEM}(?: \(\d\d?\))?\.(?:jpe?g|png)`;
 
 const LABEL_SEPARATOR = '[ :=|]{1,3}';
 const DATE_LABEL = `dat(?:e|um)${LABEL_SEPARATOR}`;

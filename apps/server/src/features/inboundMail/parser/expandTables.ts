@@ -4,6 +4,9 @@ const CELL_DELIMITERS = ['\t', ';', '|', ',', / {2,}/];
 /** The last resort. It keeps "75 %" together. */
 const WORD_DELIMITER = / (?![%°])/;
 
+/** Two of these tell the columns of "battery signal" from the one label "battery level". */
+const COLUMN_LABEL_PATTERN = /^(?:bat|akku|signal|empfang|csq|sd|temp)/i;
+
 /** The line between the rows of a Markdown or ASCII table. */
 const RULE_PATTERN = /^[-=+|:_\s\u2500-\u257f]*$/;
 
@@ -28,7 +31,8 @@ function pairCells(header: string, row = ''): string[] {
   const hasColumns = labels.length > 1 && labels.length === values.length;
   // In a table of two columns, a first cell without a digit is a label of its own.
   const hasLabelColumn = labels.length === 2 && !hasDigit(values[0]);
-  const isProse = delimiter === WORD_DELIMITER && !values.every(hasDigit);
+  const labelCount = labels.filter((label) => COLUMN_LABEL_PATTERN.test(label)).length;
+  const isProse = delimiter === WORD_DELIMITER && (labelCount < 2 || !values.every(hasDigit));
   if (!hasColumns || hasLabelColumn || isProse) {
     return [];
   }

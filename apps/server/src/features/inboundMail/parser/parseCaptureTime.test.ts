@@ -73,6 +73,8 @@ test.each([
   ['Dec 6 15:29:46 2048x1536', '2026-12-06 15:29:46'],
   ['Mon Nov 3 18:31:07 CET 2025', '2025-11-03 18:31:07'],
   ['20261206_123107_am_Hochsitz.jpg', '2026-12-06 12:31:07'],
+  ['20261206_123107_Am Hochsitz.jpg', '2026-12-06 12:31:07'],
+  ['2026-12-06_12-31-07_Am-Bach.jpg', '2026-12-06 12:31:07'],
   ['20261206_123107 am Hochsitz.jpg', '2026-12-06 12:31:07'],
 ])('reads %j as %s', (text, expected) => {
   expect(parse(text)).toBe(expected);
@@ -90,6 +92,7 @@ test.each([
   'SD Free Space: 12.25GB/ 14.75GB',
   '06.12.2026 12 20 30',
   '06.12.2026_000123.jpg',
+  '06.12.2026_001234.jpg',
 ])('finds no time in %j', (text) => {
   expect(parse(text)).toBeNull();
 });

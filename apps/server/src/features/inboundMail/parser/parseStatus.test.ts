@@ -53,6 +53,8 @@ test.each([
   ['Signal Battery\n60 % 75 %', 75],
   ['Signal|Status\n60%|Low battery', 10],
   ['Signal/Battery: 60%/75%', null],
+  ['Alarm: Signal / Battery: 75%', 75],
+  ['Battery Level\n6.1V 80%', 80],
   ['Signal\tBattery\n60%\tOK', null],
   ['| Battery | Low |\n| Signal | 80% |', 10],
 ])('reads the battery in %j as %s', (text, batteryPct) => {

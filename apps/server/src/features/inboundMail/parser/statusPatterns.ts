@@ -31,7 +31,7 @@ const PERCENT_HEADING = raw`(?:%|percent(?:age)?|prozent)[)\]]?${SEPARATOR}${NUM
 const NOT_A_SETTING = raw`(?! (?:alarm|alert|warning|warnung|threshold) ?[:=]| ?[:=] ?(?:on|off|no|an|aus|nein))`;
 
 /** In "signal/battery: 60%/75%", the first value does not belong to the last label. */
-const NOT_SECOND_LABEL = '(?<!(?:signal|batter(?:y|ie)|akku) ?/ ?)';
+const NOT_SECOND_LABEL = '(?<!(?<![:=] ?|low )(?:signal|batter(?:y|ie)|akku) ?/ ?)';
 
 /** A label is one of `names`, and up to five of the words that cameras add to it. */
 function createLabel(names: string, qualifiers: string): string {
