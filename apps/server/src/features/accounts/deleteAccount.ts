@@ -55,6 +55,10 @@ export function deleteAccount(
   return database.transaction().execute(async (transaction) => {
     const { email } = await getUser(transaction, userId);
     await transaction.deleteFrom('magicLinks').where('email', '=', email).execute();
+    await revokeSessions(transaction, userId);
+    await cancelUserPairings(transaction, userId);
+    await endMemberships(transaction, userId);
+    // Last, because a share locks the membership before the user's row.
     await transaction
       .updateTable('users')
       .set({
@@ -66,9 +70,6 @@ export function deleteAccount(
       })
       .where('id', '=', userId)
       .execute();
-    await revokeSessions(transaction, userId);
-    await cancelUserPairings(transaction, userId);
-    await endMemberships(transaction, userId);
     await enqueueJob(transaction, purgeAccountJob, { userId });
   });
 }
