@@ -54,7 +54,7 @@ test('rows that were reached offline are reconciled when the connection returns'
   await expectPictures(list.result, list.server.pictures);
 });
 
-test('a page that is asked for during a reload is loaded after it', async () => {
+test('a page that is requested during a reload is loaded after it', async () => {
   const pictures = buildPictures(2 * PAGE_SIZE);
   const { server, result } = await renderList(pictures.slice(0, PAGE_SIZE));
   server.pictures = pictures;

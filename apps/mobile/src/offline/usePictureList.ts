@@ -68,7 +68,7 @@ export function usePictureList(pictureFilter: Partial<PictureFilter>): PictureLi
 
   const canRequestPage = isOnline && Boolean(loadedEnd) && !isFetching;
   const isWindowAhead = Boolean(loadedEnd && windowEnd && isOlder(windowEnd, loadedEnd));
-  // A query runs one request at a time, so a page that is asked for during a reload has to wait.
+  // A query runs one request at a time, so a page that is requested during a reload has to wait.
   const [pageRequest, setPageRequest] = useState<{ filterKey: string; after: Cursor }>();
   const isPageRequested = Boolean(
     loadedEnd && pageRequest?.filterKey === filterKey && !isOlder(loadedEnd, pageRequest.after),

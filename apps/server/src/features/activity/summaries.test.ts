@@ -62,7 +62,7 @@ beforeEach(async () => {
   server.clock.setTime(NOW.toISOString());
 });
 
-function pick(values, index: number) {
+function pickByIndex(values, index: number) {
   return values[index % values.length];
 }
 
@@ -75,13 +75,13 @@ async function createModel(clusterTimes: string[]) {
 
 /** Applies `step` to both the server and `model`. */
 async function applyStep(model, { type, index, minuteOffset, speciesCodes, timezone }) {
-  const call = (method, path: string, body?: object) =>
+  const callApi = (method, path: string, body?: object) =>
     fetchBody(server, model.owner, method, `/api${path}`, body);
   const camera = model.cameras[index < 45 ? 0 : 1];
-  const location = pick(model.locations, index);
-  const picture = pick(model.pictures, index);
+  const location = pickByIndex(model.locations, index);
+  const picture = pickByIndex(model.pictures, index);
   if (type === 'add') {
-    const timeMs = Date.parse(pick(model.clusterTimes, index)) + minuteOffset * MINUTE_MS;
+    const timeMs = Date.parse(pickByIndex(model.clusterTimes, index)) + minuteOffset * MINUTE_MS;
     const id = await createAnalyzedPicture(server, camera, speciesCodes, {
       reportedCapturedAt: new Date(timeMs),
       // Equal bytes with an equal capture time would be a duplicate.
@@ -90,16 +90,16 @@ async function applyStep(model, { type, index, minuteOffset, speciesCodes, timez
     model.pictures.push({ id, timeMs, speciesCodes, cameraId: camera.id, locationId: camera.locationId });
   } else if (type === 'correct' && picture) {
     picture.speciesCodes = speciesCodes.slice(0, 1);
-    await call('PUT', `/pictures/${picture.id}/correction`, { speciesCode: speciesCodes[0] ?? 'empty' });
+    await callApi('PUT', `/pictures/${picture.id}/correction`, { speciesCode: speciesCodes[0] ?? 'empty' });
   } else if (type === 'delete' && picture) {
     model.pictures = model.pictures.filter(({ id }) => id !== picture.id);
-    await call('DELETE', `/pictures/${picture.id}`);
+    await callApi('DELETE', `/pictures/${picture.id}`);
   } else if (type === 'moveCamera') {
     camera.locationId = location.id;
-    await call('PATCH', `/cameras/${camera.id}`, { locationId: location.id });
+    await callApi('PATCH', `/cameras/${camera.id}`, { locationId: location.id });
   } else if (type === 'setTimezone') {
     location.timezone = timezone;
-    await call('PUT', `/locations/${location.id}`, { name: 'Meadow', lat: 50, lng: 9, timezone });
+    await callApi('PUT', `/locations/${location.id}`, { name: 'Meadow', lat: 50, lng: 9, timezone });
   }
 }
 
