@@ -13,7 +13,8 @@ export type WorkerOptions = {
 };
 
 const DEFAULT_LOCK_TIMEOUT_MS = 30_000;
-const DEFAULT_POOL_CONCURRENCY = 6;
+/** Parsing mail uses the main thread, so more slots would only hold more messages in memory. */
+const DEFAULT_POOL_CONCURRENCY = 4;
 /** With every push running into its timeout, these slots still clear 4 pictures a second. */
 const ALERT_POOL_CONCURRENCY = 20;
 const MAIL_POOL_CONCURRENCY = 4;
