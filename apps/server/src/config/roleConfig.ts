@@ -24,7 +24,8 @@ export type RoleConfig = {
 const ROLES = ['api', 'smtp', 'worker'] as const;
 const DEFAULT_MANIFEST_PATH = 'apps/server/production-models.json';
 // A second process lets one picture be decoded while another is in the model, for twice the memory.
-const DEFAULT_PROCESS_COUNT = Math.min(2, availableParallelism());
+// With fewer cores it would slow requests down during a burst.
+const DEFAULT_PROCESS_COUNT = availableParallelism() >= 4 ? 2 : 1;
 
 const certificateFileSchema = createFileSchema('PEM certificate', (content) => {
   new X509Certificate(content);
