@@ -1,4 +1,5 @@
 import { createCameraFixture } from '@trail-camera/test/server/factories';
+import { failVideoWrite } from '@trail-camera/test/server/failVideoWrite';
 import { exhaustJobs, runDelayedJobs, runPendingJobs, runSweeps } from '@trail-camera/test/server/jobs';
 import {
   deliverMailFixture,
@@ -72,13 +73,7 @@ test('processes a failed message when an operator runs its job again', async () 
 
 test('deletes a failed message with the picture that it had already delivered', async () => {
   const { server, owner, camera } = await createFixture();
-  const { writeFile } = server.fileStore;
-  // The writes are: raw message, picture, video.
-  jest
-    .spyOn(server.fileStore, 'writeFile')
-    .mockImplementationOnce(writeFile)
-    .mockImplementationOnce(writeFile)
-    .mockRejectedValueOnce(new Error('ENOSPC'));
+  failVideoWrite(server);
   await deliverMailFixture(server, camera, 'picture-and-video.eml');
   await exhaustJobs(server, 'processMessage');
   await runSweeps(server);

@@ -1,5 +1,6 @@
 import { readDemoFile } from '@trail-camera/dev/demoPictures';
 import { createCameraFixture, createLocation } from '@trail-camera/test/server/factories';
+import { failVideoWrite } from '@trail-camera/test/server/failVideoWrite';
 import { runDelayedJobs, runPendingJobs } from '@trail-camera/test/server/jobs';
 import {
   deliverMailFixture,
@@ -141,13 +142,7 @@ test('stores a subject and text that hold NUL characters', async () => {
 
 test('logs one new picture when the job fails after storing it and runs again', async () => {
   const { server, camera, fetchLog } = await createFixture();
-  const { writeFile } = server.fileStore;
-  // The writes are: raw message, picture, video.
-  jest
-    .spyOn(server.fileStore, 'writeFile')
-    .mockImplementationOnce(writeFile)
-    .mockImplementationOnce(writeFile)
-    .mockRejectedValueOnce(new Error('ENOSPC'));
+  failVideoWrite(server);
   await deliverMailFixture(server, camera, 'picture-and-video.eml');
 
   await runDelayedJobs(server);
